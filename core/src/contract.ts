@@ -1,0 +1,13 @@
+import { accountEndpoints } from './accounts/contract';
+import { authEndpoints } from './auth/contract';
+import { systemEndpoints } from './system/contract';
+
+/** The whole HTTP API, by endpoint name. */
+export const contract = {
+  ...accountEndpoints,
+  ...authEndpoints,
+  ...systemEndpoints,
+};
+
+export type Contract = typeof contract;
+export type EndpointName = keyof Contract;

@@ -1,0 +1,30 @@
+import { createCommonPorts } from '@reading-habit/production/ports';
+import { runEntryPoint, waitForShutdownSignal } from '@reading-habit/production/process';
+import { parseConfig } from '@reading-habit/server/config';
+import { startJobScheduler } from '@reading-habit/server/jobs/scheduler';
+import { startServer } from '@reading-habit/server/server';
+import { consoleMailer } from './consoleMailer';
+import { startMetro } from './metro';
+import { loadOrCreateSessionSecret } from './sessionSecret';
+
+runEntryPoint(async (environment) => {
+  const dataDirectory = environment.DATA_DIR || '.data/dev';
+  const config = parseConfig({
+    LOG_LEVEL: 'warn',
+    ...environment,
+    DATA_DIR: dataDirectory,
+    SESSION_SECRET: environment.SESSION_SECRET || loadOrCreateSessionSecret(dataDirectory),
+  });
+  const ports = { ...createCommonPorts(config, environment), mailer: consoleMailer };
+
+  const metro = await startMetro();
+  const server = await startServer(config, ports, metro.webApp);
+  startJobScheduler(server.context);
+  await metro.waitUntilReady();
+  console.log(`Open ${server.url}`);
+  console.log('The first page load compiles the app. Sign-in codes are printed here.');
+
+  await waitForShutdownSignal();
+  await metro.stop();
+  await server.close();
+});

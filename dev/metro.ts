@@ -1,0 +1,61 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import type { Socket } from 'node:net';
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import type { WebApp } from '@reading-habit/server/http/app';
+import { OperatorError } from '@reading-habit/server/settings';
+import getPort from 'get-port';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+
+const PREFERRED_PORT = 8081;
+const POLL_INTERVAL_MS = 250;
+
+export interface Metro {
+  /** Proxies to Metro, so that the web app shares the API's origin as it does in production. */
+  webApp: WebApp;
+  waitUntilReady(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+async function isResponding(url: string): Promise<boolean> {
+  try {
+    return (await fetch(url)).ok;
+  } catch {
+    return false;
+  }
+}
+
+/** Starts Expo's bundler on the dev app. */
+export async function startMetro(): Promise<Metro> {
+  const port = await getPort({ port: PREFERRED_PORT });
+  const url = `http://localhost:${port}`;
+  const args = [require.resolve('expo/bin/cli'), 'start', '--localhost', '--port', String(port)];
+  const child = spawn(process.execPath, args, {
+    cwd: path.join(__dirname, 'app'),
+    // Metro's stdout announces its own address, which has no API behind it.
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  });
+  const exitPromise = once(child, 'exit');
+  process.on('exit', () => child.kill());
+
+  const proxy = createProxyMiddleware({ target: url });
+  return {
+    webApp: {
+      handleRequest: proxy,
+      handleUpgrade: (request, socket, head) => proxy.upgrade(request, socket as Socket, head),
+    },
+    async waitUntilReady() {
+      while (!(await isResponding(`${url}/status`))) {
+        const exitStatus = child.exitCode ?? child.signalCode;
+        if (exitStatus !== null) throw new OperatorError(`expo start exited with ${exitStatus}`);
+        await setTimeout(POLL_INTERVAL_MS);
+      }
+    },
+    async stop() {
+      child.kill();
+      await exitPromise;
+    },
+  };
+}

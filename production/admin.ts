@@ -1,0 +1,17 @@
+import { OperatorError } from '@reading-habit/server/settings';
+import type { AdminCommand } from './commands/command';
+import { jobsCommand } from './commands/jobs';
+import { roleCommand } from './commands/role';
+import { runEntryPoint } from './process';
+
+const commands: AdminCommand[] = [roleCommand, jobsCommand];
+
+runEntryPoint(async (environment) => {
+  const [commandName, ...args] = process.argv.slice(2);
+  const command = commands.find(({ name }) => name === commandName);
+  if (!command) {
+    const usageLines = commands.map(({ usage }) => `  npm run admin -- ${usage}`);
+    throw new OperatorError(['Usage:', ...usageLines].join('\n'));
+  }
+  await command.run(args, environment);
+});

@@ -1,0 +1,18 @@
+import type { Config } from '@reading-habit/server/config';
+import type { Ports } from '@reading-habit/server/ports';
+import type { Environment } from '@reading-habit/server/settings';
+import { createSmtpMailer } from './smtpMailer';
+
+/** The real ports that work with no settings. The dev entry point hands these in too. */
+export function createCommonPorts(
+  _config: Config,
+  _environment: Environment,
+): Omit<Ports, 'mailer'> {
+  return {
+    clock: { now: Date.now },
+  };
+}
+
+export function createProductionPorts(config: Config, environment: Environment): Ports {
+  return { mailer: createSmtpMailer(environment), ...createCommonPorts(config, environment) };
+}

@@ -1,0 +1,24 @@
+import type { Role } from '@reading-habit/core/accounts/contract';
+import type { Generated, Selectable } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    /** Null once deletion is requested, which frees the address. */
+    email: string | null;
+    nickname: string | null;
+    /** `foldNickname(nickname)`, which carries the unique constraint. */
+    nicknameKey: string | null;
+    bio: string | null;
+    avatarPhotoId: string | null;
+    role: Generated<Role>;
+    timeZone: Generated<string>;
+    /** The sum of the user's `pointEvents`. */
+    points: Generated<number>;
+    createdAt: number;
+    suspendedAt: number | null;
+    deletionRequestedAt: number | null;
+  };
+}
+
+export type UserRow = Selectable<AccountTables['users']>;

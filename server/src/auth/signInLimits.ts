@@ -1,0 +1,57 @@
+import { DAY_MS, HOUR_MS } from '@reading-habit/core/dates';
+import type { Config } from '../config';
+import { RateLimitError } from '../http/rateLimit';
+import type { Transaction } from '../transaction';
+import { computeKeyedHash } from './keyedHash';
+import type { AuthTables } from './tables';
+import { authMessages } from './messages';
+
+const SIGN_IN_LIMITS = {
+  requestCode: [
+    { scope: 'clientAddress', maxCount: 60, windowMs: HOUR_MS },
+    { scope: 'email', maxCount: 8, windowMs: HOUR_MS },
+  ],
+  submitCode: [
+    { scope: 'clientAddress', maxCount: 120, windowMs: HOUR_MS },
+    { scope: 'email', maxCount: 30, windowMs: DAY_MS },
+  ],
+} as const;
+
+async function incrementCounter(
+  tx: Transaction,
+  keyHash: string,
+  windowMs: number,
+): Promise<AuthTables['signInCounters']> {
+  await tx.db
+    .deleteFrom('signInCounters')
+    .where('keyHash', '=', keyHash)
+    .where('expiresAt', '<=', tx.now)
+    .execute();
+  return tx.db
+    .insertInto('signInCounters')
+    .values({ keyHash, requestCount: 1, expiresAt: tx.now + windowMs })
+    .onConflict((conflict) =>
+      conflict
+        .column('keyHash')
+        .doUpdateSet((eb) => ({ requestCount: eb('signInCounters.requestCount', '+', 1) })),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Counts in the database, so that neither a restart nor a second server allows more guesses. */
+export async function enforceSignInLimits(
+  tx: Transaction,
+  config: Config,
+  action: keyof typeof SIGN_IN_LIMITS,
+  requester: { email: string; clientAddress: string },
+): Promise<void> {
+  for (const { scope, maxCount, windowMs } of SIGN_IN_LIMITS[action]) {
+    const keyHash = computeKeyedHash(config.sessionSecret, action, scope, requester[scope]);
+    const counter = await incrementCounter(tx, keyHash, windowMs);
+    if (counter.requestCount > Math.ceil(maxCount * config.rateLimitFactor)) {
+      const retryAfterMs = counter.expiresAt - tx.now;
+      throw new RateLimitError(authMessages.formatTooManyAttempts(retryAfterMs), retryAfterMs);
+    }
+  }
+}

@@ -1,0 +1,63 @@
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import { createNotFoundError } from '@reading-habit/core/errors';
+import type { Db } from '../db/database';
+import type { BookRow } from './tables';
+
+export const BOOK_SUMMARY_COLUMNS = [
+  'books.id',
+  'books.title',
+  'books.authors',
+  'books.publishedYear',
+  'books.isbn13',
+  'books.pageCount',
+  'books.coverUrl',
+  'books.subjects',
+  'books.seriesName',
+  'books.seriesPosition',
+] as const;
+
+type ColumnName<Reference> = Reference extends `books.${infer Name}` ? Name : never;
+
+export type BookSummaryRow = Pick<BookRow, ColumnName<(typeof BOOK_SUMMARY_COLUMNS)[number]>>;
+
+export function toBookSummary(row: BookSummaryRow): BookSummary {
+  return {
+    id: row.id,
+    title: row.title,
+    authors: JSON.parse(row.authors) as string[],
+    publishedYear: row.publishedYear,
+    isbn13: row.isbn13,
+    pageCount: row.pageCount,
+    coverUrl: row.coverUrl,
+    subjects: JSON.parse(row.subjects) as string[],
+    series: row.seriesName ? { name: row.seriesName, position: row.seriesPosition } : null,
+  };
+}
+
+/** Returns, by id, the catalogue books among `bookIds` and the private ones that `viewerId` owns. */
+export async function findVisibleBooks(
+  db: Db,
+  bookIds: string[],
+  viewerId: string | null,
+): Promise<Map<string, BookSummary>> {
+  // PostgreSQL rejects an empty IN list.
+  if (bookIds.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('books')
+    .select(BOOK_SUMMARY_COLUMNS)
+    .where('id', 'in', bookIds)
+    .where((eb) => eb('ownerId', 'is', null).or('ownerId', '=', viewerId))
+    .execute();
+  return new Map(rows.map((row) => [row.id, toBookSummary(row)]));
+}
+
+/** Throws `not_found` unless the book is in the catalogue or `viewerId` owns it. */
+export async function getVisibleBook(
+  db: Db,
+  bookId: string,
+  viewerId: string | null,
+): Promise<BookSummary> {
+  const book = (await findVisibleBooks(db, [bookId], viewerId)).get(bookId);
+  if (!book) throw createNotFoundError('book', bookId);
+  return book;
+}

@@ -1,0 +1,82 @@
+import path from 'node:path';
+import * as v from 'valibot';
+import {
+  createIntegerSetting,
+  createUrlSetting,
+  isLoopbackUrl,
+  OperatorError,
+  parseSettings,
+  type Environment,
+} from './settings';
+
+const MIN_SECRET_LENGTH = 32;
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+const BUNDLED_CATALOGUE_FILE = path.join(__dirname, '../data/catalogue.jsonl');
+
+const settingsSchema = v.object({
+  PORT: v.optional(createIntegerSetting(0, 65_535), '3000'),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  PUBLIC_URL: v.optional(
+    v.pipe(
+      createUrlSetting(['https', 'http']),
+      v.check(
+        (url) => url.startsWith('https:') || isLoopbackUrl(url),
+        'must use https unless its host is loopback',
+      ),
+    ),
+  ),
+  SESSION_SECRET: v.pipe(
+    v.string(),
+    v.minLength(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  ),
+  DATA_DIR: v.optional(v.string(), 'data'),
+  DATABASE_URL: v.optional(createUrlSetting(['postgres', 'postgresql'])),
+  CATALOGUE_FILE: v.optional(v.string(), BUNDLED_CATALOGUE_FILE),
+  TRUST_PROXY: v.optional(createIntegerSetting(0, 10)),
+  RATE_LIMIT_FACTOR: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform(Number),
+      v.check((factor) => Number.isFinite(factor) && factor > 0, 'must be a positive number'),
+    ),
+    '1',
+  ),
+  LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
+});
+
+export interface Config {
+  port: number;
+  host: string;
+  /** Null when readers use the listening address. */
+  publicUrl: string | null;
+  sessionSecret: string;
+  dataDirectory: string;
+  /** Null selects SQLite. */
+  databaseUrl: string | null;
+  catalogueFile: string;
+  trustedProxyCount: number;
+  rateLimitFactor: number;
+  logLevel: (typeof LOG_LEVELS)[number];
+}
+
+export function parseConfig(environment: Environment): Config {
+  const settings = parseSettings(settingsSchema, environment);
+  // Behind an untrusted proxy, all guests would share the proxy's address and its rate limit.
+  if (settings.PUBLIC_URL?.startsWith('https:') && settings.TRUST_PROXY === undefined) {
+    throw new OperatorError(
+      'TRUST_PROXY is required when PUBLIC_URL uses https: set it to the number of proxies in front',
+    );
+  }
+  return {
+    port: settings.PORT,
+    host: settings.HOST,
+    publicUrl: settings.PUBLIC_URL ? new URL(settings.PUBLIC_URL).origin : null,
+    sessionSecret: settings.SESSION_SECRET,
+    dataDirectory: path.resolve(settings.DATA_DIR),
+    databaseUrl: settings.DATABASE_URL ?? null,
+    catalogueFile: path.resolve(settings.CATALOGUE_FILE),
+    trustedProxyCount: settings.TRUST_PROXY ?? 0,
+    rateLimitFactor: settings.RATE_LIMIT_FACTOR,
+    logLevel: settings.LOG_LEVEL,
+  };
+}

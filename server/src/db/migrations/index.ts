@@ -1,0 +1,13 @@
+import type { Migration } from 'kysely';
+import * as accounts from './001-accounts';
+import * as jobs from './002-jobs';
+import * as rewards from './003-rewards';
+import * as books from './004-books';
+
+/** Applied in key order. A released migration never changes; add a new one instead. */
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-jobs': jobs,
+  '003-rewards': rewards,
+  '004-books': books,
+};

@@ -1,0 +1,46 @@
+import { ApiError } from '@reading-habit/core/errors';
+import type { Page, PageInput } from '@reading-habit/core/paging';
+import { sql, type RawBuilder } from 'kysely';
+
+const CURSOR_PATTERN = /^(\d{1,15})_(.+)$/s;
+
+/** Parameters of a keyset query ordered by `createdAt desc, id desc`. */
+export interface PageParams {
+  cursorCreatedAt: number;
+  cursorId: string;
+  /** One more than the page size. The extra row shows that a next page exists. */
+  rowLimit: number;
+}
+
+export function toPageParams({ cursor, limit }: PageInput): PageParams {
+  const rowLimit = limit + 1;
+  if (!cursor) return { cursorCreatedAt: Number.MAX_SAFE_INTEGER, cursorId: '', rowLimit };
+
+  const [, createdAt, cursorId] = CURSOR_PATTERN.exec(cursor) ?? [];
+  if (!cursorId) {
+    throw new ApiError('invalid_input', `cursor: "${cursor}" is not a nextCursor of this list`);
+  }
+  return { cursorCreatedAt: Number(createdAt), cursorId, rowLimit };
+}
+
+/** A row-value comparison, which both engines answer from an index ending in the two columns. */
+export function isOlderThanCursor(
+  createdAtColumn: string,
+  idColumn: string,
+  params: PageParams,
+): RawBuilder<boolean> {
+  const rowKey = sql`(${sql.ref(createdAtColumn)}, ${sql.ref(idColumn)})`;
+  return sql<boolean>`${rowKey} < (${params.cursorCreatedAt}, ${params.cursorId})`;
+}
+
+export function toPage<Row extends { createdAt: number; id: string }, Item>(
+  rows: Row[],
+  { limit }: PageInput,
+  toItem: (row: Row) => Item,
+): Page<Item> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => toItem(row)),
+    nextCursor: lastRow ? `${lastRow.createdAt}_${lastRow.id}` : null,
+  };
+}

@@ -1,0 +1,53 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database, Db } from './database';
+import { GroupCommitQueue } from './groupCommit';
+import { migrateToLatest } from './migrate';
+import type { Schema } from './schema';
+
+export const SQLITE_FILE_NAME = 'database.sqlite';
+
+const MAX_CACHED_STATEMENTS = 500;
+
+function createDb(connection: Sqlite.Database): Db {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: MAX_CACHED_STATEMENTS,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  const dialect = new SqliteDialect({
+    database: {
+      prepare: (sql) => statements.memo(sql),
+      close: () => connection.close(),
+    },
+  });
+  return Object.assign(new Kysely<Schema>({ dialect }), { engine: 'sqlite' } as const);
+}
+
+export async function openSqliteDatabase(dataDirectory: string): Promise<Database> {
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  const filePath = path.join(dataDirectory, SQLITE_FILE_NAME);
+
+  const writeConnection = new Sqlite(filePath);
+  writeConnection.pragma('journal_mode = WAL');
+  // The WAL default, NORMAL, can lose acknowledged commits on power loss.
+  writeConnection.pragma('synchronous = FULL');
+  writeConnection.pragma('foreign_keys = ON');
+  const commitQueue = new GroupCommitQueue(writeConnection, createDb(writeConnection));
+  await commitQueue.enqueue(migrateToLatest);
+
+  // A second connection keeps uncommitted rows out of other requests' reads.
+  const readConnection = new Sqlite(filePath, { readonly: true });
+
+  return {
+    db: createDb(readConnection),
+    runTransaction: (work) => commitQueue.enqueue(work),
+    async close() {
+      await commitQueue.waitUntilIdle();
+      readConnection.close();
+      writeConnection.close();
+    },
+  };
+}

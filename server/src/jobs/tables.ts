@@ -1,0 +1,3 @@
+export interface JobTables {
+  jobSchedule: { name: string; nextRunAt: number };
+}

@@ -1,0 +1,64 @@
+import {
+  POINTS_BY_REASON,
+  type BadgeCode,
+  type PointReason,
+} from '@reading-habit/core/rewards/rules';
+import { createId } from '../db/ids';
+import { prepareQuery } from '../db/preparedQuery';
+import type { Transaction } from '../transaction';
+import type { RewardTables } from './tables';
+
+export interface PointAward {
+  userId: string;
+  reason: PointReason;
+  /** What earned it: a session's local date, a book's id or a challenge run's id. */
+  source: string;
+}
+
+const insertPointEvent = prepareQuery((db, event: RewardTables['pointEvents']) =>
+  db
+    .insertInto('pointEvents')
+    .values({
+      id: event.id,
+      userId: event.userId,
+      reason: event.reason,
+      source: event.source,
+      amount: event.amount,
+      createdAt: event.createdAt,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
+);
+
+const incrementUserPoints = prepareQuery((db, params: { userId: string; amount: number }) =>
+  db
+    .updateTable('users')
+    .set((eb) => ({ points: eb('points', '+', params.amount) }))
+    .where('id', '=', params.userId)
+    .returning('points'),
+);
+
+/** Idempotent: an award that the ledger already holds changes nothing. */
+export async function awardPoints(tx: Transaction, award: PointAward): Promise<void> {
+  const { userId, reason } = award;
+  const amount = POINTS_BY_REASON[reason];
+  const event = { ...award, id: createId(), amount, createdAt: tx.now };
+  const [insertedEvent] = await insertPointEvent(tx.db, event);
+  if (!insertedEvent) return;
+
+  const [user] = await incrementUserPoints(tx.db, { userId, amount });
+  if (!user) throw new Error(`Cannot award points: no user has id ${userId}`);
+  const totalPoints = user.points;
+  tx.publish(`user:${userId}`, { type: 'points.awarded', reason, amount, totalPoints });
+}
+
+/** Idempotent: a badge is earned once. */
+export async function awardBadge(tx: Transaction, userId: string, code: BadgeCode): Promise<void> {
+  const insertedBadge = await tx.db
+    .insertInto('userBadges')
+    .values({ userId, badgeCode: code, earnedAt: tx.now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('badgeCode')
+    .executeTakeFirst();
+  if (insertedBadge) tx.publish(`user:${userId}`, { type: 'badge.awarded', code });
+}

@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { LIVE_PATH } from '@reading-habit/core/live/contract';
+import type { Config } from './config';
+import { openContext, type Context } from './context';
+import { createHttpApp, type WebApp } from './http/app';
+import { createLiveServer } from './live/liveServer';
+import type { Ports } from './ports';
+import { OperatorError } from './settings';
+
+export interface RunningServer {
+  /** The listening address, with no trailing slash. */
+  url: string;
+  context: Context;
+  /** Stops accepting connections, finishes the work in progress and closes the database. */
+  close(): Promise<void>;
+}
+
+export async function startServer(
+  config: Config,
+  ports: Ports,
+  webApp?: WebApp,
+): Promise<RunningServer> {
+  const context = await openContext(config, ports);
+
+  const httpServer = createServer(createHttpApp(context, webApp));
+  try {
+    await once(httpServer.listen(config.port, config.host), 'listening');
+  } catch (error) {
+    await context.close();
+    throw new OperatorError(`Cannot listen on HOST=${config.host} PORT=${config.port}: ${error}`);
+  }
+
+  const liveServer = createLiveServer(context);
+  httpServer.on('upgrade', (request, socket, head) => {
+    if (request.url?.split('?')[0] === LIVE_PATH) liveServer.handleUpgrade(request, socket, head);
+    else if (webApp?.handleUpgrade) webApp.handleUpgrade(request, socket, head);
+    else socket.destroy();
+  });
+
+  const { address, port } = httpServer.address() as AddressInfo;
+  return {
+    url: `http://${isIPv6(address) ? `[${address}]` : address}:${port}`,
+    context,
+    async close() {
+      liveServer.close();
+      await once(httpServer.close(), 'close');
+      await context.close();
+    },
+  };
+}

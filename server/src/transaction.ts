@@ -1,0 +1,38 @@
+import type { LiveEvent, Topic } from '@reading-habit/core/live/contract';
+import type { Context } from './context';
+import type { Database, Db } from './db/database';
+
+/**
+ * All that code inside a transaction may use. It must await nothing but its own queries, because
+ * on SQLite every other writer waits for it. Outside I/O belongs in `afterCommit`.
+ */
+export interface Transaction {
+  db: Db;
+  /** The clock's time when the transaction began. */
+  now: number;
+  /** Sends `event` to the topic's subscribers, except `excludedUserIds`, after the commit. */
+  publish(topic: Topic, event: LiveEvent, excludedUserIds?: string[]): void;
+  /** Starts `sideEffect` after the commit. Its failure is logged and never fails the request. */
+  afterCommit(sideEffect: SideEffect): void;
+}
+
+type SideEffect = (context: Context) => void | Promise<void>;
+
+export async function runTransaction<Result>(
+  context: Context,
+  database: Database,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const sideEffects: SideEffect[] = [];
+  const afterCommit: Transaction['afterCommit'] = (sideEffect) => sideEffects.push(sideEffect);
+  const publish: Transaction['publish'] = (topic, event, excludedUserIds = []) =>
+    afterCommit(({ liveBus }) => liveBus.send({ kind: 'event', topic, event, excludedUserIds }));
+
+  const result = await database.runTransaction((db) =>
+    work({ db, now: context.clock.now(), publish, afterCommit }),
+  );
+  for (const sideEffect of sideEffects) {
+    context.backgroundTasks.start('afterCommit', () => sideEffect(context));
+  }
+  return result;
+}
