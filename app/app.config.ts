@@ -1,0 +1,77 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_IDENTIFIER = 'social.readinghabit.app';
+const BRAND_COLOR = '#1F5C45';
+const LIGHT_BACKGROUND = '#FAF6EF';
+const DARK_BACKGROUND = '#16140F';
+const CAMERA_USAGE =
+  'Reading Habit uses the camera to scan a book’s barcode and to take photos for your profile and posts.';
+const PHOTOS_USAGE = 'Reading Habit uses the photos you choose for your profile and posts.';
+const SAVE_PHOTO_USAGE = 'Reading Habit saves the reading cards you choose to your photos.';
+
+/** `assetsDirectory` is relative to the Expo project: this directory, or dev/app. */
+export function createAppConfig(assetsDirectory: string): ExpoConfig {
+  return {
+    name: 'Reading Habit',
+    slug: 'reading-habit',
+    description: 'Find your next book, keep a reading habit and meet other readers.',
+    version: '1.0.0',
+    scheme: 'readinghabit',
+    platforms: ['ios', 'android', 'web'],
+    userInterfaceStyle: 'automatic',
+    icon: `${assetsDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: APP_IDENTIFIER,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      // react-native-image-picker has no config plugin.
+      infoPlist: {
+        NSPhotoLibraryUsageDescription: PHOTOS_USAGE,
+        NSPhotoLibraryAddUsageDescription: SAVE_PHOTO_USAGE,
+      },
+    },
+    android: {
+      package: APP_IDENTIFIER,
+      adaptiveIcon: {
+        foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetsDirectory}/adaptive-icon.png`,
+        backgroundColor: BRAND_COLOR,
+      },
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.RECORD_AUDIO',
+      ],
+    },
+    web: { output: 'single', favicon: `${assetsDirectory}/favicon.png`, themeColor: BRAND_COLOR },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetsDirectory}/splash.png`,
+          imageWidth: 128,
+          backgroundColor: LIGHT_BACKGROUND,
+          dark: { backgroundColor: DARK_BACKGROUND },
+        },
+      ],
+      [
+        'expo-camera',
+        { cameraPermission: CAMERA_USAGE, microphonePermission: false, recordAudioAndroid: false },
+      ],
+      [
+        'expo-notifications',
+        { icon: `${assetsDirectory}/notification-icon.png`, color: BRAND_COLOR },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      'expo-localization',
+      'expo-sqlite',
+      '@react-native-community/datetimepicker',
+    ],
+    // React Compiler memoises reads of observables, which leaves MobX observers stale.
+    experiments: { reactCompiler: false },
+  };
+}
+
+export default createAppConfig('./assets');

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { messages } from '../../navigation/messages';
+import { Screen } from '../../ui/Screen';
+
+export default function CommunityRoute(): ReactElement {
+  return <Screen header="tab" title={messages.tabs.community} />;
+}

@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useTheme } from '../ui/theme';
+
+/** The stack of all routes. Each Screen draws its own header. */
+export function RootStack(): ReactElement {
+  const { colors, scheme } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, scheme]);
+
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
+  // The root view shows during transitions and overscroll.
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(colors.background);
+  }, [colors]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}

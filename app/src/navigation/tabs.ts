@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Flame from 'lucide-react-native/icons/flame';
+import House from 'lucide-react-native/icons/house';
+import Library from 'lucide-react-native/icons/library';
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import { messages } from './messages';
+
+export interface TabDefinition {
+  /** The route's file name in src/app/(tabs). */
+  name: string;
+  title: string;
+  icon: LucideIcon;
+  /** Limits the tab to accounts with this role. */
+  role?: 'editor' | 'moderator';
+}
+
+export const TABS: readonly TabDefinition[] = [
+  { name: 'index', title: messages.tabs.home, icon: House },
+  { name: 'search', title: messages.tabs.search, icon: Search },
+  { name: 'log', title: messages.tabs.log, icon: Library },
+  { name: 'challenges', title: messages.tabs.challenges, icon: Flame },
+  { name: 'community', title: messages.tabs.community, icon: Users },
+];

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ButtonAction } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends ButtonAction, Omit<TouchableProps, 'children' | 'onPress' | 'style'> {
+  /** Makes the chip a checkbox. Add `role="radio"` where only one chip can be selected. */
+  selected?: boolean;
+}
+
+export function Chip({ label, icon, selected, onPress, ...props }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = selected ? 'onAction' : 'text';
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={styles.target}
+      {...props}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon icon={icon} size={16} color={color} />}
+        <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minWidth: layout.touchTarget,
+    minHeight: layout.touchTarget,
+    borderRadius: radius.full,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.action, backgroundColor: colors.action },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from './theme';
+import type { ColorName } from './tokens';
+
+interface IconProps {
+  /** Import it by subpath: `import Flame from 'lucide-react-native/icons/flame'`. */
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  filled?: boolean;
+}
+
+/** A decorative icon. The control or text beside it carries the accessible name. */
+export function Icon({ icon: Glyph, size = 20, color = 'text', filled }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} fill={filled ? colors[color] : 'none'} />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Column } from './Column';
+import { formatNumber } from './format';
+import { Text } from './Text';
+
+interface StatProps {
+  value: string | number;
+  label: string;
+}
+
+/** A figure over its label. Several in a Row share its width. */
+export function Stat({ value, label }: StatProps): ReactElement {
+  return (
+    <Column accessible grow align="center">
+      <Text variant="title" align="center">
+        {typeof value === 'number' ? formatNumber(value) : value}
+      </Text>
+      <Text variant="caption" color="muted" align="center">
+        {label}
+      </Text>
+    </Column>
+  );
+}

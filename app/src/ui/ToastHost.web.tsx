@@ -1,0 +1,18 @@
+import { Toaster } from 'burnt/web';
+import type { ReactElement } from 'react';
+import { useTheme } from './theme';
+
+export function ToastHost(): ReactElement {
+  const { colors, radius, fontFamily } = useTheme();
+  const style = {
+    border: 'none',
+    borderRadius: radius.md,
+    background: colors.text,
+    color: colors.background,
+    fontFamily: fontFamily.sans,
+    fontSize: 14,
+    // A toast has no action, so it must not block the header's buttons under it.
+    pointerEvents: 'none',
+  } as const;
+  return <Toaster position="top-center" toastOptions={{ style }} />;
+}
