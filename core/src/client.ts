@@ -120,3 +120,14 @@ export function createApiClient(clientOptions: ClientOptions): ApiClient {
   ]);
   return Object.fromEntries(methods) as ApiClient;
 }
+
+/** `api[name](input)` for a generic `name`, which TypeScript cannot correlate with its input. */
+export function callEndpoint<Name extends EndpointName>(
+  api: ApiClient,
+  name: Name,
+  input: ApiInput<Name>,
+  options?: RequestOptions,
+): Promise<ApiOutput<Name>> {
+  const method = api[name] as (input: unknown, options?: RequestOptions) => Promise<unknown>;
+  return method(input, options) as Promise<ApiOutput<Name>>;
+}

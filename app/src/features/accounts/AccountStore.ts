@@ -1,0 +1,78 @@
+import type { Account } from '@reading-habit/core/accounts/contract';
+import type { ApiInput } from '@reading-habit/core/client';
+import { makeObservable, observableRef, runInAction } from 'mobx';
+import type { RecordStorage } from '../../services/device';
+import type { StoreDependencies } from '../../services/readerServices';
+
+const ACCOUNT_RECORD = { collection: 'account', key: 'current' };
+
+export function readStoredAccount(storage: RecordStorage): Promise<Account | undefined> {
+  return storage.readRecord(ACCOUNT_RECORD.collection, ACCOUNT_RECORD.key);
+}
+
+export function writeStoredAccount(storage: RecordStorage, account: Account): Promise<void> {
+  return storage.writeRecords([{ ...ACCOUNT_RECORD, value: account }]);
+}
+
+/** The reader's own account, kept on the device so that the app opens without a connection. */
+export class AccountStore {
+  account: Account;
+  private readonly disposers: (() => void)[];
+  private isDisposed = false;
+  /** Incremented by each request, so that a slow refresh cannot overwrite a newer response. */
+  private latestRequestId = 0;
+
+  constructor(
+    private readonly dependencies: StoreDependencies,
+    account: Account,
+  ) {
+    this.account = account;
+    makeObservable(this, { account: observableRef });
+
+    const { connectivity, live, userTopic } = dependencies;
+    const refresh = (): void => void this.refreshAccount();
+    this.disposers = [
+      connectivity.addResumeListener(refresh),
+      live.subscribe(userTopic, {
+        onSubscribed: refresh,
+        onEvent({ type }) {
+          if (type === 'points.awarded' || type === 'badge.awarded') refresh();
+        },
+      }),
+    ];
+    refresh();
+  }
+
+  async updateAccount(changes: ApiInput<'updateAccount'>): Promise<void> {
+    const account = await this.dependencies.api.updateAccount(changes);
+    this.latestRequestId++;
+    await this.setAccount(account);
+  }
+
+  /** Fetches the account, and reports the device's time zone if it changed. Never rejects. */
+  async refreshAccount(): Promise<void> {
+    const { api, clock, connectivity } = this.dependencies;
+    if (!connectivity.isOnline) return;
+
+    const requestId = ++this.latestRequestId;
+    const timeZone = clock.getTimeZone();
+    const hasZoneChanged = timeZone !== this.account.timeZone;
+    try {
+      const account = await (hasZoneChanged ? api.updateAccount({ timeZone }) : api.getAccount());
+      if (requestId === this.latestRequestId) await this.setAccount(account);
+    } catch {
+      // The stored account stays in use until the next resume or event.
+    }
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+    for (const dispose of this.disposers) dispose();
+  }
+
+  private async setAccount(account: Account): Promise<void> {
+    if (this.isDisposed) return;
+    runInAction(() => (this.account = account));
+    await writeStoredAccount(this.dependencies.storage, account);
+  }
+}

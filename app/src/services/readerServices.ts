@@ -1,0 +1,34 @@
+import type { Account } from '@reading-habit/core/accounts/contract';
+import type { Topic } from '@reading-habit/core/live/contract';
+import { AccountStore } from '../features/accounts/AccountStore';
+import type { Backend } from './backend';
+import type { ConnectivityStore } from './ConnectivityStore';
+import type { DeviceClock } from './device';
+
+/** What the stores of a signed-in reader are built from. Each store picks the part that it uses. */
+export interface StoreDependencies extends Backend {
+  clock: DeviceClock;
+  connectivity: ConnectivityStore;
+  /** The reader's private live topic. */
+  userTopic: Topic;
+}
+
+/** The stores of one signed-in reader. They are created on sign-in and disposed on sign-out. */
+export interface ReaderServices {
+  accountStore: AccountStore;
+  dispose(): void;
+}
+
+/** The composition root of per-account state. It waits for the device's storage, never the network. */
+export async function openReaderServices(
+  dependencies: StoreDependencies,
+  account: Account,
+): Promise<ReaderServices> {
+  const accountStore = new AccountStore(dependencies, account);
+  return {
+    accountStore,
+    dispose() {
+      accountStore.dispose();
+    },
+  };
+}

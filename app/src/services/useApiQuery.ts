@@ -1,0 +1,28 @@
+import { callEndpoint, type ApiInput, type ApiOutput } from '@reading-habit/core/client';
+import type { EndpointName } from '@reading-habit/core/contract';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useBackend } from './hooks';
+import type { ApiQueryKey } from './queryKeys';
+
+export interface ApiQueryOptions {
+  enabled?: boolean;
+  /** Stores the response on the device, so that it shows offline and after a restart. */
+  persist?: boolean;
+  /** Keeps showing the previous input's response while the new one loads. */
+  keepPrevious?: boolean;
+}
+
+export function useApiQuery<Name extends EndpointName>(
+  name: Name,
+  input: ApiInput<Name>,
+  { enabled, persist, keepPrevious }: ApiQueryOptions = {},
+): UseQueryResult<ApiOutput<Name>> {
+  const { api, namespace, queryPersister } = useBackend();
+  return useQuery<ApiOutput<Name>>({
+    queryKey: [name, input, { namespace, isPaged: false }] satisfies ApiQueryKey,
+    queryFn: () => callEndpoint(api, name, input),
+    enabled,
+    persister: persist ? queryPersister.persisterFn : undefined,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
