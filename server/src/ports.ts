@@ -1,3 +1,5 @@
+import type { Recommender } from './recommender';
+
 export interface Clock {
   /** Returns epoch milliseconds. */
   now(): number;
@@ -18,4 +20,5 @@ export interface Mailer {
 export interface Ports {
   clock: Clock;
   mailer: Mailer;
+  recommender: Recommender;
 }
