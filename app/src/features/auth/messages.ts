@@ -1,0 +1,21 @@
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MINUTES } from '@reading-habit/core/auth/contract';
+
+export const messages = {
+  signIn: 'Sign in',
+  emailTitle: 'Your next chapter starts here',
+  emailIntro:
+    'Keep your reading log, follow a roadmap and meet other readers. New or returning, all you need is your email.',
+  emailLabel: 'Email',
+  emailPlaceholder: 'name@example.com',
+  emailHint: 'We’ll send you a code. Other readers never see your address.',
+  sendCode: 'Send code',
+  codeTitle: 'Check your email',
+  codeIntro: (email: string): string => `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}`,
+  codeLabel: 'Code',
+  codeHint: `It works for ${SIGN_IN_CODE_TTL_MINUTES} minutes. Nothing yet? Look in your spam folder.`,
+  resendCode: 'Send a new code',
+  codeResent: 'New code sent',
+  changeEmail: 'Change email',
+  unavailable: 'Sign-in unavailable, retry',
+  sessionExpired: 'You’ve been signed out. Sign in again to pick up where you left off.',
+};
