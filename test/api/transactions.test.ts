@@ -1,0 +1,65 @@
+import { lockUser } from '@reading-habit/server/accounts/queries';
+import { awardPoints } from '@reading-habit/server/rewards/ledger';
+import { setUpTestServer } from '../support/setUpTestServer';
+import { openTestSocket } from '../support/testSocket';
+
+const server = setUpTestServer({ settings: { LOG_LEVEL: 'silent' } });
+
+function awardReviewPoints(userId: string, source: string, { shouldFail = false } = {}) {
+  return server.context.transaction(async (tx) => {
+    await awardPoints(tx, { userId, reason: 'review', source });
+    if (shouldFail) throw new Error('Deliberate failure');
+  });
+}
+
+test('a failing transaction rolls back only its own writes', async () => {
+  const { id, api } = await server.createReader();
+
+  await Promise.allSettled([
+    awardReviewPoints(id, 'first'),
+    awardReviewPoints(id, 'second', { shouldFail: true }),
+    awardReviewPoints(id, 'third'),
+  ]);
+
+  expect((await api.getAccount()).points).toBe(20);
+});
+
+test('a rolled-back transaction publishes no event', async () => {
+  const { id, token } = await server.createReader();
+  const socket = await openTestSocket(server.url, { token });
+
+  await expect(awardReviewPoints(id, 'book', { shouldFail: true })).rejects.toThrow();
+  await socket.flush();
+
+  expect(socket.listMessages('points.awarded')).toEqual([]);
+});
+
+test('a failing side effect does not fail its transaction', async () => {
+  const result = await server.context.transaction(async (tx) => {
+    tx.afterCommit(() => Promise.reject(new Error('Deliberate failure')));
+    return 'committed';
+  });
+
+  expect(result).toBe('committed');
+});
+
+test('concurrent awards for one source pay once', async () => {
+  const { id, api } = await server.createReader();
+
+  await Promise.all(Array.from({ length: 20 }, () => awardReviewPoints(id, 'book')));
+
+  expect((await api.getAccount()).points).toBe(10);
+});
+
+test('lockUser prevents lost updates', async () => {
+  const { id, api } = await server.createReader();
+  const incrementPoints = () =>
+    server.context.transaction(async (tx) => {
+      const points = (await lockUser(tx, id)).points + 1;
+      await tx.db.updateTable('users').set({ points }).where('id', '=', id).execute();
+    });
+
+  await Promise.all(Array.from({ length: 50 }, incrementPoints));
+
+  expect((await api.getAccount()).points).toBe(50);
+});
