@@ -1,11 +1,13 @@
 import { accountEndpoints } from './accounts/contract';
 import { authEndpoints } from './auth/contract';
+import { reviewEndpoints } from './reviews/contract';
 import { systemEndpoints } from './system/contract';
 
 /** The whole HTTP API, by endpoint name. */
 export const contract = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...reviewEndpoints,
   ...systemEndpoints,
 };
 

@@ -2,11 +2,13 @@ import type { Contract } from '@reading-habit/core/contract';
 import { accountHandlers } from './accounts/handlers';
 import { authHandlers } from './auth/handlers';
 import type { Handlers } from './http/handler';
+import { reviewHandlers } from './reviews/handlers';
 import { systemHandlers } from './system/handlers';
 
 /** An endpoint with no handler is a type error here. */
 export const handlers: Handlers<Contract> = {
   ...accountHandlers,
   ...authHandlers,
+  ...reviewHandlers,
   ...systemHandlers,
 };

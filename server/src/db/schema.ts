@@ -2,10 +2,16 @@ import type { AccountTables } from '../accounts/tables';
 import type { AuthTables } from '../auth/tables';
 import type { BookTables } from '../books/tables';
 import type { JobTables } from '../jobs/tables';
+import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
 
 /**
  * Every table. Columns use only types that both engines bind alike: booleans are 0 or 1,
  * timestamps are epoch milliseconds in a bigint, local dates are text, and arrays are JSON text.
  */
-export type Schema = AccountTables & AuthTables & BookTables & JobTables & RewardTables;
+export type Schema = AccountTables &
+  AuthTables &
+  BookTables &
+  JobTables &
+  ReviewTables &
+  RewardTables;

@@ -1,0 +1,74 @@
+import type { Page, PageInput } from '@reading-habit/core/paging';
+import type { Review } from '@reading-habit/core/reviews/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
+import type { Db } from '../db/database';
+import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { prepareQuery } from '../db/preparedQuery';
+import type { Schema } from '../db/schema';
+import { isVisibleTo, type ViewerParams } from '../visibility/filter';
+import type { ReviewRow } from './tables';
+
+/** A reader has at most one review of a book. */
+export interface ReviewKey {
+  userId: string;
+  bookId: string;
+}
+
+type BookViewerParams = ViewerParams & { bookId: string };
+
+/** The base of every query that returns reviews to a client. */
+export function selectVisibleReviews(
+  db: Db,
+  params: ViewerParams,
+): SelectQueryBuilder<Schema, 'reviews', ReviewRow & AuthorRow> {
+  return db
+    .selectFrom('reviews')
+    .leftJoin('users', 'users.id', 'reviews.userId')
+    .selectAll('reviews')
+    .select(AUTHOR_COLUMNS)
+    .where('reviews.deletedAt', 'is', null)
+    .where(isVisibleTo('reviews', params));
+}
+
+export function toReview(row: ReviewRow & AuthorRow): Review {
+  return {
+    id: row.id,
+    bookId: row.bookId,
+    text: row.text,
+    rating: row.rating,
+    hidden: row.hidden === 1,
+    createdAt: row.createdAt,
+    author: toAuthor(row),
+  };
+}
+
+const selectReviewPage = prepareQuery((db, params: BookViewerParams & PageParams) =>
+  selectVisibleReviews(db, params)
+    .where('reviews.bookId', '=', params.bookId)
+    .where(isOlderThanCursor('reviews.createdAt', 'reviews.id', params))
+    .orderBy('reviews.createdAt', 'desc')
+    .orderBy('reviews.id', 'desc')
+    .limit(params.rowLimit),
+);
+
+const selectOwnReview = prepareQuery((db, key: ReviewKey) =>
+  selectVisibleReviews(db, { viewerId: key.userId })
+    .where('reviews.userId', '=', key.userId)
+    .where('reviews.bookId', '=', key.bookId),
+);
+
+export async function listBookReviews(
+  db: Db,
+  params: BookViewerParams,
+  pageInput: PageInput,
+): Promise<Page<Review>> {
+  const rows = await selectReviewPage(db, { ...params, ...toPageParams(pageInput) });
+  return toPage(rows, pageInput, toReview);
+}
+
+/** Returns the review as its author sees it. */
+export async function findOwnReview(db: Db, key: ReviewKey): Promise<Review | null> {
+  const [row] = await selectOwnReview(db, key);
+  return row ? toReview(row) : null;
+}

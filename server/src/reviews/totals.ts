@@ -1,0 +1,68 @@
+import type { ReviewStats } from '@reading-habit/core/reviews/contract';
+import { calculateAverageRating } from '@reading-habit/core/reviews/rules';
+import type { Db } from '../db/database';
+import { prepareQuery } from '../db/preparedQuery';
+import type { Transaction } from '../transaction';
+import { isPublic } from '../visibility/filter';
+import type { ReviewRow, ReviewTables, ReviewTotals } from './tables';
+
+const ZERO_TOTALS: ReviewTotals = { reviewCount: 0, ratingCount: 0, ratingSum: 0 };
+
+const selectTotals = prepareQuery((db, params: { bookId: string }) =>
+  db.selectFrom('reviewTotals').selectAll().where('bookId', '=', params.bookId),
+);
+
+const incrementTotals = prepareQuery((db, delta: ReviewTables['reviewTotals']) =>
+  db
+    .insertInto('reviewTotals')
+    .values({
+      bookId: delta.bookId,
+      reviewCount: delta.reviewCount,
+      ratingCount: delta.ratingCount,
+      ratingSum: delta.ratingSum,
+    })
+    .onConflict((conflict) =>
+      conflict.column('bookId').doUpdateSet((eb) => ({
+        reviewCount: eb('reviewTotals.reviewCount', '+', delta.reviewCount),
+        ratingCount: eb('reviewTotals.ratingCount', '+', delta.ratingCount),
+        ratingSum: eb('reviewTotals.ratingSum', '+', delta.ratingSum),
+      })),
+    )
+    .returningAll(),
+);
+
+export function isPublicReview(review: ReviewRow): boolean {
+  return review.deletedAt === null && isPublic(review);
+}
+
+function getContribution(review: ReviewRow | undefined): ReviewTotals {
+  if (!review || !isPublicReview(review)) return ZERO_TOTALS;
+  if (review.rating === null) return { ...ZERO_TOTALS, reviewCount: 1 };
+  return { reviewCount: 1, ratingCount: 1, ratingSum: review.rating };
+}
+
+function toReviewStats({ reviewCount, ratingCount, ratingSum }: ReviewTotals): ReviewStats {
+  return { reviewCount, averageRating: calculateAverageRating(ratingSum, ratingCount) };
+}
+
+export async function getReviewStats(db: Db, bookId: string): Promise<ReviewStats> {
+  const [totals = ZERO_TOTALS] = await selectTotals(db, { bookId });
+  return toReviewStats(totals);
+}
+
+/** Applies the difference between two versions of a review, and returns the book's new stats. */
+export async function updateReviewTotals(
+  tx: Transaction,
+  previous: ReviewRow | undefined,
+  current: ReviewRow,
+): Promise<ReviewStats> {
+  const removed = getContribution(previous);
+  const added = getContribution(current);
+  const [totals = ZERO_TOTALS] = await incrementTotals(tx.db, {
+    bookId: current.bookId,
+    reviewCount: added.reviewCount - removed.reviewCount,
+    ratingCount: added.ratingCount - removed.ratingCount,
+    ratingSum: added.ratingSum - removed.ratingSum,
+  });
+  return toReviewStats(totals);
+}
