@@ -1,0 +1,95 @@
+import type { Review } from '@reading-habit/core/reviews/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useApiMutation } from '../../services/useApiMutation';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { useConfirm } from '../../ui/confirm';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
+import { StarRating } from '../../ui/StarRating';
+import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
+import { spacing } from '../../ui/tokens';
+import { messages } from './messages';
+import { removeCachedReview } from './reviewCache';
+import { ReviewSheet } from './ReviewSheet';
+import { useOwnReview } from './useOwnReview';
+
+/** Shows, writes, edits and deletes the reader's own review of a catalogue book. */
+export function OwnReviewCard({ bookId }: { bookId: string }): ReactElement {
+  const { review, isLoading } = useOwnReview(bookId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
+  return (
+    <>
+      {review ? (
+        <SavedReviewCard review={review} onEdit={openSheet} />
+      ) : (
+        <Button
+          variant="quiet"
+          icon={PenLine}
+          label={messages.write}
+          loading={isLoading}
+          onPress={openSheet}
+        />
+      )}
+      {isSheetOpen && (
+        <ReviewSheet bookId={bookId} review={review} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function SavedReviewCard({ review, onEdit }: { review: Review; onEdit: () => void }): ReactElement {
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+  const deleteReview = useApiMutation('deleteReview', {
+    invalidates: ['getBook', 'getOwnReview'],
+    onSuccess() {
+      removeCachedReview(queryClient, review);
+      showToast(messages.deleted);
+    },
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({ ...messages.deleteConfirmation, destructive: true });
+    if (isConfirmed) deleteReview.mutate({ bookId: review.bookId });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.header}>
+        <Row wrap style={styles.title}>
+          <Text variant="overline" color="muted">
+            {messages.ownReview}
+          </Text>
+          {review.rating !== null && <StarRating value={review.rating} />}
+        </Row>
+        <IconButton icon={PenLine} size={18} color="muted" label={messages.edit} onPress={onEdit} />
+        <IconButton
+          icon={Trash}
+          size={18}
+          color="muted"
+          label={messages.delete}
+          disabled={deleteReview.isPending}
+          onPress={confirmDeletion}
+        />
+      </Row>
+      <Text variant="prose">{review.text}</Text>
+      {review.hidden && <Banner tone="accent" icon={EyeOff} message={messages.hidden} />}
+    </Card>
+  );
+}
+
+// The negative margins align the icons, not their larger touch targets, with the card's padding.
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  header: { gap: 0, marginVertical: -spacing.md, marginRight: -spacing.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { formatCount } from '../../ui/format';
+
+export const messages = {
+  sectionTitle: 'One-line reviews',
+  reviewCount: (count: number): string => formatCount(count, 'review'),
+  live: 'live',
+  noReviews: 'No reviews yet',
+  noReviewsHint: 'Read it? Be the first to sum it up in one line.',
+  noOtherReviews: 'Yours is the first',
+  noOtherReviewsHint: 'Other readers’ reviews appear here as they write them.',
+  offline: 'Live reviews need a connection',
+  write: 'Write a review',
+  ownReview: 'Your review',
+  edit: 'Edit review',
+  delete: 'Delete review',
+  deleteConfirmation: {
+    title: 'Delete your review?',
+    message: 'It disappears for everyone. You keep the points it earned.',
+    confirmLabel: 'Delete',
+  },
+  deleted: 'Review deleted',
+  hidden: 'This review is hidden after being reported. Only you can see it, even if you edit it.',
+  textLabel: 'Your review in one line',
+  textPlaceholder: 'What stayed with you?',
+  textHint: 'Everyone can read it.',
+  ratingLabel: 'Rating (optional)',
+  replacesReview: (text: string): string => `Saving replaces your earlier review: “${text}”`,
+  save: 'Save review',
+  signInToSave: 'Sign in to save',
+  saved: 'Review saved',
+  discard: { title: 'Discard your changes?', confirmLabel: 'Discard' },
+  saveOffline: 'You’re offline. Saving a review needs a connection.',
+};

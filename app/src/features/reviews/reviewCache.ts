@@ -1,0 +1,33 @@
+import type { ApiOutput } from '@reading-habit/core/client';
+import type { Page } from '@reading-habit/core/paging';
+import type { Review } from '@reading-habit/core/reviews/contract';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { getListCache } from '../../services/listCache';
+import { createQueryFilter } from '../../services/queryKeys';
+import { upsertInOrder } from './reviewPages';
+
+export function cacheListedReview(queryClient: QueryClient, review: Review): void {
+  queryClient.setQueriesData<InfiniteData<Page<Review>>>(
+    createQueryFilter('listReviews', { bookId: review.bookId }),
+    (data) => data && { ...data, pages: upsertInOrder(data.pages, review) },
+  );
+}
+
+export function cacheOwnReview(queryClient: QueryClient, review: Review): void {
+  cacheListedReview(queryClient, review);
+  queryClient.setQueriesData<ApiOutput<'getOwnReview'>>(
+    createQueryFilter('getOwnReview', { bookId: review.bookId }),
+    { review },
+  );
+}
+
+export function removeCachedReview(
+  queryClient: QueryClient,
+  { id, bookId }: Pick<Review, 'id' | 'bookId'>,
+): void {
+  getListCache(queryClient, 'listReviews', { bookId }).removeItem(id);
+  queryClient.setQueriesData<ApiOutput<'getOwnReview'>>(
+    createQueryFilter('getOwnReview', { bookId }),
+    (data) => (data?.review?.id === id ? { review: null } : undefined),
+  );
+}

@@ -1,0 +1,68 @@
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import Check from 'lucide-react-native/icons/check';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { EmptyState } from '../../ui/EmptyState';
+import { Sheet } from '../../ui/Sheet';
+import { Tag } from '../../ui/Tag';
+import { BookRow } from '../books/BookRow';
+import { BookSearchField } from './BookSearchField';
+import { messages } from './messages';
+import { SearchResults } from './SearchResults';
+import { useSearchQuery } from './useSearchQuery';
+
+interface BookPickerProps {
+  /** Books that are marked as added and cannot be picked again. */
+  excludedBookIds?: readonly string[];
+  onPick: (book: BookSummary) => void;
+  /** Also called after `onPick`. */
+  onClose: () => void;
+}
+
+interface BookPickerSheetProps extends BookPickerProps {
+  visible: boolean;
+  title?: string;
+}
+
+export function BookPickerSheet({
+  visible,
+  title = messages.pickerTitle,
+  ...pickerProps
+}: BookPickerSheetProps): ReactElement {
+  return (
+    <Sheet visible={visible} title={title} scroll={false} onClose={pickerProps.onClose}>
+      <BookPicker {...pickerProps} />
+    </Sheet>
+  );
+}
+
+function BookPicker({ excludedBookIds = [], onPick, onClose }: BookPickerProps): ReactElement {
+  const [text, setText] = useState('');
+  const query = useSearchQuery(text);
+
+  function renderBook(book: BookSummary): ReactElement {
+    const isExcluded = excludedBookIds.includes(book.id);
+    return (
+      <BookRow
+        book={book}
+        disabled={isExcluded}
+        trailing={isExcluded && <Tag icon={Check} label={messages.alreadyAdded} />}
+        onPress={() => {
+          onPick(book);
+          onClose();
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <BookSearchField autoFocus value={text} onChangeText={setText} />
+      {query ? (
+        <SearchResults query={query} renderBook={renderBook} />
+      ) : (
+        <EmptyState icon={Search} title={messages.promptTitle} message={messages.promptHint} />
+      )}
+    </>
+  );
+}

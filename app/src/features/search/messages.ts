@@ -1,0 +1,20 @@
+export const messages = {
+  title: 'Search',
+  fieldLabel: 'Search books',
+  fieldPlaceholder: 'Title, author or ISBN',
+  offline: 'Search needs a connection',
+  busy: 'Search busy, try shortly',
+  noResults: 'No books found',
+  noResultsHint: 'Check the spelling, or try the ISBN from the back cover.',
+  recentSearches: 'Recent searches',
+  clearHistory: 'Clear all',
+  clearHistoryConfirmation: {
+    title: 'Clear your recent searches?',
+    confirmLabel: 'Clear searches',
+  },
+  removeFromHistory: (query: string): string => `Remove “${query}” from recent searches`,
+  pickerTitle: 'Choose a book',
+  promptTitle: 'Which book?',
+  promptHint: 'Type part of a title, an author’s name or an ISBN.',
+  alreadyAdded: 'Added',
+};
