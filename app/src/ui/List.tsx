@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from './Banner';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ErrorState } from './ErrorState';
+import { SCROLL_REGION_PROPS } from './keyboardAccess';
 import { messages } from './messages';
 import { SkeletonRows } from './Skeleton';
 import { useTheme } from './theme';
@@ -67,6 +68,7 @@ export function List<Item>({
 }: ListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
+  const [isPastFirstItem, setIsPastFirstItem] = useState(false);
   const hasItems = items.length > 0;
   const canLoadMore = hasMore && !isLoadingMore && !state.isError && !state.isOffline;
   const cellStyle = [styles.cell, { paddingBottom: gap === 'none' ? 0 : spacing[gap] }];
@@ -114,9 +116,13 @@ export function List<Item>({
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         // A reader at the top sees new items arrive; one further down keeps their position.
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
+        maintainVisibleContentPosition={{ disabled: !isPastFirstItem }}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setIsPastFirstItem((viewableItems[0]?.index ?? 0) > 0)
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        {...SCROLL_REGION_PROPS}
       />
     </View>
   );

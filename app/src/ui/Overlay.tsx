@@ -1,13 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-
-interface OverlayProps {
-  label: string;
-  /** Called on Escape, Android's back button and VoiceOver's escape gesture. */
-  onRequestClose: () => void;
-  children: ReactNode;
-}
+import type { OverlayProps } from './overlayProps';
 
 /**
  * A modal layer over the whole window. Overlays stack in the order in which they mount.

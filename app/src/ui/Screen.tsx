@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -8,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDocumentTitle } from '../navigation/useDocumentTitle';
 import { contentStyles } from './contentStyles';
+import { SCROLL_REGION_PROPS } from './keyboardAccess';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createStyles } from './theme';
 import { layout, spacing } from './tokens';
@@ -36,6 +38,7 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
@@ -52,6 +55,7 @@ export function Screen({
       role="main"
       style={[
         styles.screen,
+        !isFocused && styles.unfocused,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
@@ -66,6 +70,7 @@ export function Screen({
           refreshControl={refreshControl}
           style={styles.fill}
           contentContainerStyle={styles.scrollContainer}
+          {...SCROLL_REGION_PROPS}
         >
           <View
             style={[
@@ -114,6 +119,8 @@ export function Screen({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  // In the browser an inactive tab stays in the page, where the Tab key would still reach it.
+  unfocused: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
   fill: { flex: 1 },
   scrollContainer: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },

@@ -1,6 +1,6 @@
+import { countCharacters } from '@reading-habit/core/schemas';
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { Field, type FieldProps } from './Field';
 import { formatNumber } from './format';
 import { useInputStyles } from './inputStyles';
@@ -50,7 +50,7 @@ export function TextField({
 }
 
 function CharacterCounter({ text, limit }: { text: string; limit: number }): ReactElement {
-  const count = countGraphemes(text);
+  const count = countCharacters(text);
   return (
     <Text variant="caption" color={count > limit ? 'danger' : 'muted'}>
       {`${formatNumber(count)}/${formatNumber(limit)}`}

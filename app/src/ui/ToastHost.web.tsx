@@ -1,5 +1,6 @@
 import { Toaster } from 'burnt/web';
 import type { ReactElement } from 'react';
+import { createPortal } from 'react-dom';
 import { useTheme } from './theme';
 
 export function ToastHost(): ReactElement {
@@ -14,5 +15,6 @@ export function ToastHost(): ReactElement {
     // A toast has no action, so it must not block the header's buttons under it.
     pointerEvents: 'none',
   } as const;
-  return <Toaster position="top-center" toastOptions={{ style }} />;
+  // Sheets are children of the body, so a toast inside the app's root would be under them.
+  return createPortal(<Toaster position="top-center" toastOptions={{ style }} />, document.body);
 }

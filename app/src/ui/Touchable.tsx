@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { getSpaceKeyProps } from './keyboardAccess';
 import { createStyles } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -25,6 +26,7 @@ export function Touchable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...getSpaceKeyProps(role)}
       {...props}
     />
   );

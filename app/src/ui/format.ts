@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@reading-habit/core/dates';
 import { messages } from './messages';
 
 // Hermes has Intl.NumberFormat and Intl.DateTimeFormat, but no RelativeTimeFormat or PluralRules.
 const LOCALE = 'en-GB';
-const MINUTE_MS = 60_000;
 
 const numberFormat = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 1 });
 

@@ -13,7 +13,12 @@ export const messages = {
   loadMoreError: 'Couldn’t update this list',
   offlineTitle: 'You’re offline',
   offlineMessage: 'Check your connection, then try again.',
-  noRating: 'No rating',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
   stars: (count: number): string => (count === 1 ? '1 star' : `${count} stars`),
   rating: (value: number): string => `${value} out of 5 stars`,
   now: 'now',

@@ -1,0 +1,41 @@
+const path = require('node:path');
+
+/** Name prefixes of the packages that ship ES modules, JSX or Flow. */
+const TRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@shopify/flash-list',
+  'burnt',
+  'lucide-react-native',
+  'mobx',
+  'standard-navigation',
+  'uuid',
+];
+
+/** Returns a project that runs every test in test/native under jest-expo's `platform` preset. */
+function createPlatformProject(platform) {
+  const babelTransform = [
+    'babel-jest',
+    {
+      configFile: path.join(__dirname, 'babel.config.js'),
+      caller: { name: 'metro', bundler: 'jest', platform },
+    },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: path.dirname(__dirname),
+    roots: ['<rootDir>/app/src', '<rootDir>/test/native'],
+    testMatch: ['<rootDir>/test/native/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+  };
+}
+
+module.exports = { testTimeout: 60_000, projects: ['ios', 'android'].map(createPlatformProject) };

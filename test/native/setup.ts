@@ -1,0 +1,29 @@
+// Imported first because it registers a Reanimated mock, which the one below must replace.
+import 'expo-router/testing-library';
+
+// react-native-sortables needs the real Reanimated, which runs on its JavaScript implementation.
+jest.doMock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('burnt', () => ({ toast: jest.fn() }));
+
+// FlashList's own jestSetup replaces the component with an export that version 2.0 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const windowLayout = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => windowLayout,
+    measureFirstChildLayout: () => windowLayout,
+    measureItemLayout: () => ({ ...windowLayout, height: 100 }),
+  };
+});
+
+// On Android the picker looks up its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
