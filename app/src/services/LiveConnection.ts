@@ -17,6 +17,8 @@ export interface TopicListener {
   onEvent(event: LiveEvent): void;
   /** Called each time the subscription starts. Earlier events were missed, so refetch here. */
   onSubscribed?(): void;
+  /** Called when the socket closes. No event arrives until the next `onSubscribed`. */
+  onDisconnected?(): void;
 }
 
 interface Credentials {
@@ -86,6 +88,9 @@ export class LiveConnection {
     this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
     this.socket.close();
     this.socket = null;
+    for (const listeners of this.listenersByTopic.values()) {
+      for (const listener of listeners) listener.onDisconnected?.();
+    }
   }
 
   private scheduleReconnect(): void {

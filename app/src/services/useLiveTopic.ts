@@ -1,11 +1,18 @@
 import type { Topic } from '@reading-habit/core/live/contract';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useBackend } from './hooks';
 import type { TopicListener } from './LiveConnection';
 
-/** Subscribes while the component is mounted. A null `topic` subscribes to nothing. */
-export function useLiveTopic(topic: Topic | null, listener: TopicListener): void {
+/**
+ * Subscribes while the component is mounted. A null `topic` subscribes to nothing.
+ * Returns true while the subscription is confirmed and its socket is open.
+ */
+export function useLiveTopic(
+  topic: Topic | null,
+  listener: Omit<TopicListener, 'onDisconnected'>,
+): boolean {
   const { live } = useBackend();
+  const [isSubscribed, setIsSubscribed] = useState(false);
   const listenerRef = useRef(listener);
   useEffect(() => {
     listenerRef.current = listener;
@@ -13,9 +20,19 @@ export function useLiveTopic(topic: Topic | null, listener: TopicListener): void
 
   useEffect(() => {
     if (!topic) return undefined;
-    return live.subscribe(topic, {
+    const unsubscribe = live.subscribe(topic, {
       onEvent: (event) => listenerRef.current.onEvent(event),
-      onSubscribed: () => listenerRef.current.onSubscribed?.(),
+      onSubscribed() {
+        setIsSubscribed(true);
+        listenerRef.current.onSubscribed?.();
+      },
+      onDisconnected: () => setIsSubscribed(false),
     });
+    return () => {
+      unsubscribe();
+      setIsSubscribed(false);
+    };
   }, [live, topic]);
+
+  return isSubscribed;
 }
