@@ -1,10 +1,11 @@
 import { OperatorError } from '@reading-habit/server/settings';
+import { catalogueCommand } from './commands/catalogue';
 import type { AdminCommand } from './commands/command';
 import { jobsCommand } from './commands/jobs';
 import { roleCommand } from './commands/role';
 import { runEntryPoint } from './process';
 
-const commands: AdminCommand[] = [roleCommand, jobsCommand];
+const commands: AdminCommand[] = [roleCommand, catalogueCommand, jobsCommand];
 
 runEntryPoint(async (environment) => {
   const [commandName, ...args] = process.argv.slice(2);

@@ -1,5 +1,6 @@
 import { accountEndpoints } from './accounts/contract';
 import { authEndpoints } from './auth/contract';
+import { bookEndpoints } from './books/contract';
 import { reviewEndpoints } from './reviews/contract';
 import { systemEndpoints } from './system/contract';
 
@@ -7,6 +8,7 @@ import { systemEndpoints } from './system/contract';
 export const contract = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...bookEndpoints,
   ...reviewEndpoints,
   ...systemEndpoints,
 };

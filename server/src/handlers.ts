@@ -1,6 +1,7 @@
 import type { Contract } from '@reading-habit/core/contract';
 import { accountHandlers } from './accounts/handlers';
 import { authHandlers } from './auth/handlers';
+import { bookHandlers } from './books/handlers';
 import type { Handlers } from './http/handler';
 import { reviewHandlers } from './reviews/handlers';
 import { systemHandlers } from './system/handlers';
@@ -9,6 +10,7 @@ import { systemHandlers } from './system/handlers';
 export const handlers: Handlers<Contract> = {
   ...accountHandlers,
   ...authHandlers,
+  ...bookHandlers,
   ...reviewHandlers,
   ...systemHandlers,
 };

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { LIVE_PATH } from '@reading-habit/core/live/contract';
+import { loadConfiguredCatalogue } from './catalogue/loadFile';
 import type { Config } from './config';
 import { openContext, type Context } from './context';
 import { createHttpApp, type WebApp } from './http/app';
@@ -23,6 +24,12 @@ export async function startServer(
   webApp?: WebApp,
 ): Promise<RunningServer> {
   const context = await openContext(config, ports);
+  try {
+    await loadConfiguredCatalogue(context);
+  } catch (error) {
+    await context.close();
+    throw error;
+  }
 
   const httpServer = createServer(createHttpApp(context, webApp));
   try {

@@ -1,4 +1,4 @@
-import type { BookSummary } from '@reading-habit/core/books/contract';
+import type { Book, BookSummary } from '@reading-habit/core/books/contract';
 import { createNotFoundError } from '@reading-habit/core/errors';
 import type { Db } from '../db/database';
 import type { BookRow } from './tables';
@@ -32,6 +32,10 @@ export function toBookSummary(row: BookSummaryRow): BookSummary {
     subjects: JSON.parse(row.subjects) as string[],
     series: row.seriesName ? { name: row.seriesName, position: row.seriesPosition } : null,
   };
+}
+
+export function toBook(row: BookSummaryRow & Pick<BookRow, 'description'>): Book {
+  return { ...toBookSummary(row), description: row.description };
 }
 
 /** Returns, by id, the catalogue books among `bookIds` and the private ones that `viewerId` owns. */

@@ -1,6 +1,7 @@
 import type { AccountTables } from '../accounts/tables';
 import type { AuthTables } from '../auth/tables';
 import type { BookTables } from '../books/tables';
+import type { CatalogueTables } from '../catalogue/tables';
 import type { JobTables } from '../jobs/tables';
 import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
@@ -12,6 +13,7 @@ import type { RewardTables } from '../rewards/tables';
 export type Schema = AccountTables &
   AuthTables &
   BookTables &
+  CatalogueTables &
   JobTables &
   ReviewTables &
   RewardTables;

@@ -1,0 +1,154 @@
+import { isDeepStrictEqual } from 'node:util';
+import { matchBooks } from '../books/matching';
+import type { BookRow } from '../books/tables';
+import { queryInChunks } from '../db/chunks';
+import type { Db } from '../db/database';
+import type { Transaction } from '../transaction';
+import { createBook, mergeIntoBook, updateBook } from './mergeRules';
+import { listIsbns, type CatalogueRecord } from './record';
+import { findBookRows, lockCatalogue, toCatalogueBook, writeBooks, type BookWrite } from './store';
+
+export type Outcome = 'added' | 'updated' | 'merged' | 'unchanged' | 'rejected';
+
+export interface RecordResult {
+  recordId: string;
+  outcome: Outcome;
+}
+
+/** A record and the stored book that it describes, if there is one. */
+interface ResolvedRecord {
+  record: CatalogueRecord;
+  row: BookRow | undefined;
+}
+
+/** Finds each record's book by its id, or by the merge of an earlier load. */
+async function resolveById(db: Db, records: CatalogueRecord[]): Promise<ResolvedRecord[]> {
+  const recordIds = records.map((record) => record.id);
+  const merges = await queryInChunks(recordIds, (chunk) =>
+    db.selectFrom('mergedRecords').selectAll().where('recordId', 'in', chunk).execute(),
+  );
+  const mergedBookIds = new Map(merges.map((merge) => [merge.recordId, merge.bookId]));
+  const getBookId = (recordId: string): string => mergedBookIds.get(recordId) ?? recordId;
+  const rows = await findBookRows(db, recordIds.map(getBookId));
+  return records.map((record) => ({ record, row: rows.get(getBookId(record.id)) }));
+}
+
+/** Returns, for each record, the id of the book of another source that it matches. */
+async function findMatchingIds(
+  db: Db,
+  sourceKey: string,
+  records: CatalogueRecord[],
+): Promise<(string | undefined)[]> {
+  const references = records.map((record) => ({ ...record, isbns: listIsbns(record) }));
+  const matches = await matchBooks(db, references, { excludedSourceKey: sourceKey });
+  return matches.map((book) => book?.id);
+}
+
+function planWrite({ record, row }: ResolvedRecord): { outcome: Outcome; write?: BookWrite } {
+  if (!row) return { outcome: 'added', write: { book: createBook(record), previousRow: row } };
+  if (row.ownerId !== null) return { outcome: 'rejected' };
+  const storedBook = toCatalogueBook(row);
+  const isOwnRecord = row.id === record.id;
+  const book = isOwnRecord ? updateBook(storedBook, record) : mergeIntoBook(storedBook, record);
+  if (isDeepStrictEqual(book, storedBook)) return { outcome: 'unchanged' };
+  return { outcome: isOwnRecord ? 'updated' : 'merged', write: { book, previousRow: row } };
+}
+
+async function applyRecords(
+  tx: Transaction,
+  sourceKey: string,
+  resolvedRecords: ResolvedRecord[],
+): Promise<RecordResult[]> {
+  const plans = resolvedRecords.map((resolved) => ({ ...resolved, ...planWrite(resolved) }));
+  await writeBooks(
+    tx,
+    plans.flatMap((plan) => plan.write ?? []),
+    sourceKey,
+  );
+  const unchangedIds = plans.flatMap(({ outcome, row }) =>
+    outcome === 'unchanged' && row && row.sourceKey !== sourceKey ? row.id : [],
+  );
+  await queryInChunks(unchangedIds, (chunk) =>
+    tx.db.updateTable('books').set({ sourceKey }).where('id', 'in', chunk).execute(),
+  );
+  return plans.map(({ record, outcome }) => ({ recordId: record.id, outcome }));
+}
+
+/** Loads records with distinct ids, but defers the new ones that match another source's book. */
+export async function loadBatch(
+  tx: Transaction,
+  sourceKey: string,
+  records: CatalogueRecord[],
+): Promise<RecordResult[]> {
+  await lockCatalogue(tx);
+  const resolvedRecords = await resolveById(tx.db, records);
+  const newRecords = resolvedRecords.flatMap(({ record, row }) => (row ? [] : record));
+  const matchingIds = await findMatchingIds(tx.db, sourceKey, newRecords);
+  const deferredRecords = new Set(newRecords.filter((_, index) => matchingIds[index]));
+
+  await queryInChunks([...deferredRecords], (chunk) =>
+    tx.db
+      .insertInto('deferredRecords')
+      .values(
+        chunk.map((record) => ({ sourceKey, recordId: record.id, record: JSON.stringify(record) })),
+      )
+      .onConflict((conflict) =>
+        conflict
+          .columns(['sourceKey', 'recordId'])
+          .doUpdateSet((eb) => ({ record: eb.ref('excluded.record') })),
+      )
+      .execute(),
+  );
+  const immediateRecords = resolvedRecords.filter(({ record }) => !deferredRecords.has(record));
+  return applyRecords(tx, sourceKey, immediateRecords);
+}
+
+async function takeDeferredRecords(
+  db: Db,
+  sourceKey: string,
+  limit: number,
+): Promise<CatalogueRecord[]> {
+  const recordIds = db
+    .selectFrom('deferredRecords')
+    .select('recordId')
+    .where('sourceKey', '=', sourceKey)
+    .orderBy('recordId')
+    .limit(limit);
+  const rows = await db
+    .deleteFrom('deferredRecords')
+    .where('sourceKey', '=', sourceKey)
+    .where('recordId', 'in', recordIds)
+    .returning('record')
+    .execute();
+  return rows
+    .map((row) => JSON.parse(row.record) as CatalogueRecord)
+    .sort((first, second) => second.popularity - first.popularity);
+}
+
+/** Merges up to `limit` deferred records. Returns no results once none is left. */
+export async function loadDeferredBatch(
+  tx: Transaction,
+  sourceKey: string,
+  limit: number,
+): Promise<RecordResult[]> {
+  await lockCatalogue(tx);
+  const records = await takeDeferredRecords(tx.db, sourceKey, limit);
+  const matchingIds = await findMatchingIds(tx.db, sourceKey, records);
+  const unclaimedRows = await findBookRows(
+    tx.db,
+    matchingIds.flatMap((bookId) => bookId ?? []),
+  );
+
+  const resolvedRecords = await resolveById(tx.db, records);
+  const merges: { recordId: string; bookId: string }[] = [];
+  for (const [index, resolved] of resolvedRecords.entries()) {
+    const row = unclaimedRows.get(matchingIds[index] ?? '');
+    if (resolved.row || !row) continue;
+    // Two records of one source are different books, so a book accepts only the first.
+    unclaimedRows.delete(row.id);
+    resolved.row = row;
+    merges.push({ recordId: resolved.record.id, bookId: row.id });
+  }
+  await queryInChunks(merges, (chunk) => tx.db.insertInto('mergedRecords').values(chunk).execute());
+  return applyRecords(tx, sourceKey, resolvedRecords);
+}
