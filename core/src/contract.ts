@@ -1,6 +1,7 @@
 import { accountEndpoints } from './accounts/contract';
 import { authEndpoints } from './auth/contract';
 import { bookEndpoints } from './books/contract';
+import { logEndpoints } from './log/contract';
 import { reviewEndpoints } from './reviews/contract';
 import { systemEndpoints } from './system/contract';
 
@@ -9,6 +10,7 @@ export const contract = {
   ...accountEndpoints,
   ...authEndpoints,
   ...bookEndpoints,
+  ...logEndpoints,
   ...reviewEndpoints,
   ...systemEndpoints,
 };

@@ -2,6 +2,7 @@
 export const ERROR_STATUS = {
   invalid_input: 400,
   invalid_code: 400,
+  future_date: 400,
   unauthorized: 401,
   forbidden: 403,
   account_suspended: 403,

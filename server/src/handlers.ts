@@ -3,6 +3,7 @@ import { accountHandlers } from './accounts/handlers';
 import { authHandlers } from './auth/handlers';
 import { bookHandlers } from './books/handlers';
 import type { Handlers } from './http/handler';
+import { logHandlers } from './log/handlers';
 import { reviewHandlers } from './reviews/handlers';
 import { systemHandlers } from './system/handlers';
 
@@ -11,6 +12,7 @@ export const handlers: Handlers<Contract> = {
   ...accountHandlers,
   ...authHandlers,
   ...bookHandlers,
+  ...logHandlers,
   ...reviewHandlers,
   ...systemHandlers,
 };

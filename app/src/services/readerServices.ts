@@ -1,6 +1,7 @@
 import type { Account } from '@reading-habit/core/accounts/contract';
 import type { Topic } from '@reading-habit/core/live/contract';
 import { AccountStore } from '../features/accounts/AccountStore';
+import { LogStore } from '../features/log/LogStore';
 import type { Backend } from './backend';
 import type { ConnectivityStore } from './ConnectivityStore';
 import type { DeviceClock } from './device';
@@ -16,6 +17,7 @@ export interface StoreDependencies extends Backend {
 /** The stores of one signed-in reader. They are created on sign-in and disposed on sign-out. */
 export interface ReaderServices {
   accountStore: AccountStore;
+  logStore: LogStore;
   dispose(): void;
 }
 
@@ -24,11 +26,14 @@ export async function openReaderServices(
   dependencies: StoreDependencies,
   account: Account,
 ): Promise<ReaderServices> {
+  const logStore = await LogStore.open(dependencies, account.createdAt);
   const accountStore = new AccountStore(dependencies, account);
   return {
     accountStore,
+    logStore,
     dispose() {
       accountStore.dispose();
+      logStore.dispose();
     },
   };
 }

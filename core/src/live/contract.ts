@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { ErrorBody } from '../errors';
 import { MAX_ID_LENGTH } from '../limits';
+import type { LogEvent } from '../log/contract';
 import type { ReviewEvent } from '../reviews/contract';
 import type { RewardEvent } from '../rewards/contract';
 
@@ -17,7 +18,7 @@ export const LIVE_LIMITS = {
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** Every event that the server publishes. */
-export type LiveEvent = ReviewEvent | RewardEvent;
+export type LiveEvent = LogEvent | ReviewEvent | RewardEvent;
 
 /** Who may subscribe to each kind of topic. A socket joins its own `user` topic on authentication. */
 export const TOPIC_ACCESS = {

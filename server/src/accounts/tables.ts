@@ -15,6 +15,8 @@ export interface AccountTables {
     timeZone: Generated<string>;
     /** The sum of the user's `pointEvents`. */
     points: Generated<number>;
+    /** The highest version given to a row of the user's log. Only `LogWriter` raises it. */
+    logVersion: Generated<number>;
     createdAt: number;
     suspendedAt: number | null;
     deletionRequestedAt: number | null;

@@ -3,6 +3,7 @@ import type { AuthTables } from '../auth/tables';
 import type { BookTables } from '../books/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { JobTables } from '../jobs/tables';
+import type { LogTables } from '../log/tables';
 import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
 
@@ -15,5 +16,6 @@ export type Schema = AccountTables &
   BookTables &
   CatalogueTables &
   JobTables &
+  LogTables &
   ReviewTables &
   RewardTables;

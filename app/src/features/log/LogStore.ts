@@ -1,0 +1,238 @@
+import { bookSummarySchema, type BookSummary } from '@reading-habit/core/books/contract';
+import { toLocalDate, type LocalDate } from '@reading-habit/core/dates';
+import {
+  ENTRY_DEFAULTS,
+  SESSION_DEFAULTS,
+  type EntryStatus,
+  type LogEntry,
+  type ReadingSession,
+  type RowKind,
+} from '@reading-habit/core/log/rows';
+import {
+  getNextEntryId,
+  getPageCount,
+  isOpenRead,
+  isSessionEligible,
+} from '@reading-habit/core/log/rules';
+import {
+  getProgressFields,
+  getRescaledProgressFields,
+  getStatusFields,
+  type EntryFields,
+  type Progress,
+} from '@reading-habit/core/log/transitions';
+import { v4 as createUuid } from 'uuid';
+import * as v from 'valibot';
+import type { StoreDependencies } from '../../services/readerServices';
+import { LogView } from './LogView';
+import { LogReplica } from './sync/LogReplica';
+import type { Mutation } from './sync/RevisionedRecords';
+import { SyncScheduler, type SyncDependencies } from './sync/SyncScheduler';
+
+export type LogDependencies = SyncDependencies & Pick<StoreDependencies, 'storage' | 'clock'>;
+
+export interface SessionFields extends Pick<ReadingSession, 'date' | 'minutes' | 'pagesRead'> {
+  note?: string | null;
+}
+
+type UnstampedEntry = Omit<LogEntry, 'updatedAt'>;
+
+/**
+ * The reader's log. Every edit works offline, resolves once it is on disk and visible, and rejects,
+ * changing nothing, if the device cannot store it.
+ */
+export class LogStore extends LogView {
+  private readonly scheduler: SyncScheduler;
+
+  private constructor(
+    replica: LogReplica,
+    private readonly dependencies: LogDependencies,
+    private readonly accountCreatedAt: number,
+  ) {
+    super(replica);
+    this.scheduler = new SyncScheduler(replica, dependencies);
+    void this.syncNow();
+  }
+
+  /** Waits for the device's storage, never for the network. */
+  static async open(dependencies: LogDependencies, accountCreatedAt: number): Promise<LogStore> {
+    const replica = new LogReplica(dependencies.storage, dependencies.clock);
+    await replica.loadAll();
+    return new LogStore(replica, dependencies, accountCreatedAt);
+  }
+
+  /** The last request failed, and a retry is scheduled. */
+  get isSyncFailing(): boolean {
+    return this.scheduler.failureCount > 0;
+  }
+
+  getToday(): LocalDate {
+    return toLocalDate(this.replica.getTime(), this.dependencies.clock.getTimeZone());
+  }
+
+  /** Whether a session on `date`, recorded now, would earn points and challenge days. */
+  isDateEligible(date: LocalDate): boolean {
+    return this.getRecordingFields(date).isEligible;
+  }
+
+  /** Resolves once the log is up to date, or is offline, or a request fails. Never rejects. */
+  syncNow(): Promise<void> {
+    return this.scheduler.syncNow();
+  }
+
+  /** Starts the book's open entry, or else a new read. Returns the entry's id. */
+  startReading(book: BookSummary): Promise<string> {
+    return this.addBook(book, 'reading');
+  }
+
+  /** Gives `status` to the book's open entry, or else to a new one. Returns the entry's id. */
+  async addBook(book: BookSummary, status: EntryStatus): Promise<string> {
+    let entryId = '';
+    await this.commitEdit(() => {
+      const entry = this.listReads(book.id).find(isOpenRead) ?? this.createEntry(book.id);
+      entryId = entry.id;
+      // Parsing drops the other fields of a full book.
+      const summary = v.parse(bookSummarySchema, book);
+      return [this.replica.prepareBook(summary), ...this.prepareStatus(entry, status)];
+    });
+    return entryId;
+  }
+
+  setStatus(entryId: string, status: EntryStatus): Promise<void> {
+    return this.commitEdit(() => this.prepareStatus(this.requireEntry(entryId), status));
+  }
+
+  setProgress(entryId: string, progress: Progress): Promise<void> {
+    return this.updateEntry(entryId, (entry) =>
+      getProgressFields(progress, this.getPageCount(entry)),
+    );
+  }
+
+  /** Null returns to the catalogue's page count, and 0 means unknown. */
+  setPageCount(entryId: string, pageCount: number | null): Promise<void> {
+    return this.updateEntry(entryId, (entry) => ({
+      pageCount,
+      ...getRescaledProgressFields(entry, this.getPageCount({ ...entry, pageCount })),
+    }));
+  }
+
+  /** `getFields` receives the entry as it is after every earlier edit. */
+  updateEntry(entryId: string, getFields: (entry: LogEntry) => EntryFields): Promise<void> {
+    return this.commitEdit(() => {
+      const entry = this.requireEntry(entryId);
+      return this.prepareEntry({ ...entry, ...getFields(entry) });
+    });
+  }
+
+  /** Deletes the entry together with its sessions. */
+  removeEntry(entryId: string): Promise<void> {
+    return this.commitEdit(() => [
+      ...this.prepareEntry({ ...this.requireEntry(entryId), deleted: true }),
+      ...this.listSessions(entryId).flatMap((session) => this.prepareSessionDeletion(session)),
+    ]);
+  }
+
+  /** Saves the session and, if given, the entry's new `progress` atomically. Returns its id. */
+  async addSession(entryId: string, fields: SessionFields, progress?: Progress): Promise<string> {
+    const id = createUuid();
+    await this.commitEdit(() => {
+      const entry = this.requireEntry(entryId);
+      const session = { ...SESSION_DEFAULTS, ...fields, id, entryId, startId: entry.startId };
+      const mutations = this.prepareSession({
+        ...session,
+        ...this.getRecordingFields(fields.date),
+      });
+      if (!progress) return mutations;
+      const progressFields = getProgressFields(progress, this.getPageCount(entry));
+      return [...mutations, ...this.prepareEntry({ ...entry, ...progressFields })];
+    });
+    return id;
+  }
+
+  updateSession(sessionId: string, fields: Partial<SessionFields>): Promise<void> {
+    return this.commitEdit(() => {
+      const previous = this.requireSession(sessionId);
+      const session = { ...previous, ...fields };
+      if (session.date === previous.date) return this.prepareSession(session);
+      return this.prepareSession({ ...session, ...this.getRecordingFields(session.date) });
+    });
+  }
+
+  deleteSession(sessionId: string): Promise<void> {
+    return this.commitEdit(() => this.prepareSessionDeletion(this.requireSession(sessionId)));
+  }
+
+  discardRejectedRow(kind: RowKind, id: string): Promise<void> {
+    return this.replica.commit(() => [this.replica.tables[kind].rejected.prepareDelete(id)]);
+  }
+
+  dispose(): void {
+    this.scheduler.dispose();
+    this.replica.close();
+  }
+
+  private async commitEdit(prepare: () => Mutation[]): Promise<void> {
+    await this.replica.commit(prepare);
+    void this.syncNow();
+  }
+
+  private requireEntry(entryId: string): LogEntry {
+    const entry = this.getEntry(entryId);
+    if (!entry) throw new Error(`No log entry has id "${entryId}"`);
+    return entry;
+  }
+
+  private requireSession(sessionId: string): ReadingSession {
+    const session = this.replica.tables.sessions.peekRow(sessionId);
+    if (!session || session.deleted) throw new Error(`No reading session has id "${sessionId}"`);
+    return session;
+  }
+
+  private getPageCount(entry: LogEntry): number | null {
+    return getPageCount(entry, this.getBook(entry.bookId));
+  }
+
+  private getRecordingFields(
+    date: LocalDate,
+  ): Pick<ReadingSession, 'createdAt' | 'timeZone' | 'isEligible'> {
+    const createdAt = this.replica.getTime();
+    const timeZone = this.dependencies.clock.getTimeZone();
+    const isEligible = isSessionEligible({ date, createdAt, timeZone }, this.accountCreatedAt);
+    return { createdAt, timeZone, isEligible };
+  }
+
+  private createEntry(bookId: string): UnstampedEntry {
+    return {
+      ...ENTRY_DEFAULTS,
+      id: getNextEntryId(bookId, this.replica.tables.entries.listByParent(bookId)),
+      bookId,
+      startId: createUuid(),
+      status: 'want',
+      currentPage: 0,
+      percent: 0,
+      // A re-read is most likely of the same copy.
+      pageCount: this.getLatestEntry(bookId)?.pageCount ?? null,
+    };
+  }
+
+  private prepareStatus(entry: UnstampedEntry, status: EntryStatus): Mutation[] {
+    const isStart = entry.status === 'want' && status !== 'want';
+    return this.prepareEntry({
+      ...entry,
+      ...getStatusFields(entry, status, this.getToday()),
+      startId: isStart ? createUuid() : entry.startId,
+    });
+  }
+
+  private prepareEntry(entry: UnstampedEntry): Mutation[] {
+    return this.replica.tables.entries.prepareEdit(entry, this.replica.getTime());
+  }
+
+  private prepareSession(session: Omit<ReadingSession, 'updatedAt'>): Mutation[] {
+    return this.replica.tables.sessions.prepareEdit(session, this.replica.getTime());
+  }
+
+  private prepareSessionDeletion(session: ReadingSession): Mutation[] {
+    return this.prepareSession({ ...session, note: null, deleted: true });
+  }
+}

@@ -1,0 +1,118 @@
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import type {
+  EntryStatus,
+  LogEntry,
+  ReadingSession,
+  RowByKind,
+  RowKind,
+} from '@reading-habit/core/log/rows';
+import { parseEntryId, sortReads } from '@reading-habit/core/log/rules';
+import { computed, makeObservable } from 'mobx';
+import type { LogReplica } from './sync/LogReplica';
+import type { RejectedRow } from './sync/SyncedTable';
+
+/** Orders local dates latest first, with unknown ones last. */
+function compareDatesDescending(a: string | null, b: string | null): number {
+  if (a === b) return 0;
+  return (a ?? '') < (b ?? '') ? 1 : -1;
+}
+
+/** The read side of `LogStore`. Everything here is observable and omits deleted rows. */
+export class LogView {
+  constructor(protected readonly replica: LogReplica) {
+    makeObservable(this, {
+      entries: computed,
+      sessions: computed,
+      entriesByStatus: computed,
+      readingEntries: computed,
+    });
+  }
+
+  /** The number of rows that the server has not acknowledged. */
+  get pendingCount(): number {
+    return this.replica.pendingCount;
+  }
+
+  /** Changes whenever the server's copy of the log is known to have changed. */
+  get syncedVersion(): number {
+    return this.replica.checkpoint.cursor;
+  }
+
+  get entries(): LogEntry[] {
+    return this.replica.tables.entries.listAll().filter((entry) => !entry.deleted);
+  }
+
+  /** Every session of the entries in the log, in no particular order. */
+  get sessions(): ReadingSession[] {
+    return this.entries
+      .flatMap((entry) => this.replica.tables.sessions.listByParent(entry.id))
+      .filter((session) => !session.deleted);
+  }
+
+  /** Most recently active first. */
+  get readingEntries(): LogEntry[] {
+    return this.entries
+      .filter((entry) => entry.status === 'reading')
+      .map((entry) => ({ entry, activeAt: this.getLastActivityTime(entry) }))
+      .sort((a, b) => b.activeAt - a.activeAt)
+      .map(({ entry }) => entry);
+  }
+
+  /** The entry of the current book. */
+  get currentEntry(): LogEntry | undefined {
+    return this.readingEntries[0];
+  }
+
+  /** Each list is latest first. */
+  get entriesByStatus(): Record<EntryStatus, LogEntry[]> {
+    const listEntries = (status: EntryStatus): LogEntry[] =>
+      this.entries
+        .filter((entry) => entry.status === status)
+        .sort(
+          (a, b) => compareDatesDescending(a.finishedAt, b.finishedAt) || b.updatedAt - a.updatedAt,
+        );
+    return {
+      reading: this.readingEntries,
+      want: listEntries('want'),
+      finished: listEntries('finished'),
+      dropped: listEntries('dropped'),
+    };
+  }
+
+  getBook(bookId: string): BookSummary | undefined {
+    return this.replica.books.get(bookId);
+  }
+
+  /** The book's entries, latest first. */
+  listReads(bookId: string): LogEntry[] {
+    return sortReads(this.replica.tables.entries.listByParent(bookId));
+  }
+
+  getLatestEntry(bookId: string): LogEntry | undefined {
+    return this.listReads(bookId)[0];
+  }
+
+  getEntry(entryId: string): LogEntry | undefined {
+    const bookId = parseEntryId(entryId)?.bookId;
+    return bookId ? this.listReads(bookId).find(({ id }) => id === entryId) : undefined;
+  }
+
+  /** Latest first. */
+  listSessions(entryId: string): ReadingSession[] {
+    return this.replica.tables.sessions
+      .listByParent(entryId)
+      .filter((session) => !session.deleted)
+      .sort((a, b) => compareDatesDescending(a.date, b.date) || b.createdAt - a.createdAt);
+  }
+
+  listRejectedRows<Kind extends RowKind>(kind: Kind): RejectedRow<RowByKind[Kind]>[] {
+    return this.replica.tables[kind].rejected.listValues();
+  }
+
+  private getLastActivityTime(entry: LogEntry): number {
+    return this.replica.tables.sessions
+      .listByParent(entry.id)
+      .filter((session) => !session.deleted)
+      .reduce((time, session) => Math.max(time, session.createdAt), entry.updatedAt);
+  }
+}

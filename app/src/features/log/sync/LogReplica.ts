@@ -1,0 +1,142 @@
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import type { SyncResponse } from '@reading-habit/core/log/contract';
+import {
+  ROW_KINDS,
+  type RowByKind,
+  type RowKind,
+  type SyncedRow,
+} from '@reading-habit/core/log/rows';
+import { makeObservable, observableRef, runInAction } from 'mobx';
+import type { DeviceClock, RecordStorage } from '../../../services/device';
+import { listRowsOfKind, type QueuedRow } from './batch';
+import type { Mutation } from './RevisionedRecords';
+import { createShallowMap, SyncedTable } from './SyncedTable';
+
+const BOOK_COLLECTION = 'log.books';
+const CHECKPOINT_RECORD = { collection: 'log.sync', key: 'checkpoint' };
+
+interface Checkpoint {
+  cursor: number;
+  /** The server's clock minus the device's, at the last response. */
+  clockOffsetMs: number;
+}
+
+/** The device's copy of one account's log. Memory never holds a change that is not on disk. */
+export class LogReplica {
+  readonly tables: { [Kind in RowKind]: SyncedTable<RowByKind[Kind]> } = {
+    entries: new SyncedTable('entries', (entry) => entry.bookId),
+    sessions: new SyncedTable('sessions', (session) => session.entryId),
+  };
+  readonly books = createShallowMap<BookSummary>();
+  checkpoint: Checkpoint = { cursor: 0, clockOffsetMs: 0 };
+  private lastCommit: Promise<unknown> = Promise.resolve();
+  private isClosed = false;
+
+  constructor(
+    private readonly storage: RecordStorage,
+    private readonly clock: DeviceClock,
+  ) {
+    makeObservable(this, { checkpoint: observableRef });
+  }
+
+  get pendingCount(): number {
+    return ROW_KINDS.reduce((count, kind) => count + this.tables[kind].pending.size, 0);
+  }
+
+  /** The device's time, corrected by its last known offset from the server's. */
+  getTime(): number {
+    return this.clock.now() + this.checkpoint.clockOffsetMs;
+  }
+
+  listQueuedRows(): QueuedRow[] {
+    return ROW_KINDS.flatMap((kind) =>
+      this.tables[kind].pending.listValues().map((row) => ({ kind, row })),
+    );
+  }
+
+  /** Runs `prepare` after every earlier commit, then stores its mutations atomically. */
+  commit(prepare: () => Mutation[] | Promise<Mutation[]>): Promise<void> {
+    const commit = this.lastCommit.then(async () => {
+      const mutations = await prepare();
+      if (this.isClosed) throw new Error('Cannot commit to a closed LogReplica');
+      const records = mutations.flatMap((mutation) => mutation.records);
+      if (records.length > 0) await this.storage.writeRecords(records);
+      runInAction(() => mutations.forEach((mutation) => mutation.apply?.()));
+    });
+    this.lastCommit = commit.catch(() => undefined);
+    return commit;
+  }
+
+  loadAll(): Promise<void> {
+    const { storage, tables } = this;
+    return this.commit(async () => {
+      // Read first: if another tab writes meanwhile, the cursor is behind the rows, never ahead.
+      const { collection, key } = CHECKPOINT_RECORD;
+      const checkpoint = await storage.readRecord<Checkpoint>(collection, key);
+      const rowLoads = await Promise.all(
+        ROW_KINDS.map((kind) => tables[kind].prepareLoad(storage)),
+      );
+      const books = await storage.readCollection<BookSummary>(BOOK_COLLECTION);
+      const apply = (): void => {
+        if (checkpoint) this.checkpoint = checkpoint;
+        books.forEach((book) => this.books.set(book.id, book));
+      };
+      return [...rowLoads.flat(), { records: [], apply }];
+    });
+  }
+
+  /** Adopts the edits that another browser tab has queued since `loadAll`. */
+  async loadPending(): Promise<void> {
+    const { storage, tables } = this;
+    await this.commit(() =>
+      Promise.all(ROW_KINDS.map((kind) => tables[kind].pending.prepareLoad(storage))),
+    );
+    for (const { bookId } of tables.entries.pending.listValues()) {
+      if (this.books.has(bookId)) continue;
+      const book = await storage.readRecord<BookSummary>(BOOK_COLLECTION, bookId);
+      if (book) runInAction(() => this.books.set(bookId, book));
+    }
+  }
+
+  prepareBook(book: BookSummary): Mutation {
+    if (JSON.stringify(book) === JSON.stringify(this.books.get(book.id))) return { records: [] };
+    return {
+      records: [{ collection: BOOK_COLLECTION, key: book.id, value: book }],
+      apply: () => this.books.set(book.id, book),
+    };
+  }
+
+  applyResponse(batch: QueuedRow[], response: SyncResponse): Promise<void> {
+    const checkpoint = {
+      cursor: response.cursor,
+      clockOffsetMs: response.serverTime - this.clock.now(),
+    };
+    return this.commit(() => [
+      ...response.books.map((book) => this.prepareBook(book)),
+      ...ROW_KINDS.flatMap((kind) => this.prepareRows(kind, listRowsOfKind(batch, kind), response)),
+      {
+        records: [{ ...CHECKPOINT_RECORD, value: checkpoint }],
+        apply: () => (this.checkpoint = checkpoint),
+      },
+    ]);
+  }
+
+  /** Later commits reject, so a late response cannot write to a signed-out account's storage. */
+  close(): void {
+    this.isClosed = true;
+  }
+
+  private prepareRows(kind: RowKind, sentRows: SyncedRow[], response: SyncResponse): Mutation[] {
+    const table: SyncedTable<SyncedRow> = this.tables[kind];
+    const confirmations = response[kind].map((row) => table.prepareConfirm(row, response.cursor));
+    // The sent rows come back on the last page. Dequeued any earlier, they would vanish until then.
+    if (response.hasMore) return confirmations;
+
+    const rejections = response.rejected.filter((rejection) => rejection.kind === kind);
+    const codesByIndex = new Map(rejections.map(({ index, code }) => [index, code]));
+    return [
+      ...confirmations,
+      ...sentRows.flatMap((row, index) => table.prepareAcknowledge(row, codesByIndex.get(index))),
+    ];
+  }
+}

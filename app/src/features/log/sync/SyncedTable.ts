@@ -1,0 +1,91 @@
+import type { RowKind, SyncedRow } from '@reading-habit/core/log/rows';
+import { observable } from 'mobx';
+import type { RecordStorage } from '../../../services/device';
+import { RevisionedRecords, type Mutation } from './RevisionedRecords';
+
+/** A row that the server rejected, kept for the reader to correct or discard. */
+export interface RejectedRow<Row> {
+  row: Row;
+  code: string;
+}
+
+export function createShallowMap<Value>(): Map<string, Value> {
+  return observable.map<string, Value>(undefined, { deep: false });
+}
+
+/**
+ * One kind of synced row on the device. The visible row is the pending one, else the confirmed one.
+ * Visible rows are indexed by parent, and only that index is observable, so an edit notifies the
+ * observers of one parent whatever the size of the table.
+ */
+export class SyncedTable<Row extends SyncedRow> {
+  readonly pending: RevisionedRecords<Row>;
+  readonly rejected: RevisionedRecords<RejectedRow<Row>>;
+  private readonly confirmed: RevisionedRecords<Row>;
+  private readonly parentIdsByRowId = new Map<string, string>();
+  private readonly rowsByParentId = createShallowMap<readonly Row[]>();
+
+  constructor(kind: RowKind, getParentId: (row: Row) => string) {
+    const onChange = (id: string): void => this.reindexRow(id, getParentId);
+    this.confirmed = new RevisionedRecords<Row>(`log.${kind}.confirmed`, new Map(), onChange);
+    this.pending = new RevisionedRecords<Row>(`log.${kind}.pending`, createShallowMap(), onChange);
+    this.rejected = new RevisionedRecords(`log.${kind}.rejected`, createShallowMap());
+  }
+
+  /** Not observable. Like the lists below, it includes deleted rows. */
+  peekRow(id: string): Row | undefined {
+    return this.pending.getValue(id) ?? this.confirmed.getValue(id);
+  }
+
+  listByParent(parentId: string): readonly Row[] {
+    return this.rowsByParentId.get(parentId) ?? [];
+  }
+
+  listAll(): Row[] {
+    return [...this.rowsByParentId.values()].flat();
+  }
+
+  prepareLoad(storage: RecordStorage): Promise<Mutation[]> {
+    const collections = [this.confirmed, this.pending, this.rejected];
+    return Promise.all(collections.map((records) => records.prepareLoad(storage)));
+  }
+
+  /** Stamps the edit later than the row that it replaces, even if the clock has gone back. */
+  prepareEdit(fields: Omit<Row, 'updatedAt'> & { id: string }, now: number): Mutation[] {
+    const updatedAt = Math.max(now, (this.peekRow(fields.id)?.updatedAt ?? 0) + 1);
+    const row = { ...fields, updatedAt } as unknown as Row;
+    return [this.pending.preparePut(row.id, updatedAt, row), this.rejected.prepareDelete(row.id)];
+  }
+
+  prepareConfirm(row: Row, cursor: number): Mutation {
+    return this.confirmed.preparePut(row.id, cursor, row);
+  }
+
+  /** Dequeues `sentRow`, unless it was edited again while the request was in flight. */
+  prepareAcknowledge(sentRow: Row, rejectionCode: string | undefined): Mutation[] {
+    const { id, updatedAt } = sentRow;
+    if (this.pending.getValue(id)?.updatedAt !== updatedAt) return [];
+    const dequeue = this.pending.prepareDelete(id);
+    // Deleting a row that the server never stored leaves nothing to correct.
+    const isDiscarded = sentRow.deleted && !this.confirmed.getValue(id);
+    if (!rejectionCode || isDiscarded) return [dequeue];
+    return [
+      dequeue,
+      this.rejected.preparePut(id, updatedAt, { row: sentRow, code: rejectionCode }),
+    ];
+  }
+
+  private reindexRow(id: string, getParentId: (row: Row) => string): void {
+    const previousParentId = this.parentIdsByRowId.get(id);
+    if (previousParentId !== undefined) {
+      const siblings = this.listByParent(previousParentId).filter((row) => row.id !== id);
+      this.rowsByParentId.set(previousParentId, siblings);
+      this.parentIdsByRowId.delete(id);
+    }
+    const row = this.peekRow(id);
+    if (!row) return;
+    const parentId = getParentId(row);
+    this.rowsByParentId.set(parentId, [...this.listByParent(parentId), row]);
+    this.parentIdsByRowId.set(id, parentId);
+  }
+}

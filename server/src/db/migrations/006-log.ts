@@ -1,0 +1,66 @@
+import type { Kysely } from 'kysely';
+import { notNull, referenceParent, zeroByDefault } from './columns';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await db.schema.alterTable('users').addColumn('logVersion', 'bigint', zeroByDefault).execute();
+
+  await db.schema
+    .createTable('logEntries')
+    // No cascade: it would leave the user counted in bookReadingStats. `eraseLog` deletes entries.
+    .addColumn('userId', 'text', (column) => column.notNull().references('users.id'))
+    .addColumn('id', 'text', notNull)
+    .addColumn('bookId', 'text', referenceParent('books.id'))
+    .addColumn('startId', 'text')
+    .addColumn('status', 'text', notNull)
+    .addColumn('currentPage', 'integer', notNull)
+    .addColumn('percent', 'double precision', notNull)
+    .addColumn('pageCount', 'integer')
+    .addColumn('startedAt', 'text')
+    .addColumn('finishedAt', 'text')
+    .addColumn('updatedAt', 'bigint', notNull)
+    .addColumn('deleted', 'integer', zeroByDefault)
+    .addColumn('version', 'bigint', notNull)
+    .addPrimaryKeyConstraint('logEntriesKey', ['userId', 'id'])
+    .execute();
+  await db.schema
+    .createIndex('logEntriesByVersion')
+    .on('logEntries')
+    .columns(['userId', 'version'])
+    .execute();
+  await db.schema
+    .createIndex('logEntriesByBook')
+    .on('logEntries')
+    .columns(['bookId', 'userId'])
+    .execute();
+
+  await db.schema
+    .createTable('readingSessions')
+    .addColumn('userId', 'text', referenceParent('users.id'))
+    .addColumn('id', 'text', notNull)
+    .addColumn('entryId', 'text', notNull)
+    .addColumn('startId', 'text')
+    .addColumn('date', 'text', notNull)
+    .addColumn('minutes', 'integer', notNull)
+    .addColumn('pagesRead', 'integer', notNull)
+    .addColumn('note', 'text')
+    .addColumn('createdAt', 'bigint', notNull)
+    .addColumn('timeZone', 'text', notNull)
+    .addColumn('isEligible', 'integer', notNull)
+    .addColumn('updatedAt', 'bigint', notNull)
+    .addColumn('deleted', 'integer', zeroByDefault)
+    .addColumn('version', 'bigint', notNull)
+    .addPrimaryKeyConstraint('readingSessionsKey', ['userId', 'id'])
+    .execute();
+  await db.schema
+    .createIndex('readingSessionsByVersion')
+    .on('readingSessions')
+    .columns(['userId', 'version'])
+    .execute();
+
+  await db.schema
+    .createTable('bookReadingStats')
+    .addColumn('bookId', 'text', (column) => referenceParent('books.id')(column).primaryKey())
+    .addColumn('readerCount', 'integer', notNull)
+    .addColumn('percentSum', 'bigint', notNull)
+    .execute();
+}

@@ -1,0 +1,82 @@
+import { SYNC_LIMITS, type SyncResponse } from '@reading-habit/core/log/contract';
+import { BOOK_SUMMARY_COLUMNS, toBookSummary } from '../books/queries';
+import type { Db } from '../db/database';
+import { prepareQuery } from '../db/preparedQuery';
+import { ENTRY_COLUMNS, SESSION_COLUMNS, toEntry, toSession } from './queries';
+
+/** A user's rows with `cursor < version <= lastVersion`. */
+interface VersionRange {
+  userId: string;
+  cursor: number;
+  lastVersion: number;
+}
+
+export type LogPage = Omit<SyncResponse, 'serverTime' | 'rejected'>;
+
+// One row more than a page shows whether another page follows.
+const QUERY_LIMIT = SYNC_LIMITS.maxResponseRows + 1;
+
+const selectEntries = prepareQuery((db, range: VersionRange) =>
+  db
+    .selectFrom('logEntries')
+    .select([...ENTRY_COLUMNS, 'version'])
+    .where('userId', '=', range.userId)
+    .where('version', '>', range.cursor)
+    .where('version', '<=', range.lastVersion)
+    .orderBy('version')
+    .limit((eb) => eb.lit(QUERY_LIMIT)),
+);
+
+const selectSessions = prepareQuery((db, range: VersionRange) =>
+  db
+    .selectFrom('readingSessions')
+    .select([...SESSION_COLUMNS, 'version'])
+    .where('userId', '=', range.userId)
+    .where('version', '>', range.cursor)
+    .where('version', '<=', range.lastVersion)
+    .orderBy('version')
+    .limit((eb) => eb.lit(QUERY_LIMIT)),
+);
+
+const selectEntryBooks = prepareQuery((db, range: VersionRange) =>
+  db
+    .selectFrom('books')
+    .select(BOOK_SUMMARY_COLUMNS)
+    .where('books.id', 'in', (eb) =>
+      eb
+        .selectFrom('logEntries')
+        .select('logEntries.bookId')
+        .where('logEntries.userId', '=', range.userId)
+        .where('logEntries.version', '>', range.cursor)
+        .where('logEntries.version', '<=', range.lastVersion),
+    ),
+);
+
+/**
+ * Returns the first page of `range`. It needs no snapshot: a row that is rewritten between two
+ * queries moves past `lastVersion`, and so arrives with a later request.
+ */
+export async function pullPage(db: Db, range: VersionRange): Promise<LogPage> {
+  if (range.cursor === range.lastVersion) {
+    return { cursor: range.cursor, hasMore: false, entries: [], sessions: [], books: [] };
+  }
+  const entryRows = await selectEntries(db, range);
+  const sessionRows = await selectSessions(db, range);
+
+  const versions = [...entryRows, ...sessionRows].map((row) => row.version).sort((a, b) => a - b);
+  const nextPageVersion = versions[SYNC_LIMITS.maxResponseRows];
+  const hasMore = nextPageVersion !== undefined;
+  const lastVersion = hasMore ? nextPageVersion - 1 : range.lastVersion;
+  const slicePage = <Row extends { version: number }>(rows: Row[]): Omit<Row, 'version'>[] =>
+    rows.filter((row) => row.version <= lastVersion).map(({ version, ...fields }) => fields);
+
+  const entries = slicePage(entryRows).map(toEntry);
+  const bookRows = entries.length > 0 ? await selectEntryBooks(db, { ...range, lastVersion }) : [];
+  return {
+    cursor: lastVersion,
+    hasMore,
+    entries,
+    sessions: slicePage(sessionRows).map(toSession),
+    books: bookRows.map(toBookSummary),
+  };
+}

@@ -1,0 +1,100 @@
+import {
+  entrySchema,
+  sessionSchema,
+  type LogEntry,
+  type ReadingSession,
+} from '@reading-habit/core/log/rows';
+import type { Db } from '../db/database';
+import { prepareQuery } from '../db/preparedQuery';
+import type { LogTables } from './tables';
+
+export const ENTRY_COLUMNS = Object.keys(entrySchema.entries) as (keyof LogEntry)[];
+export const SESSION_COLUMNS = Object.keys(sessionSchema.entries) as (keyof ReadingSession)[];
+
+export function toEntry(row: Pick<LogTables['logEntries'], keyof LogEntry>): LogEntry {
+  return { ...row, deleted: row.deleted === 1 };
+}
+
+export function toSession(
+  row: Pick<LogTables['readingSessions'], keyof ReadingSession>,
+): ReadingSession {
+  return { ...row, isEligible: row.isEligible === 1, deleted: row.deleted === 1 };
+}
+
+function pickColumns<Row, Column extends keyof Row>(
+  row: Row,
+  columns: Column[],
+): Pick<Row, Column> {
+  return Object.fromEntries(columns.map((column) => [column, row[column]])) as Pick<Row, Column>;
+}
+
+// SQLite rewrites the index entry of every assigned column, even when its value is unchanged.
+const isMutableColumn = (column: string): boolean => column !== 'id' && column !== 'bookId';
+
+export const upsertEntry = prepareQuery((db, row: LogTables['logEntries']) =>
+  db
+    .insertInto('logEntries')
+    .values(pickColumns(row, [...ENTRY_COLUMNS, 'userId', 'version']))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'id'])
+        .doUpdateSet(pickColumns(row, [...ENTRY_COLUMNS.filter(isMutableColumn), 'version'])),
+    ),
+);
+
+export const upsertSession = prepareQuery((db, row: LogTables['readingSessions']) =>
+  db
+    .insertInto('readingSessions')
+    .values(pickColumns(row, [...SESSION_COLUMNS, 'userId', 'version']))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'id'])
+        .doUpdateSet(pickColumns(row, [...SESSION_COLUMNS.filter(isMutableColumn), 'version'])),
+    ),
+);
+
+export const selectBookEntries = prepareQuery((db, params: { userId: string; bookId: string }) =>
+  db
+    .selectFrom('logEntries')
+    .select(ENTRY_COLUMNS)
+    .where('bookId', '=', params.bookId)
+    .where('userId', '=', params.userId),
+);
+
+export const selectSession = prepareQuery((db, params: { userId: string; id: string }) =>
+  db
+    .selectFrom('readingSessions')
+    .select(SESSION_COLUMNS)
+    .where('userId', '=', params.userId)
+    .where('id', '=', params.id),
+);
+
+export const incrementReadingStats = prepareQuery((db, delta: LogTables['bookReadingStats']) =>
+  db
+    .insertInto('bookReadingStats')
+    .values(pickColumns(delta, ['bookId', 'readerCount', 'percentSum']))
+    .onConflict((conflict) =>
+      conflict.column('bookId').doUpdateSet((eb) => ({
+        readerCount: eb('bookReadingStats.readerCount', '+', delta.readerCount),
+        percentSum: eb('bookReadingStats.percentSum', '+', delta.percentSum),
+      })),
+    ),
+);
+
+const selectReadingStats = prepareQuery((db, params: { bookId: string }) =>
+  db.selectFrom('bookReadingStats').selectAll().where('bookId', '=', params.bookId),
+);
+
+export interface ReadingStats {
+  readerCount: number;
+  /** A whole percent. Null when the book has no readers. */
+  averageProgress: number | null;
+}
+
+/** Counts each reader's latest reading or finished entry, in one primary-key lookup. */
+export async function getReadingStats(db: Db, bookId: string): Promise<ReadingStats> {
+  const [stats] = await selectReadingStats(db, { bookId });
+  if (!stats?.readerCount) return { readerCount: 0, averageProgress: null };
+  const { readerCount, percentSum } = stats;
+  return { readerCount, averageProgress: Math.round(percentSum / readerCount) };
+}

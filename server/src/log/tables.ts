@@ -1,0 +1,15 @@
+import type { LogEntry, ReadingSession } from '@reading-habit/core/log/rows';
+
+/** A synced row as a table stores it: with its owner and version, and booleans as 0 or 1. */
+type StoredRow<Row> = { [Field in keyof Row]: Row[Field] extends boolean ? number : Row[Field] } & {
+  userId: string;
+  /** The owner's `logVersion` at the row's last write. Unique among all of the owner's rows. */
+  version: number;
+};
+
+export interface LogTables {
+  logEntries: StoredRow<LogEntry>;
+  readingSessions: StoredRow<ReadingSession>;
+  /** Running totals of `getCountedPercent` over a book's readers. */
+  bookReadingStats: { bookId: string; readerCount: number; percentSum: number };
+}
