@@ -1,15 +1,17 @@
 import type { Config } from '@reading-habit/server/config';
 import type { Ports } from '@reading-habit/server/ports';
 import type { Environment } from '@reading-habit/server/settings';
+import { createDiskPhotoStore } from './diskPhotoStore';
 import { createSmtpMailer } from './smtpMailer';
 
 /** The real ports that work with no settings. The dev entry point hands these in too. */
 export function createCommonPorts(
-  _config: Config,
+  config: Config,
   _environment: Environment,
 ): Omit<Ports, 'mailer'> {
   return {
     clock: { now: Date.now },
+    photoStore: createDiskPhotoStore(config.dataDirectory),
   };
 }
 

@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts/contract';
 import { authEndpoints } from './auth/contract';
 import { bookEndpoints } from './books/contract';
 import { logEndpoints } from './log/contract';
+import { photoEndpoints } from './photos/contract';
 import { reviewEndpoints } from './reviews/contract';
 import { systemEndpoints } from './system/contract';
 
@@ -11,6 +12,7 @@ export const contract = {
   ...authEndpoints,
   ...bookEndpoints,
   ...logEndpoints,
+  ...photoEndpoints,
   ...reviewEndpoints,
   ...systemEndpoints,
 };

@@ -4,6 +4,7 @@ import { authHandlers } from './auth/handlers';
 import { bookHandlers } from './books/handlers';
 import type { Handlers } from './http/handler';
 import { logHandlers } from './log/handlers';
+import { photoHandlers } from './photos/handlers';
 import { reviewHandlers } from './reviews/handlers';
 import { systemHandlers } from './system/handlers';
 
@@ -13,6 +14,7 @@ export const handlers: Handlers<Contract> = {
   ...authHandlers,
   ...bookHandlers,
   ...logHandlers,
+  ...photoHandlers,
   ...reviewHandlers,
   ...systemHandlers,
 };

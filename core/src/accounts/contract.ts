@@ -5,6 +5,7 @@ import {
   countCharacters,
   createTextSchema,
   emptyInputSchema,
+  idSchema,
   timestampSchema,
   timeZoneSchema,
 } from '../schemas';
@@ -72,9 +73,10 @@ export const accountEndpoints = {
     input: v.object({
       nickname: v.optional(nicknameSchema),
       bio: v.nullish(bioSchema),
+      avatarPhotoId: v.nullish(idSchema),
       timeZone: v.optional(timeZoneSchema),
     }),
     output: accountSchema,
-    errors: ['nickname_taken'],
+    errors: ['nickname_taken', 'not_found'],
   },
 } satisfies Endpoints;

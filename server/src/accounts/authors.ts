@@ -24,6 +24,6 @@ export function toAuthor(row: AuthorRow): Author {
   return {
     id: row.authorId,
     nickname: row.authorNickname ?? NEW_READER_NICKNAME,
-    avatarUrl: row.authorAvatarPhotoId && getPhotoUrl(row.authorAvatarPhotoId),
+    avatarUrl: row.authorAvatarPhotoId && getPhotoUrl(row.authorAvatarPhotoId, 'small'),
   };
 }

@@ -3,6 +3,7 @@ import { foldNickname, isReservedNickname } from '@reading-habit/core/accounts/r
 import { ApiError } from '@reading-habit/core/errors';
 import { isUniqueViolation } from '../db/errors';
 import type { Handlers } from '../http/handler';
+import { attachPhotos } from '../photos/queries';
 import { getAccount, lockUser } from './queries';
 
 function createNicknameTakenError(): ApiError {
@@ -16,11 +17,19 @@ export const accountHandlers: Handlers<typeof accountEndpoints> = {
     if (input.nickname && isReservedNickname(input.nickname)) throw createNicknameTakenError();
     try {
       return await context.transaction(async (tx) => {
-        const { nickname, bio, timeZone } = { ...(await lockUser(tx, viewer.id)), ...input };
+        const user = await lockUser(tx, viewer.id);
+        const { nickname, bio, avatarPhotoId, timeZone } = { ...user, ...input };
+        if (avatarPhotoId !== user.avatarPhotoId) {
+          await attachPhotos(
+            tx,
+            { targetType: 'avatar', targetId: user.id },
+            { ownerId: user.id, photoIds: avatarPhotoId ? [avatarPhotoId] : [] },
+          );
+        }
         const nicknameKey = nickname && foldNickname(nickname);
         await tx.db
           .updateTable('users')
-          .set({ nickname, nicknameKey, bio: bio || null, timeZone })
+          .set({ nickname, nicknameKey, bio: bio || null, avatarPhotoId, timeZone })
           .where('id', '=', viewer.id)
           .execute();
         return getAccount(tx.db, viewer.id);

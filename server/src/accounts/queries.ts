@@ -57,7 +57,7 @@ export async function getAccount(db: Db, userId: string): Promise<Account> {
     email: user.email,
     nickname: user.nickname,
     bio: user.bio,
-    avatarUrl: user.avatarPhotoId && getPhotoUrl(user.avatarPhotoId),
+    avatarUrl: user.avatarPhotoId && getPhotoUrl(user.avatarPhotoId, 'small'),
     role: user.role,
     timeZone: user.timeZone,
     points: user.points,

@@ -4,6 +4,7 @@ import type { BookTables } from '../books/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { JobTables } from '../jobs/tables';
 import type { LogTables } from '../log/tables';
+import type { PhotoTables } from '../photos/tables';
 import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
 
@@ -16,6 +17,7 @@ export type Schema = AccountTables &
   BookTables &
   CatalogueTables &
   JobTables &
+  PhotoTables &
   LogTables &
   ReviewTables &
   RewardTables;

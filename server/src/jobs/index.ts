@@ -1,4 +1,5 @@
 import { deleteExpiredAuthRowsJob } from '../auth/jobs';
+import { deleteExpiredPhotosJob } from '../photos/jobs';
 import type { Job } from './job';
 
-export const jobs: Job[] = [deleteExpiredAuthRowsJob];
+export const jobs: Job[] = [deleteExpiredAuthRowsJob, deleteExpiredPhotosJob];

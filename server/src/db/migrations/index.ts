@@ -3,6 +3,7 @@ import * as accounts from './001-accounts';
 import * as jobs from './002-jobs';
 import * as rewards from './003-rewards';
 import * as books from './004-books';
+import * as photos from './005-photos';
 import * as log from './006-log';
 import * as reviews from './007-reviews';
 
@@ -12,6 +13,7 @@ export const migrations: Record<string, Migration> = {
   '002-jobs': jobs,
   '003-rewards': rewards,
   '004-books': books,
+  '005-photos': photos,
   '006-log': log,
   '007-reviews': reviews,
 };

@@ -1,0 +1,27 @@
+import type { Db } from '../db/database';
+import { prepareQuery } from '../db/preparedQuery';
+import type { PhotoTargetType } from './tables';
+
+const selectPhotoOfActiveOwner = prepareQuery((db, params: { photoId: string }) =>
+  db
+    .selectFrom('photos')
+    .innerJoin('users', 'users.id', 'photos.ownerId')
+    .select(['photos.ownerId', 'photos.targetType', 'photos.targetId'])
+    .where('photos.id', '=', params.photoId)
+    .where('users.deletionRequestedAt', 'is', null),
+);
+
+type TargetVisibilityCheck = (db: Db, targetId: string) => Promise<boolean>;
+
+/** A photo is served only while its target is visible. A new target type must add its check. */
+const TARGET_VISIBILITY_CHECKS: Record<PhotoTargetType, TargetVisibilityCheck> = {
+  avatar: async () => true,
+};
+
+/** `viewerId` is usually undefined, because an image element sends no token. */
+export async function isPhotoVisible(db: Db, photoId: string, viewerId?: string): Promise<boolean> {
+  const [photo] = await selectPhotoOfActiveOwner(db, { photoId });
+  if (!photo) return false;
+  if (photo.targetType === null || photo.targetId === null) return photo.ownerId === viewerId;
+  return TARGET_VISIBILITY_CHECKS[photo.targetType](db, photo.targetId);
+}
