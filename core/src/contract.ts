@@ -4,6 +4,7 @@ import { bookEndpoints } from './books/contract';
 import { logEndpoints } from './log/contract';
 import { photoEndpoints } from './photos/contract';
 import { reviewEndpoints } from './reviews/contract';
+import { roadmapEndpoints } from './roadmaps/contract';
 import { systemEndpoints } from './system/contract';
 
 /** The whole HTTP API, by endpoint name. */
@@ -14,6 +15,7 @@ export const contract = {
   ...logEndpoints,
   ...photoEndpoints,
   ...reviewEndpoints,
+  ...roadmapEndpoints,
   ...systemEndpoints,
 };
 

@@ -8,12 +8,14 @@ export const ERROR_STATUS = {
   account_suspended: 403,
   not_found: 404,
   nickname_taken: 409,
+  duplicate_book: 409,
   limit_exceeded: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,
+  recommender_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -6,6 +6,7 @@ import type { Handlers } from './http/handler';
 import { logHandlers } from './log/handlers';
 import { photoHandlers } from './photos/handlers';
 import { reviewHandlers } from './reviews/handlers';
+import { roadmapHandlers } from './roadmaps/handlers';
 import { systemHandlers } from './system/handlers';
 
 /** An endpoint with no handler is a type error here. */
@@ -16,5 +17,6 @@ export const handlers: Handlers<Contract> = {
   ...logHandlers,
   ...photoHandlers,
   ...reviewHandlers,
+  ...roadmapHandlers,
   ...systemHandlers,
 };

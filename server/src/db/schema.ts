@@ -7,6 +7,7 @@ import type { LogTables } from '../log/tables';
 import type { PhotoTables } from '../photos/tables';
 import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
+import type { RoadmapTables } from '../roadmaps/tables';
 
 /**
  * Every table. Columns use only types that both engines bind alike: booleans are 0 or 1,
@@ -20,4 +21,5 @@ export type Schema = AccountTables &
   PhotoTables &
   LogTables &
   ReviewTables &
-  RewardTables;
+  RewardTables &
+  RoadmapTables;

@@ -6,6 +6,7 @@ import * as books from './004-books';
 import * as photos from './005-photos';
 import * as log from './006-log';
 import * as reviews from './007-reviews';
+import * as roadmaps from './008-roadmaps';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '005-photos': photos,
   '006-log': log,
   '007-reviews': reviews,
+  '008-roadmaps': roadmaps,
 };
