@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { List } from '../../ui/List';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { messages } from './messages';
+import { openNewRoadmap } from './navigation';
+import { useRoadmapList } from './queries';
+import { RoadmapCard } from './RoadmapCard';
+
+/** My roadmaps, for a signed-in reader. It scrolls by itself. */
+export function RoadmapList(): ReactElement {
+  const list = useRoadmapList();
+  return (
+    <List
+      {...list}
+      getKey={({ id }) => id}
+      renderItem={(roadmap) => <RoadmapCard roadmap={roadmap} />}
+      header={
+        list.items.length > 0 && (
+          <SectionHeader
+            title={messages.myRoadmaps}
+            action={{ label: messages.newRoadmap, icon: Plus, onPress: openNewRoadmap }}
+          />
+        )
+      }
+      empty={{
+        ...messages.list.empty,
+        icon: Route,
+        action: { label: messages.list.findBook, onPress: () => router.navigate('/search') },
+        children: <Button variant="text" label={messages.buildByHand} onPress={openNewRoadmap} />,
+      }}
+    />
+  );
+}
