@@ -67,7 +67,7 @@ export function parseRecord(input: unknown): ParsedRecord {
   const problems: string[] = [];
   const parseListedIsbn = (text: string): string | null => {
     const isbn = parseIsbn(text);
-    if (!isbn) problems.push(`${JSON.stringify(text)} is not a valid ISBN; loaded without it`);
+    if (!isbn) problems.push(`${JSON.stringify(text)} is not a valid ISBN`);
     return isbn;
   };
   const fields = result.output;
