@@ -1,5 +1,6 @@
 import { accountEndpoints } from './accounts/contract';
 import { authEndpoints } from './auth/contract';
+import { bookDetailEndpoints } from './bookDetail/contract';
 import { bookEndpoints } from './books/contract';
 import { logEndpoints } from './log/contract';
 import { photoEndpoints } from './photos/contract';
@@ -12,6 +13,7 @@ export const contract = {
   ...accountEndpoints,
   ...authEndpoints,
   ...bookEndpoints,
+  ...bookDetailEndpoints,
   ...logEndpoints,
   ...photoEndpoints,
   ...reviewEndpoints,

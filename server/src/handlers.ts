@@ -1,6 +1,7 @@
 import type { Contract } from '@reading-habit/core/contract';
 import { accountHandlers } from './accounts/handlers';
 import { authHandlers } from './auth/handlers';
+import { bookDetailHandlers } from './bookDetail/handlers';
 import { bookHandlers } from './books/handlers';
 import type { Handlers } from './http/handler';
 import { logHandlers } from './log/handlers';
@@ -14,6 +15,7 @@ export const handlers: Handlers<Contract> = {
   ...accountHandlers,
   ...authHandlers,
   ...bookHandlers,
+  ...bookDetailHandlers,
   ...logHandlers,
   ...photoHandlers,
   ...reviewHandlers,

@@ -47,6 +47,15 @@ export const bookEndpoints = {
     input: v.object({ name: nameSchema, ...pageInputEntries }),
     output: createPageSchema(bookSummarySchema),
   },
+  listSubjectBooks: {
+    summary: 'List the books on a subject, best known first',
+    method: 'GET',
+    path: '/subjects/:name/books',
+    access: 'guest',
+    rateLimit: 'search',
+    input: v.object({ name: nameSchema, ...pageInputEntries }),
+    output: createPageSchema(bookSummarySchema),
+  },
   listSeriesBooks: {
     summary: 'List the books of a series in reading order',
     method: 'GET',

@@ -35,6 +35,12 @@ export const bookHandlers: Handlers<typeof bookEndpoints> = {
     return slicePage(sortInReadingOrder(books).map(omitPopularity), input);
   },
 
+  async listSubjectBooks(context, { input }) {
+    const bookLimit = Math.min(parseOffset(input) + input.limit + 1, MAX_LISTED_BOOKS);
+    const books = await findBooksBySubject(context.db, input.name, bookLimit);
+    return slicePage(books.map(omitPopularity), input);
+  },
+
   async listSeriesBooks(context, { input }) {
     const books = await findSeriesBooks(context.db, input.name, input.author);
     return slicePage(books.map(omitPopularity), input);

@@ -6,7 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .createTable('reviews')
     .addColumn('id', 'text', primaryKey)
     .addColumn('userId', 'text', referenceParent('users.id'))
-    .addColumn('bookId', 'text', referenceParent('books.id'))
+    .addColumn('bookId', 'text', notNull)
     .addColumn('text', 'text', notNull)
     .addColumn('rating', 'integer')
     .addColumn('hidden', 'integer', zeroByDefault)
@@ -23,10 +23,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   await db.schema
     .createTable('reviewTotals')
-    .addColumn('bookId', 'text', referenceParent('books.id'))
+    .addColumn('bookId', 'text', primaryKey)
     .addColumn('reviewCount', 'integer', notNull)
     .addColumn('ratingCount', 'integer', notNull)
     .addColumn('ratingSum', 'integer', notNull)
-    .addPrimaryKeyConstraint('reviewTotalsKey', ['bookId'])
     .execute();
 }
