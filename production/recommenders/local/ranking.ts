@@ -1,0 +1,111 @@
+import type { Book } from '@reading-habit/core/books/contract';
+import { BOOK_SUMMARY_COLUMNS, toBook } from '@reading-habit/server/books/queries';
+import type { Db } from '@reading-habit/server/db/database';
+import { scoreCoFinishedBooks, type CoFinishingModel } from './coFinishing';
+import { computeSimilarities, getEraGap, getLengthGap } from './features';
+import type { CatalogueModel } from './model';
+import { createProfile, type BookProfile } from './profile';
+
+/** docs/recommenders.md says how these were chosen. Check a change with bench/roadmapQuality.ts. */
+const WEIGHTS = {
+  subjects: 5,
+  words: 7,
+  authorSubjects: 3,
+  authorWords: 8,
+  coFinishing: 15,
+  eraGap: -2.5,
+  lengthGap: -0.5,
+  audienceGap: -0.7,
+  fictionMismatch: -1,
+  seriesMismatch: -0.3,
+  scriptMismatch: -3,
+};
+
+const MAX_AUTHOR_BOOKS = 8;
+
+export interface Models {
+  catalogue: CatalogueModel;
+  coFinishing: CoFinishingModel;
+}
+
+export interface Match {
+  book: BookProfile;
+  score: number;
+  isCoFinished: boolean;
+}
+
+/** The model's books, scored against one source book. */
+export interface Ranking {
+  source: BookProfile;
+  /** Returns the highest-scoring book that `accepts` allows. A tie goes to the better known. */
+  findBestMatch(accepts: (book: BookProfile) => boolean, minScore?: number): Match | undefined;
+}
+
+async function findAuthorBooks(
+  db: Db,
+  model: CatalogueModel,
+  source: BookProfile,
+): Promise<Book[]> {
+  const bookIds = (model.ranksByAuthor.get(source.firstAuthorKey) ?? [])
+    .flatMap((rank) => model.books[rank]?.id ?? [])
+    .filter((bookId) => bookId !== source.id)
+    .slice(0, MAX_AUTHOR_BOOKS);
+  if (bookIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('books')
+    .select([...BOOK_SUMMARY_COLUMNS, 'description'])
+    .where('id', 'in', bookIds)
+    .orderBy('id')
+    .execute();
+  return rows.map(toBook);
+}
+
+/** Returns the part of the score, at most 0, that measures how two books differ in kind. */
+function scoreDifferences(source: BookProfile, book: BookProfile): number {
+  const score =
+    WEIGHTS.eraGap * getEraGap(source, book) +
+    WEIGHTS.lengthGap * getLengthGap(source, book) +
+    WEIGHTS.seriesMismatch * Number(Boolean(source.series) !== Boolean(book.series)) +
+    WEIGHTS.scriptMismatch * Number(source.hasLatinTitle !== book.hasLatinTitle);
+  if (source.subjects.length === 0) return score;
+  return (
+    score +
+    WEIGHTS.audienceGap * Math.abs(source.audienceLevel - book.audienceLevel) +
+    WEIGHTS.fictionMismatch * Number(source.isNonFiction !== book.isNonFiction)
+  );
+}
+
+export async function rankBooks(db: Db, models: Models, sourceBook: Book): Promise<Ranking> {
+  const { catalogue, coFinishing } = models;
+  const source = createProfile(sourceBook);
+  const sourceRank = catalogue.ranksById.get(source.id) ?? catalogue.books.length;
+  const authorBooks = await findAuthorBooks(db, catalogue, source);
+  const similarities = computeSimilarities(catalogue, sourceBook, authorBooks);
+  const coFinishingScores = scoreCoFinishedBooks(coFinishing, sourceRank);
+
+  const scores = new Float32Array(catalogue.books.length);
+  catalogue.books.forEach((book, rank) => {
+    scores[rank] =
+      WEIGHTS.subjects * (similarities.subjects[rank] ?? 0) +
+      WEIGHTS.words * (similarities.words[rank] ?? 0) +
+      WEIGHTS.authorSubjects * (similarities.authorSubjects[rank] ?? 0) +
+      WEIGHTS.authorWords * (similarities.authorWords[rank] ?? 0) +
+      WEIGHTS.coFinishing * (coFinishingScores.get(rank) ?? 0) +
+      scoreDifferences(source, book);
+  });
+
+  return {
+    source,
+    findBestMatch(accepts, minScore = -Infinity) {
+      let bestMatch: Match | undefined;
+      for (const rank of catalogue.eligibleRanks) {
+        const book = catalogue.books[rank];
+        const score = scores[rank] ?? -Infinity;
+        if (book && score > (bestMatch?.score ?? minScore) && accepts(book)) {
+          bestMatch = { book, score, isCoFinished: coFinishingScores.has(rank) };
+        }
+      }
+      return bestMatch;
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import type { AlternativeKind } from '@reading-habit/server/recommender';
+import { isSameWorkOrSeries } from './editions';
+import { hasSharedAuthor, type BookProfile } from './profile';
+import type { Match, Ranking } from './ranking';
+
+const MAX_PATH_LENGTH = 10;
+const CLOSEST_MATCH_COUNT = 3;
+const ALTERNATIVE_COUNT = 5;
+/** The smallest difference in difficulty that a reader would notice. */
+const DIFFICULTY_STEP = 0.3;
+/** A source book above this difficulty gets a lead-up. */
+const DEMANDING_DIFFICULTY = 0.7;
+/** How far below the closest matches a book may score when it is chosen for its difficulty. */
+const MAX_SCORE_DROP = 1.5;
+
+/** The books around the source and its series, each list from approachable to demanding. */
+export interface PathMatches {
+  before: Match[];
+  after: Match[];
+}
+
+/** Collects matches so that no author, work or series occurs twice among them. */
+class MatchSelection {
+  readonly matches: Match[] = [];
+
+  constructor(private readonly ranking: Ranking) {}
+
+  addBestMatch(accepts: (book: BookProfile) => boolean, minScore?: number): void {
+    const match = this.ranking.findBestMatch((book) => accepts(book) && this.isNew(book), minScore);
+    if (match) this.matches.push(match);
+  }
+
+  private isNew(book: BookProfile): boolean {
+    const { source } = this.ranking;
+    if (book.id === source.id || isSameWorkOrSeries(source, book)) return false;
+    return !this.matches.some(
+      (match) => hasSharedAuthor(match.book, book) || isSameWorkOrSeries(match.book, book),
+    );
+  }
+}
+
+function isLeadUp(book: BookProfile, target: BookProfile): boolean {
+  const isShorter = book.pageCount !== null && book.pageCount < (target.pageCount ?? Infinity);
+  return isShorter && book.difficulty <= target.difficulty - DIFFICULTY_STEP;
+}
+
+/**
+ * Chooses, in order of priority: the closest books by three other authors, one more by the source's
+ * author, a lead-up if the source is demanding and has none yet, and a more demanding book to end on.
+ */
+export function selectPathMatches(ranking: Ranking, seriesStepCount: number): PathMatches {
+  const { source } = ranking;
+  const selection = new MatchSelection(ranking);
+  const { matches } = selection;
+  const isByOtherAuthor = (book: BookProfile): boolean => !hasSharedAuthor(source, book);
+
+  for (let count = 0; count < CLOSEST_MATCH_COUNT; count++) selection.addBestMatch(isByOtherAuthor);
+  const minScore = (matches.at(-1)?.score ?? -Infinity) - MAX_SCORE_DROP;
+  selection.addBestMatch((book) => book.firstAuthorKey === source.firstAuthorKey, minScore);
+
+  const hasLeadUp = matches.some(({ book }) => isLeadUp(book, source));
+  if (source.difficulty > DEMANDING_DIFFICULTY && !hasLeadUp) {
+    selection.addBestMatch((book) => isLeadUp(book, source) && isByOtherAuthor(book), minScore);
+  }
+  const finalDifficulty = Math.max(
+    source.difficulty + DIFFICULTY_STEP,
+    ...matches.map(({ book }) => book.difficulty),
+  );
+  selection.addBestMatch(
+    (book) => book.difficulty > finalDifficulty && isByOtherAuthor(book),
+    minScore,
+  );
+
+  const orderedMatches = matches
+    .slice(0, MAX_PATH_LENGTH - seriesStepCount)
+    .sort((first, second) => first.book.difficulty - second.book.difficulty);
+  // A book of about the same difficulty does not delay the one that the reader chose.
+  const isEasier = ({ book }: Match): boolean =>
+    book.difficulty <= source.difficulty - DIFFICULTY_STEP;
+  return {
+    before: orderedMatches.filter(isEasier),
+    after: orderedMatches.filter((match) => !isEasier(match)),
+  };
+}
+
+export function selectAlternatives(
+  ranking: Ranking,
+  kind: AlternativeKind,
+  excludedBookIds: string[],
+): Match[] {
+  const excludedIds = new Set(excludedBookIds);
+  const selection = new MatchSelection(ranking);
+  for (let count = 0; count < ALTERNATIVE_COUNT; count++) {
+    selection.addBestMatch((book) => {
+      if (excludedIds.has(book.id)) return false;
+      // A reader who rejects a book is unlikely to want its author's most similar one.
+      return kind === 'leadUp'
+        ? isLeadUp(book, ranking.source)
+        : !hasSharedAuthor(ranking.source, book);
+    });
+  }
+  return selection.matches;
+}
