@@ -2,6 +2,7 @@ import type { Config } from '@reading-habit/server/config';
 import type { Ports } from '@reading-habit/server/ports';
 import type { Environment } from '@reading-habit/server/settings';
 import { createDiskPhotoStore } from './diskPhotoStore';
+import { LocalRecommender } from './recommenders/local/localRecommender';
 import { createSmtpMailer } from './smtpMailer';
 
 /** The real ports that work with no settings. The dev entry point hands these in too. */
@@ -11,6 +12,7 @@ export function createCommonPorts(
 ): Omit<Ports, 'mailer'> {
   return {
     clock: { now: Date.now },
+    recommender: new LocalRecommender(),
     photoStore: createDiskPhotoStore(config.dataDirectory),
   };
 }

@@ -26,6 +26,7 @@ export async function startServer(
   const context = await openContext(config, ports);
   try {
     await loadConfiguredCatalogue(context);
+    await context.recommender.start(context);
   } catch (error) {
     await context.close();
     throw error;

@@ -1,11 +1,10 @@
+import { MAX_ALTERNATIVES, MAX_GENERATED_STEPS } from '@reading-habit/core/roadmaps/rules';
 import type { AlternativeKind } from '@reading-habit/server/recommender';
 import { isSameWorkOrSeries } from './editions';
 import { hasSharedAuthor, type BookProfile } from './profile';
 import type { Match, Ranking } from './ranking';
 
-const MAX_PATH_LENGTH = 10;
 const CLOSEST_MATCH_COUNT = 3;
-const ALTERNATIVE_COUNT = 5;
 /** The smallest difference in difficulty that a reader would notice. */
 const DIFFICULTY_STEP = 0.3;
 /** A source book above this difficulty gets a lead-up. */
@@ -72,7 +71,7 @@ export function selectPathMatches(ranking: Ranking, seriesStepCount: number): Pa
   );
 
   const orderedMatches = matches
-    .slice(0, MAX_PATH_LENGTH - seriesStepCount)
+    .slice(0, MAX_GENERATED_STEPS - seriesStepCount)
     .sort((first, second) => first.book.difficulty - second.book.difficulty);
   // A book of about the same difficulty does not delay the one that the reader chose.
   const isEasier = ({ book }: Match): boolean =>
@@ -90,7 +89,7 @@ export function selectAlternatives(
 ): Match[] {
   const excludedIds = new Set(excludedBookIds);
   const selection = new MatchSelection(ranking);
-  for (let count = 0; count < ALTERNATIVE_COUNT; count++) {
+  for (let count = 0; count < MAX_ALTERNATIVES; count++) {
     selection.addBestMatch((book) => {
       if (excludedIds.has(book.id)) return false;
       // A reader who rejects a book is unlikely to want its author's most similar one.
