@@ -3,7 +3,16 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from '../ui/theme';
+import { RouteContainer } from './RouteContainer';
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // In the browser the route under a card gets `display: none`. A List there would measure every
+  // row as 0 px high, load all its pages and lose its scroll position.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 /** The stack of all routes. Each Screen draws its own header. */
 export function RootStack(): ReactElement {
@@ -25,7 +34,10 @@ export function RootStack(): ReactElement {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <RouteContainer>{children}</RouteContainer>}
+      />
     </ThemeProvider>
   );
 }

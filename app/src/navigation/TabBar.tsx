@@ -25,7 +25,7 @@ export function TabBar({ state, navigation, insets, tabs, isRail }: TabBarProps)
 
   function selectTab(name: string): void {
     const route = state.routes.find((candidate) => candidate.name === name);
-    // useScrollToTop listens for this event.
+    // Screens that call expo-router's useScrollToTop listen for this event.
     navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
     navigation.navigate(name, route?.params);
   }

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useIsWideWindow } from '../ui/useIsWideWindow';
+import { RouteContainer } from './RouteContainer';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -15,6 +16,7 @@ export function TabNavigator({ role }: TabNavigatorProps): ReactElement {
   return (
     <Tabs
       backBehavior="history"
+      screenLayout={({ children }) => <RouteContainer>{children}</RouteContainer>}
       tabBar={(props) => <TabBar {...props} tabs={visibleTabs} isRail={isRail} />}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >

@@ -1,6 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -38,7 +37,6 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
@@ -55,7 +53,6 @@ export function Screen({
       role="main"
       style={[
         styles.screen,
-        !isFocused && styles.unfocused,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
@@ -119,8 +116,6 @@ export function Screen({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  // In the browser an inactive tab stays in the page, where the Tab key would still reach it.
-  unfocused: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
   fill: { flex: 1 },
   scrollContainer: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
