@@ -4,7 +4,7 @@ import { ApiError } from '@reading-habit/core/errors';
 import type { Page, PageInput } from '@reading-habit/core/paging';
 import type { Handlers } from '../http/handler';
 import { searchCatalogue } from '../search/searchCatalogue';
-import { findBooksByAuthor, findSeriesBooks, type ListedBook } from './lists';
+import { findBooksByAuthor, findBooksBySubject, findSeriesBooks, type ListedBook } from './lists';
 import { sortInReadingOrder } from './readingOrder';
 
 /** These lists are bounded and ordered in code, so their cursor is an offset. */
