@@ -6,6 +6,8 @@ export const messages = {
   retry: 'Try again',
   loading: 'Loading',
   clearSearch: 'Clear search',
+  linkCopied: 'Link copied',
+  linkNotCopied: 'Couldn’t copy the link',
   chooseDate: 'Choose a date',
   chooseTime: 'Choose a time',
   errorTitle: 'Something went wrong',

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { messages } from '../../navigation/messages';
-import { Screen } from '../../ui/Screen';
-
-export default function SearchRoute(): ReactElement {
-  return <Screen header="tab" title={messages.tabs.search} />;
-}
+export { SearchScreen as default } from '../../features/search/SearchScreen';

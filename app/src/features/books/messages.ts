@@ -19,16 +19,16 @@ export const messages = {
   showLess: 'Show less',
   privateBook: 'You added this book, so only you can see it.',
   share: 'Share this book',
-  linkCopied: 'Link copied',
   author: 'Author',
   authorOrder: 'Oldest first, with each series in order',
   series: 'Series',
   seriesOrder: 'In reading order',
+  subject: 'Subject',
+  subjectOrder: 'Best known first',
   noBooks: 'No books here',
   noBooksHint: 'The catalogue has nothing under this name.',
   finished: 'Finished',
   reading: 'Reading',
-  upNext: 'Up next',
   finishedCount: (finishedCount: number, bookCount: number): string =>
     `You’ve finished ${formatNumber(finishedCount)} of ${formatCount(bookCount, 'book')}`,
 };

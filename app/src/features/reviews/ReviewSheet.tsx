@@ -13,7 +13,7 @@ import { useIsOnline, useReader } from '../../services/hooks';
 import { useApiMutation } from '../../services/useApiMutation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { useConfirm } from '../../ui/confirm';
+import { useConfirmDiscard } from '../../ui/discardGuard';
 import { Field } from '../../ui/Field';
 import { Sheet } from '../../ui/Sheet';
 import { StarRatingInput } from '../../ui/StarRating';
@@ -36,7 +36,7 @@ export function ReviewSheet({ bookId, review, onClose }: ReviewSheetProps): Reac
   const queryClient = useQueryClient();
   const isSignedIn = useReader() !== null;
   const isOnline = useIsOnline();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const [isEdit] = useState(review !== null);
 
   const { control, handleSubmit, formState } = useForm({
@@ -63,7 +63,7 @@ export function ReviewSheet({ bookId, review, onClose }: ReviewSheetProps): Reac
   );
 
   async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirm(messages.discard))) onClose();
+    if (await confirmDiscard(isDirty)) onClose();
   }
 
   return (

@@ -4,10 +4,14 @@ export const messages = {
   sectionTitle: 'One-line reviews',
   reviewCount: (count: number): string => formatCount(count, 'review'),
   live: 'live',
-  noReviews: 'No reviews yet',
-  noReviewsHint: 'Read it? Be the first to sum it up in one line.',
-  noOtherReviews: 'Yours is the first',
-  noOtherReviewsHint: 'Other readers’ reviews appear here as they write them.',
+  noReviews: {
+    title: 'No reviews yet',
+    message: 'Read it? Be the first to sum it up in one line.',
+  },
+  noOtherReviews: {
+    title: 'Yours is the first',
+    message: 'Other readers’ reviews appear here as they write them.',
+  },
   offline: 'Live reviews need a connection',
   write: 'Write a review',
   ownReview: 'Your review',
@@ -28,6 +32,5 @@ export const messages = {
   save: 'Save review',
   signInToSave: 'Sign in to save',
   saved: 'Review saved',
-  discard: { title: 'Discard your changes?', confirmLabel: 'Discard' },
   saveOffline: 'You’re offline. Saving a review needs a connection.',
 };

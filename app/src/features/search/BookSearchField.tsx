@@ -1,3 +1,4 @@
+import { MAX_SEARCH_QUERY_LENGTH } from '@reading-habit/core/books/rules';
 import type { ComponentProps, ReactElement } from 'react';
 import { SearchField } from '../../ui/SearchField';
 import { messages } from './messages';
@@ -6,6 +7,11 @@ export function BookSearchField(
   props: Omit<ComponentProps<typeof SearchField>, 'label'>,
 ): ReactElement {
   return (
-    <SearchField label={messages.fieldLabel} placeholder={messages.fieldPlaceholder} {...props} />
+    <SearchField
+      label={messages.fieldLabel}
+      placeholder={messages.fieldPlaceholder}
+      maxLength={MAX_SEARCH_QUERY_LENGTH}
+      {...props}
+    />
   );
 }

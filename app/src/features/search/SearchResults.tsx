@@ -1,7 +1,8 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
 import { hasErrorCode } from '@reading-habit/core/errors';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useIsOnline } from '../../services/hooks';
 import { useApiList } from '../../services/useApiList';
 import { List } from '../../ui/List';
@@ -23,9 +24,15 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   // Offline, no response would ever replace the previous query's results.
   const results = useApiList('searchBooks', { q: query }, { keepPrevious: useIsOnline(), persist });
+  const listRef = useRef<FlashListRef<BookSummary>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   return (
     <List
       {...results}
+      ref={listRef}
       renderItem={renderBook}
       getKey={(book) => book.id}
       empty={{ icon: SearchX, title: messages.noResults, message: messages.noResultsHint }}

@@ -13,6 +13,8 @@ export const messages = {
     confirmLabel: 'Clear searches',
   },
   removeFromHistory: (query: string): string => `Remove “${query}” from recent searches`,
+  seeAll: 'See all',
+  moreSubjects: 'More subjects',
   pickerTitle: 'Choose a book',
   promptTitle: 'Which book?',
   promptHint: 'Type part of a title, an author’s name or an ISBN.',

@@ -1,0 +1,7 @@
+import { Share } from 'react-native';
+
+/** Opens the system's share sheet for `url`. */
+export async function shareLink(url: string, title: string): Promise<void> {
+  // Android ignores the `url` field, so the address travels in the message.
+  await Share.share({ title, message: `${title}\n${url}` });
+}

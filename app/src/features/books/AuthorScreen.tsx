@@ -1,0 +1,19 @@
+import { MAX_PAGE_SIZE } from '@reading-habit/core/limits';
+import type { ReactElement } from 'react';
+import { useApiList } from '../../services/useApiList';
+import { BookListScreen } from './BookListScreen';
+import { formatSeries } from './bookText';
+import { messages } from './messages';
+
+export function AuthorScreen({ name }: { name: string }): ReactElement {
+  const books = useApiList('listAuthorBooks', { name, limit: MAX_PAGE_SIZE }, { persist: true });
+  return (
+    <BookListScreen
+      overline={messages.author}
+      title={name}
+      subtitle={messages.authorOrder}
+      books={books}
+      getBookOverline={formatSeries}
+    />
+  );
+}

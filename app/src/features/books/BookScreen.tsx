@@ -1,0 +1,71 @@
+import { hasErrorCode } from '@reading-habit/core/errors';
+import Lock from 'lucide-react-native/icons/lock';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/Banner';
+import { Screen } from '../../ui/Screen';
+import { WantToReadButton } from '../log/WantToReadButton';
+import { ReviewList } from '../reviews/ReviewList';
+import { BookAbout } from './BookAbout';
+import { BookActions } from './BookActions';
+import { BookHero } from './BookHero';
+import { BookStats } from './BookStats';
+import { BookUnavailable } from './BookUnavailable';
+import { messages } from './messages';
+import { ShareBookButton } from './ShareBookButton';
+import { useBook } from './useBook';
+
+export const BookScreen = observer(function BookScreen({
+  bookId,
+}: {
+  bookId: string;
+}): ReactElement {
+  const { book, detail, error, refetchBook } = useBook(bookId);
+  if (!book) {
+    return (
+      <Screen title={messages.book}>
+        <BookUnavailable error={error} onRetry={refetchBook} />
+      </Screen>
+    );
+  }
+
+  // A book that only the device knows was added by hand and has not synced yet.
+  const isPrivate = detail?.isPrivate ?? hasErrorCode(error, 'not_found');
+  const overview = (
+    <>
+      <BookHero book={book} />
+      {isPrivate ? (
+        <Banner icon={Lock} message={messages.privateBook} />
+      ) : (
+        <BookStats detail={detail} />
+      )}
+      <BookActions book={book} />
+      <BookAbout book={book} description={detail?.description} />
+    </>
+  );
+
+  return (
+    <Screen
+      hideTitle
+      title={book.title}
+      scroll={isPrivate}
+      actions={
+        <>
+          <WantToReadButton book={book} />
+          {!isPrivate && <ShareBookButton book={book} />}
+        </>
+      }
+    >
+      {isPrivate ? (
+        overview
+      ) : (
+        <ReviewList
+          bookId={bookId}
+          reviewCount={detail?.reviewCount}
+          header={overview}
+          onRefreshHeader={refetchBook}
+        />
+      )}
+    </Screen>
+  );
+});

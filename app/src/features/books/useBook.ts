@@ -1,0 +1,62 @@
+import type { BookDetail } from '@reading-habit/core/bookDetail/contract';
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import type { Page } from '@reading-habit/core/paging';
+import { useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { reaction } from 'mobx';
+import { useEffect } from 'react';
+import { useReader } from '../../services/hooks';
+import { createQueryFilter } from '../../services/queryKeys';
+import { useApiQuery } from '../../services/useApiQuery';
+
+const BOOK_LIST_NAMES = [
+  'searchBooks',
+  'listAuthorBooks',
+  'listSeriesBooks',
+  'listSubjectBooks',
+] as const;
+
+interface BookState {
+  /** The detail if there is one, or else the copy in the reader's log or in a cached list. */
+  book: BookSummary | undefined;
+  detail: BookDetail | undefined;
+  error: Error | null;
+  refetchBook(): void;
+}
+
+function findListedBook(queryClient: QueryClient, bookId: string): BookSummary | undefined {
+  return BOOK_LIST_NAMES.flatMap((name) =>
+    queryClient.getQueriesData<InfiniteData<Page<BookSummary>>>(createQueryFilter(name)),
+  )
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((book) => book.id === bookId);
+}
+
+/** Reads the log store, so the calling component must be a MobX observer. */
+export function useBook(bookId: string): BookState {
+  const queryClient = useQueryClient();
+  const logStore = useReader()?.logStore;
+  // Sign-in changes the query's key. `keepPrevious` keeps the page, and a guest's draft, mounted.
+  const { data, error, refetch } = useApiQuery(
+    'getBook',
+    { bookId },
+    { persist: true, keepPrevious: true },
+  );
+
+  // The reader's own progress joins the average once it has synced.
+  useEffect(
+    () =>
+      reaction(
+        () => logStore?.syncedVersion,
+        () => refetch(),
+      ),
+    [logStore, refetch],
+  );
+
+  return {
+    book: data ?? logStore?.getBook(bookId) ?? findListedBook(queryClient, bookId),
+    detail: data,
+    error,
+    refetchBook: () => void refetch(),
+  };
+}

@@ -1,0 +1,53 @@
+import type { BookDetail } from '@reading-habit/core/bookDetail/contract';
+import type { ReviewEvent } from '@reading-habit/core/reviews/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { useAccount } from '../../services/hooks';
+import { createQueryFilter } from '../../services/queryKeys';
+import { useLiveTopic } from '../../services/useLiveTopic';
+import { cacheListedReview, cacheOwnReview, removeCachedReview } from './reviewCache';
+
+const LIVE_ENDPOINT_NAMES = ['getBook', 'getOwnReview', 'listReviews'] as const;
+
+/** Keeps a book's cached reviews and stats current. Returns true while events are arriving. */
+export function useLiveReviews(bookId: string): boolean {
+  const queryClient = useQueryClient();
+  const accountId = useAccount()?.id;
+  const filters = LIVE_ENDPOINT_NAMES.map((name) => createQueryFilter(name, { bookId }));
+
+  /** A response in flight may predate a change, and would overwrite it in the cache. */
+  function waitForPendingFetches(): Promise<unknown> {
+    return Promise.all(
+      filters.map((filter) =>
+        queryClient.refetchQueries(
+          { ...filter, fetchStatus: 'fetching' },
+          { cancelRefetch: false },
+        ),
+      ),
+    );
+  }
+
+  async function applyEvent(event: ReviewEvent): Promise<void> {
+    await waitForPendingFetches();
+    if (event.type === 'review.removed') {
+      removeCachedReview(queryClient, { id: event.reviewId, bookId });
+    } else if (event.review.author.id === accountId) {
+      cacheOwnReview(queryClient, event.review);
+    } else {
+      cacheListedReview(queryClient, event.review);
+    }
+    queryClient.setQueriesData<BookDetail>(
+      createQueryFilter('getBook', { bookId }),
+      (book) => book && { ...book, ...event.stats },
+    );
+  }
+
+  return useLiveTopic(`book:${bookId}`, {
+    onEvent(event) {
+      if (event.type === 'review.saved' || event.type === 'review.removed') void applyEvent(event);
+    },
+    async onSubscribed() {
+      await waitForPendingFetches();
+      await Promise.all(filters.map((filter) => queryClient.invalidateQueries(filter)));
+    },
+  });
+}

@@ -1,0 +1,75 @@
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useIsOnline } from '../../services/hooks';
+import { Banner } from '../../ui/Banner';
+import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/tokens';
+import { BookRow } from '../books/BookRow';
+import { formatSeries } from '../books/bookText';
+import { openBook } from '../books/navigation';
+import { ReadingStatusTag } from '../books/ReadingStatusTag';
+import { BookSearchField } from './BookSearchField';
+import { BrowseSubjects } from './BrowseSubjects';
+import { messages } from './messages';
+import { RecentSearches } from './RecentSearches';
+import { SearchResults } from './SearchResults';
+import { useRouteSearch } from './useRouteSearch';
+import { useSearchHistory } from './useSearchHistory';
+import { normalizeQuery } from './useSearchQuery';
+
+export function SearchScreen(): ReactElement {
+  const isOnline = useIsOnline();
+  const { text, setText, query } = useRouteSearch();
+  const history = useSearchHistory();
+  const recentSearches = <RecentSearches history={history} onSelect={setText} />;
+
+  function submitSearch(): void {
+    const submittedQuery = normalizeQuery(text);
+    if (submittedQuery) history.addQuery(submittedQuery);
+  }
+
+  function openResult(book: BookSummary): void {
+    history.addQuery(query);
+    Keyboard.dismiss();
+    openBook(book.id);
+  }
+
+  return (
+    <Screen header="tab" title={messages.title} scroll={false}>
+      <BookSearchField value={text} onChangeText={setText} onSubmitEditing={submitSearch} />
+      {query ? (
+        <SearchResults
+          query={query}
+          persist={history.queries.includes(query)}
+          renderBook={(book) => (
+            <BookRow
+              book={book}
+              overline={formatSeries(book)}
+              trailing={<ReadingStatusTag bookId={book.id} />}
+              onPress={() => openResult(book)}
+            />
+          )}
+          footer={!isOnline && recentSearches}
+        />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.scrollContent}
+        >
+          {!isOnline && <Banner icon={WifiOff} message={messages.offline} />}
+          {recentSearches}
+          {isOnline && <BrowseSubjects />}
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+// Extends under the Screen's margins, so that the rows of covers reach the display's edges.
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -spacing.lg },
+  scrollContent: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+});
