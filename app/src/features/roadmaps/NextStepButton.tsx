@@ -1,34 +1,41 @@
-import type { BookSummary } from '@reading-habit/core/books/contract';
 import type { TrackedStep } from '@reading-habit/core/roadmaps/contract';
 import { findCurrentStep } from '@reading-habit/core/roadmaps/rules';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
-import { showSaveError } from '../../services/useApiMutation';
 import { Button } from '../../ui/Button';
 import { getCoverTitle } from '../../ui/coverText';
-import { showToast } from '../../ui/toast';
-import { openBook } from '../books/navigation';
+import { openEntry } from '../log/navigation';
+import { saveEdit } from '../log/saveEdit';
 import { messages } from './messages';
 import { openNewRoadmap } from './navigation';
 
 /** Starts or continues the current step. After the last one, it builds on from that book. */
-export function NextStepButton({ steps }: { steps: TrackedStep[] }): ReactElement {
+export const NextStepButton = observer(function NextStepButton({
+  steps,
+}: {
+  steps: TrackedStep[];
+}): ReactElement | null {
   const logStore = useReader()?.logStore;
-  const step = findCurrentStep(steps);
+  if (!logStore) return null;
 
-  function startBook(book: BookSummary): void {
-    logStore?.startReading(book).then(() => showToast(messages.detail.started), showSaveError);
-  }
-
-  if (!step) {
+  const book = findCurrentStep(steps)?.book;
+  if (!book) {
     const sourceBookId = steps.at(-1)?.bookId;
     return (
       <Button label={messages.detail.buildNext} onPress={() => openNewRoadmap({ sourceBookId })} />
     );
   }
-  const title = getCoverTitle(step.book.title);
-  if (step.status === 'reading') {
-    return <Button label={messages.detail.continue(title)} onPress={() => openBook(step.bookId)} />;
+
+  const title = getCoverTitle(book.title);
+  const entry = logStore.listReads(book.id).find(({ status }) => status === 'reading');
+  if (entry) {
+    return <Button label={messages.detail.continue(title)} onPress={() => openEntry(entry.id)} />;
   }
-  return <Button label={messages.detail.start(title)} onPress={() => startBook(step.book)} />;
-}
+  return (
+    <Button
+      label={messages.detail.start(title)}
+      onPress={() => saveEdit(() => logStore.startReading(book))}
+    />
+  );
+});

@@ -97,7 +97,6 @@ export const messages = {
     openLog: 'Open your reading log',
     complete: 'You’ve finished every book on this roadmap.',
     start: (title: string): string => `Start ${title}`,
-    started: 'Added to your reading log',
     continue: (title: string): string => `Continue ${title}`,
     buildNext: 'Build the next roadmap',
     delete: 'Delete roadmap',

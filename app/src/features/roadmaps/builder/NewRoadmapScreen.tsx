@@ -2,7 +2,7 @@ import { MIN_GENERATED_STEPS } from '@reading-habit/core/roadmaps/rules';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../../services/useApiQuery';
 import { messages } from '../messages';
-import type { NewRoadmapParams } from '../routes';
+import type { NewRoadmapParams } from '../navigation';
 import { useRecommenderQuery } from '../useRecommenderQuery';
 import { getDefaultTitle } from './defaultTitle';
 import { createStep } from './draft';
