@@ -27,6 +27,7 @@ function createPlatformProject(platform) {
     rootDir: path.dirname(__dirname),
     roots: ['<rootDir>/app/src', '<rootDir>/test/native'],
     testMatch: ['<rootDir>/test/native/**/*.test.tsx'],
+    testEnvironment: '<rootDir>/test/native/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [

@@ -27,3 +27,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./fakes/netInfo'));
+jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'));
+jest.mock('expo-sqlite', () => jest.requireActual('./fakes/sqlite'));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'UTC' }] }));

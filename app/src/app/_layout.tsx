@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
+import { ProfileSetUpRedirect } from '../features/accounts/ProfileSetUpRedirect';
+import { ThemedUiProvider } from '../features/settings/ThemedUiProvider';
 import { RootStack } from '../navigation/RootStack';
 import { ServicesProvider } from '../services/ServicesProvider';
-import { UiProvider } from '../ui/UiProvider';
 
 export { RootErrorBoundary as ErrorBoundary } from '../navigation/RootErrorBoundary';
 
 export default function RootLayout(): ReactElement {
   return (
     <ServicesProvider>
-      <UiProvider themePreference="system">
+      <ThemedUiProvider>
         <RootStack />
-      </UiProvider>
+        <ProfileSetUpRedirect />
+      </ThemedUiProvider>
     </ServicesProvider>
   );
 }

@@ -2,6 +2,7 @@ import { hasErrorCode, isTransientError } from '@reading-habit/core/errors';
 import { QueryClient } from '@tanstack/react-query';
 import { reaction } from 'mobx';
 import { SessionStore } from '../features/auth/SessionStore';
+import { ThemeStore } from '../features/settings/ThemeStore';
 import type { ConnectivityStore } from './ConnectivityStore';
 import type { Device } from './device';
 import type { ApiQueryKey } from './queryKeys';
@@ -14,6 +15,7 @@ export interface AppServices {
   device: Device;
   connectivity: ConnectivityStore;
   sessionStore: SessionStore;
+  themeStore: ThemeStore;
   queryClient: QueryClient;
 }
 
@@ -34,7 +36,8 @@ export async function openAppServices(
     },
   });
   const sessionStore = new SessionStore(device, connectivity);
-  await sessionStore.restoreSession();
+  const themeStore = new ThemeStore(device.openStorage('device'));
+  await Promise.all([sessionStore.restoreSession(), themeStore.restorePreference()]);
 
   reaction(
     () => sessionStore.backend.namespace,
@@ -43,5 +46,5 @@ export async function openAppServices(
         predicate: ({ queryKey }) => (queryKey as ApiQueryKey)[2].namespace !== namespace,
       }),
   );
-  return { device, connectivity, sessionStore, queryClient };
+  return { device, connectivity, sessionStore, themeStore, queryClient };
 }

@@ -4,6 +4,8 @@ import type { Device, RecordStorage } from './device';
 import { LiveConnection } from './LiveConnection';
 import { createQueryPersister, type QueryPersister } from './queryPersister';
 
+export const GUEST_NAMESPACE = 'guest';
+
 export interface Identity {
   accountId: string;
   token: string;
@@ -28,7 +30,7 @@ export function createBackend(
   connectivity: ConnectivityStore,
   identity: Identity | null,
 ): Backend {
-  const namespace = identity?.accountId ?? 'guest';
+  const namespace = identity?.accountId ?? GUEST_NAMESPACE;
   const storage = device.openStorage(namespace);
   return {
     namespace,

@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useBackend, useIsOnline } from './hooks';
+import { keepGuestData } from './placeholderData';
 import type { ApiQueryKey } from './queryKeys';
 import type { ApiQueryOptions } from './useApiQuery';
 
@@ -46,8 +47,9 @@ export function useApiList<Name extends PagedEndpointName>(
     QueryKey,
     unknown
   >;
+  const queryKey: ApiQueryKey = [name, input, { namespace, isPaged: true }];
   const query = useInfiniteQuery<Page<PageItem<Name>>>({
-    queryKey: [name, input, { namespace, isPaged: true }] satisfies ApiQueryKey,
+    queryKey,
     queryFn: async ({ pageParam }) => {
       const pageInput = Object.assign({ cursor: pageParam ?? undefined }, input);
       return (await callEndpoint(api, name, pageInput)) as Page<PageItem<Name>>;
@@ -56,7 +58,7 @@ export function useApiList<Name extends PagedEndpointName>(
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     enabled,
     persister: persist ? persister : undefined,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious ? keepPreviousData : keepGuestData(queryKey),
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 

@@ -2,6 +2,7 @@ import { callEndpoint, type ApiInput, type ApiOutput } from '@reading-habit/core
 import type { EndpointName } from '@reading-habit/core/contract';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useBackend } from './hooks';
+import { keepGuestData } from './placeholderData';
 import type { ApiQueryKey } from './queryKeys';
 
 export interface ApiQueryOptions {
@@ -18,11 +19,12 @@ export function useApiQuery<Name extends EndpointName>(
   { enabled, persist, keepPrevious }: ApiQueryOptions = {},
 ): UseQueryResult<ApiOutput<Name>> {
   const { api, namespace, queryPersister } = useBackend();
+  const queryKey: ApiQueryKey = [name, input, { namespace, isPaged: false }];
   return useQuery<ApiOutput<Name>>({
-    queryKey: [name, input, { namespace, isPaged: false }] satisfies ApiQueryKey,
+    queryKey,
     queryFn: () => callEndpoint(api, name, input),
     enabled,
     persister: persist ? queryPersister.persisterFn : undefined,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious ? keepPreviousData : keepGuestData(queryKey),
   });
 }

@@ -1,0 +1,1 @@
+export { ProfileSetUpScreen as default } from '../features/accounts/ProfileSetUpScreen';

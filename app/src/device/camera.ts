@@ -1,0 +1,9 @@
+import { Camera } from 'expo-camera';
+
+export const IS_CAMERA_SUPPORTED: boolean = true;
+
+/** react-native-image-picker neither asks for this permission on Android nor reports a denial. */
+export async function requestCameraPermission(): Promise<boolean> {
+  const { granted } = await Camera.requestCameraPermissionsAsync();
+  return granted;
+}

@@ -1,0 +1,6 @@
+// The libraries' web cameras load files from CDNs. A phone browser's file chooser offers its own.
+export const IS_CAMERA_SUPPORTED: boolean = false;
+
+export async function requestCameraPermission(): Promise<boolean> {
+  return false;
+}

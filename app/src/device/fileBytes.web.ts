@@ -1,0 +1,4 @@
+/** `uri` is a blob: or data: URL. */
+export async function readFileBytes(uri: string): Promise<ArrayBuffer> {
+  return (await fetch(uri)).arrayBuffer();
+}

@@ -1,0 +1,53 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { authEndpoints } from '@reading-habit/core/auth/contract';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useApiMutation } from '../../services/useApiMutation';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { FormField } from '../../ui/FormField';
+import { messages } from './messages';
+import { describeSignInError } from './signInErrors';
+
+interface EmailFormProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactElement {
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: valibotResolver(authEndpoints.requestSignInCode.input),
+    defaultValues: { email: initialEmail },
+  });
+  const requestCode = useApiMutation('requestSignInCode', {
+    onSuccess: (_output, { email }) => onCodeSent(email),
+    onError: (error) => setError('root', { message: describeSignInError(error) }),
+  });
+  const submitEmail = handleSubmit((input) => {
+    // A second request would invalidate the code of the first.
+    if (!requestCode.isPending) requestCode.mutate(input);
+  });
+  const failureMessage = formState.errors.root?.message;
+
+  return (
+    <>
+      <EmptyState title={messages.emailTitle} message={messages.emailIntro} />
+      <FormField
+        control={control}
+        name="email"
+        label={messages.emailLabel}
+        hint={messages.emailHint}
+        placeholder={messages.emailPlaceholder}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => void submitEmail()}
+      />
+      {failureMessage ? <Banner tone="danger" message={failureMessage} /> : null}
+      <Button label={messages.sendCode} loading={requestCode.isPending} onPress={submitEmail} />
+    </>
+  );
+}

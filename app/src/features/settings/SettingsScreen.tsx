@@ -1,0 +1,28 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../services/hooks';
+import { Screen } from '../../ui/Screen';
+import { SignInPrompt } from '../auth/SignInPrompt';
+import { AccountSection } from './AccountSection';
+import { AppearanceSection } from './AppearanceSection';
+import { messages } from './messages';
+import { ProfileSection } from './ProfileSection';
+
+export function SettingsScreen(): ReactElement {
+  const account = useAccount();
+  return (
+    <Screen title={messages.title}>
+      {account ? (
+        <ProfileSection account={account} />
+      ) : (
+        <SignInPrompt
+          icon={UserRound}
+          title={messages.guestTitle}
+          message={messages.guestMessage}
+        />
+      )}
+      <AppearanceSection />
+      {account && <AccountSection email={account.email} />}
+    </Screen>
+  );
+}

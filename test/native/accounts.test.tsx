@@ -1,0 +1,41 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
+import { secureItems } from './fakes/secureStore';
+import { renderApp, setUpAppServer } from './renderApp';
+
+const server = setUpAppServer();
+
+async function requestCode(email: string) {
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  return screen.findByLabelText('Code');
+}
+
+test('an autofilled code signs in and puts the token in the secure store', async () => {
+  const { email } = await server.createReader();
+  const app = await renderApp({ path: '/sign-in' });
+  const codeInput = await requestCode(email);
+  expect(codeInput).toHaveProp('autoComplete', 'one-time-code');
+
+  fireEvent.changeText(codeInput, server.smtp.getLatestCode(email));
+
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
+  expect([...secureItems.keys()]).toEqual(['sessionToken']);
+});
+
+test('an account without a nickname starts on profile set-up', async () => {
+  await renderApp({ reader: await server.signIn('unnamed@example.test'), path: '/search' });
+
+  expect(await screen.findByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+});
+
+test('the theme applies to system views and survives a restart', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderApp({ reader: await server.createReader(), path: '/settings' });
+  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
+
+  await renderApp({ path: '/settings' });
+
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});

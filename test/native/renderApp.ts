@@ -1,0 +1,82 @@
+import path from 'node:path';
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { openStorage } from '../../app/src/device/storage';
+import { tokenStorage } from '../../app/src/device/tokenStorage';
+import { writeStoredAccount } from '../../app/src/features/accounts/AccountStore';
+import type { TestReader, TestServer, TestServerOptions } from '../support/testServer';
+import { isDeviceOnline, removeNetInfoListeners, setDeviceOnline } from './fakes/netInfo';
+import { secureItems } from './fakes/secureStore';
+import { deleteAllRows } from './fakes/sqlite';
+import { nodeRuntime } from './nodeRuntime';
+
+const ROUTES_DIRECTORY = path.join(__dirname, '../../app/src/app');
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Cache expiry timers would keep jest's process alive for minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+const fetchWhileOnline: typeof fetch = async (...args) => {
+  if (!isDeviceOnline()) throw new TypeError('Network request failed');
+  return nodeRuntime.fetch(...args);
+};
+
+/** Unmounts the app, and leaves its stores offline so that they close their sockets and timers. */
+async function terminateApp() {
+  const wasOnline = isDeviceOnline();
+  await cleanupAsync();
+  setDeviceOnline(false);
+  removeNetInfoListeners();
+  setDeviceOnline(wasOnline);
+}
+
+/**
+ * Starts the real server that `renderApp` talks to in this file, and erases the device after each
+ * test. The result is filled in `beforeAll`.
+ */
+export function setUpAppServer(options?: TestServerOptions) {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await nodeRuntime.loadTestServerModule().startTestServer(options));
+    Object.assign(process.env, { EXPO_PUBLIC_SERVER_URL: server.url });
+    Object.assign(globalThis, { fetch: fetchWhileOnline, WebSocket: nodeRuntime.WebSocket });
+  });
+  afterEach(async () => {
+    await terminateApp();
+    setDeviceOnline(true);
+    secureItems.clear();
+    deleteAllRows();
+  });
+  afterAll(() => server.close());
+  return server;
+}
+
+interface RenderAppOptions {
+  /** From `server.createReader()` or `server.signIn()`. */
+  reader?: Pick<TestReader, 'token' | 'api'>;
+  path?: string;
+}
+
+/** Launches the app's real routes. A second call in one test restarts it on the same device. */
+export async function renderApp({ reader, path: initialUrl = '/' }: RenderAppOptions = {}) {
+  await terminateApp();
+  if (reader) {
+    const account = await reader.api.getAccount();
+    await writeStoredAccount(openStorage(account.id), account);
+    await tokenStorage.writeToken(reader.token);
+  }
+
+  const result = renderRouter(ROUTES_DIRECTORY, { initialUrl });
+  // renderRouter installs fake timers, but real responses arrive in real time and outside act().
+  jest.useRealTimers();
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await waitFor(() => screen.getAllByText(/\S/));
+  return result;
+}
