@@ -47,7 +47,8 @@ export class SessionStore {
   async signOut(): Promise<void> {
     const { api } = this.backend;
     await this.clearSession();
-    if (this.connectivity.isOnline) await api.signOut().catch(() => undefined);
+    // Not awaited, so that a slow server does not delay the sign-out.
+    if (this.connectivity.isOnline) void api.signOut().catch(() => undefined);
   }
 
   /** Signs out through a request that revokes the token itself. If it fails, nothing changes. */

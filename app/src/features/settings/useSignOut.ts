@@ -19,11 +19,12 @@ export function useSignOut(): SignOutActions {
       everywhere
         ? sessionStore.signOutWith(() => api.signOut({ everywhere }))
         : sessionStore.signOut(),
-    onSuccess: () => showToast(messages.signedOut),
+    onSuccess() {
+      showToast(messages.signedOut);
+      router.dismissTo('/');
+    },
     onError: () => showErrorToast(messages.signOutFailed),
   });
-  // Passed to `mutate`, it is skipped if the reader has already left the screen.
-  const returnHome = { onSuccess: () => router.dismissTo('/') };
 
   /** Signing out deletes the device's copy of the log, including rows that were never sent. */
   function getUnsentWarning(): string | undefined {
@@ -36,7 +37,7 @@ export function useSignOut(): SignOutActions {
       const message = getUnsentWarning();
       const question = { title: messages.signOutTitle, message, confirmLabel: messages.signOut };
       if (message && !(await confirm({ ...question, destructive: true }))) return;
-      signOut.mutate({ everywhere: false }, returnHome);
+      signOut.mutate({ everywhere: false });
     },
     async signOutEverywhere() {
       const isConfirmed = await confirm({
@@ -45,7 +46,7 @@ export function useSignOut(): SignOutActions {
         confirmLabel: messages.signOutEverywhere,
         destructive: true,
       });
-      if (isConfirmed) signOut.mutate({ everywhere: true }, returnHome);
+      if (isConfirmed) signOut.mutate({ everywhere: true });
     },
   };
 }
