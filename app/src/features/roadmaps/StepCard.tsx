@@ -49,17 +49,19 @@ export function StepCard({
       >
         <BookCover book={book} width={54} />
         <Column grow gap="xs">
-          <Row wrap style={styles.titleRow}>
+          <Row wrap style={styles.taggedRow}>
             <Text variant="heading" numberOfLines={3} style={styles.title}>
               {book.title}
             </Text>
             {isRelated && <Tag label={messages.step.related} />}
           </Row>
           {reason ? <Text variant="caption">{reason}</Text> : null}
-          <Text variant="caption" color="muted">
-            {joinDetails([book.authors[0], pageCountText, detail])}
-          </Text>
-          {status && <Tag tone={STATUS_TONES[status]} label={messages.step.status[status]} />}
+          <Row wrap style={styles.taggedRow}>
+            <Text variant="caption" color="muted" style={styles.details}>
+              {joinDetails([book.authors[0], pageCountText, detail])}
+            </Text>
+            {status && <Tag tone={STATUS_TONES[status]} label={messages.step.status[status]} />}
+          </Row>
           {children}
         </Column>
       </Touchable>
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   bodyBeforeControls: { paddingRight: 0 },
-  titleRow: { rowGap: spacing.xs },
+  taggedRow: { rowGap: spacing.xs },
+  details: { flexShrink: 1 },
   title: { flexShrink: 1, fontSize: 16, lineHeight: 22 },
 });

@@ -1,6 +1,8 @@
 import { MAX_ROADMAP_STEPS, MAX_ROADMAPS_PER_READER } from '@reading-habit/core/roadmaps/rules';
 import { formatCount } from '../../ui/format';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const messages = {
   roadmap: 'Roadmap',
   myRoadmaps: 'My roadmaps',
@@ -13,7 +15,7 @@ export const messages = {
     message: 'Sign in to build roadmaps and follow them book by book.',
   },
   bookCount: (count: number): string => formatCount(count, 'book'),
-  pageCount: (count: number): string => formatCount(count, 'page'),
+  pageCount: (count: number): string => formatCount(count, 'page').replace(' ', NO_BREAK_SPACE),
   partialPageCount: (count: number): string => `over ${formatCount(count, 'page')}`,
 
   step: {
@@ -63,6 +65,7 @@ export const messages = {
     defaultTitle: 'My reading path',
     empty: { title: 'Add your first book', message: 'Then drag the books into reading order.' },
     addBook: 'Add a book',
+    added: (stepNumber: number): string => `Added as step ${stepNumber}`,
     save: 'Save roadmap',
     saved: 'Roadmap saved',
     offline: 'Saving a roadmap needs a connection. Your changes stay on this screen.',

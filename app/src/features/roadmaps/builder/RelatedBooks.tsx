@@ -48,7 +48,7 @@ export function RelatedBooks({ bookId, excludedBookIds, onAdd }: RelatedBooksPro
     const books = query.data?.[section].filter(({ id }) => !excludedBookIds.includes(id)) ?? [];
     if (books.length === 0) return null;
     return (
-      <Column key={section}>
+      <Column key={section} gap="md">
         <SectionHeader title={messages.relatedBooks[section]} />
         {books.map(renderBook)}
       </Column>

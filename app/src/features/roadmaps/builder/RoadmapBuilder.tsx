@@ -15,7 +15,7 @@ import { useDiscardGuard } from '../../../ui/discardGuard';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import { showErrorToast } from '../../../ui/toast';
+import { showErrorToast, showToast } from '../../../ui/toast';
 import { spacing } from '../../../ui/tokens';
 import { BookPickerSheet } from '../../search/BookPickerSheet';
 import { formatTotals } from '../formatTotals';
@@ -64,8 +64,12 @@ export function RoadmapBuilder(props: RoadmapBuilderProps): ReactElement {
   });
 
   function appendBook(book: BookSummary): void {
-    if (steps.length >= MAX_ROADMAP_STEPS) showErrorToast(messages.errors.tooManySteps);
-    else dispatch({ type: 'append', book });
+    if (steps.length >= MAX_ROADMAP_STEPS) {
+      showErrorToast(messages.errors.tooManySteps);
+      return;
+    }
+    dispatch({ type: 'append', book });
+    showToast(messages.builder.added(steps.length + 1));
   }
 
   return (
