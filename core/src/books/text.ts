@@ -25,12 +25,13 @@ const OPTIONAL_MARK_PATTERN =
 // Format characters such as the soft hyphen, and the Arabic elongation stroke.
 const IGNORED_PATTERN = /[\p{Cf}\u0640]/gu;
 const APOSTROPHE_PATTERN = /[`´‘’ʹʻʼ′]/g;
+// Printable ASCII other than the backtick, which covers most text and needs no normalization.
+const PLAIN_TEXT_PATTERN = /^[ -_a-~]*$/;
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}]+/gu;
 
 const SERIES_AFFIX_PATTERN = /^the | (series|trilogy|quartet|quintet|saga|cycle|chronicles)$/g;
 
-/** Removes differences of case, accent and width. Keeps punctuation, with `'` as the apostrophe. */
-export function foldLetters(text: string): string {
+function foldUnicode(text: string): string {
   return text
     .replace(APOSTROPHE_PATTERN, "'")
     .normalize('NFKD')
@@ -38,8 +39,13 @@ export function foldLetters(text: string): string {
     .replace(OPTIONAL_MARK_PATTERN, '')
     .replace(IGNORED_PATTERN, '')
     .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replaceAll('&', ' and ')
     .normalize('NFC');
+}
+
+/** Removes differences of case, accent and width. Keeps punctuation, with `'` as the apostrophe. */
+export function foldLetters(text: string): string {
+  const folded = PLAIN_TEXT_PATTERN.test(text) ? text.toLowerCase() : foldUnicode(text);
+  return folded.replaceAll('&', ' and ');
 }
 
 /** Returns folded words separated by single spaces: "Nesbø's Catch-22" gives "nesbos catch 22". */

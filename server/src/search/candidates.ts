@@ -1,8 +1,14 @@
 import type { Db } from '../db/database';
 import { getSearchIndex } from './engines';
-import type { IndexQuery, Term } from './searchIndex';
+import type { Term } from './searchIndex';
 import { findCorrections } from './typos';
 import { isUnspacedScript } from './words';
+
+/** Each corrected word costs several hundred dictionary lookups. */
+const MAX_CORRECTED_WORDS = 6;
+
+/** Words that readers add or misremember, as in "the dune by frank herbert". */
+const STOP_WORDS = new Set(['a', 'an', 'and', 'by', 'for', 'in', 'of', 'on', 'the', 'to']);
 
 /** The reader may still be typing the last word. A lone character starts an indexed bigram. */
 function toTerms(words: string[]): Term[] {
@@ -12,7 +18,9 @@ function toTerms(words: string[]): Term[] {
   }));
 }
 
-export function findLiteralRanks(db: Db, words: string[], limit: number): Promise<number[]> {
+/** Finds the books that hold every word as typed. */
+export async function findLiteralRanks(db: Db, words: string[], limit: number): Promise<number[]> {
+  if (words.length === 0) return [];
   const query = toTerms(words).map((term) => [term]);
   return getSearchIndex(db).findRanks(db, query, limit);
 }
@@ -23,23 +31,49 @@ export async function findAbbreviatedRanks(
   words: string[],
   limit: number,
 ): Promise<number[]> {
-  if (words.length === 1) return [];
+  if (words.length < 2) return [];
   const query = words.map((text) => [{ text, isPrefix: true }]);
   return getSearchIndex(db).findRanks(db, query, limit);
 }
 
-/** Lets each of `suspectWords` also match the indexed words that are one edit away. */
+/**
+ * Lets words also match the indexed words one edit away. The first attempt corrects only the words
+ * that no book holds, which is cheap and precise. The second corrects any word, since a typo can
+ * spell a real word, and the third also ignores stop words.
+ */
 export async function findCorrectedRanks(
   db: Db,
   words: string[],
-  suspectWords: string[],
   limit: number,
 ): Promise<number[]> {
-  const corrections = await findCorrections(db, suspectWords);
-  const query: IndexQuery = toTerms(words).map((term) => [
-    term,
-    ...(corrections.get(term.text) ?? []).map((text) => ({ text, isPrefix: false })),
-  ]);
-  if (query.every((clause) => clause.length === 1)) return [];
-  return getSearchIndex(db).findRanks(db, query, limit);
+  const index = getSearchIndex(db);
+  const findRanks = (terms: Term[], corrections: Map<string, string[]>): Promise<number[]> => {
+    const query = terms.map((term) => [
+      term,
+      ...(corrections.get(term.text) ?? []).map((text) => ({ text, isPrefix: false })),
+    ]);
+    return index.findRanks(db, query, limit);
+  };
+  if (words.length === 0) return [];
+  const terms = toTerms(words);
+
+  const knownWords = await index.filterKnownWords(db, words);
+  const unknownWords = words.filter((word) => !knownWords.includes(word));
+  const corrections = await findCorrections(db, unknownWords.slice(0, MAX_CORRECTED_WORDS));
+  if (corrections.size > 0) {
+    const ranks = await findRanks(terms, corrections);
+    if (ranks.length > 0) return ranks;
+  }
+
+  const suspectWords = words.filter((word) => knownWords.includes(word) && !STOP_WORDS.has(word));
+  const furtherCorrections = await findCorrections(db, suspectWords.slice(0, MAX_CORRECTED_WORDS));
+  const allCorrections = new Map([...corrections, ...furtherCorrections]);
+  if (furtherCorrections.size > 0) {
+    const ranks = await findRanks(terms, allCorrections);
+    if (ranks.length > 0) return ranks;
+  }
+
+  const contentTerms = terms.filter((term) => !STOP_WORDS.has(term.text));
+  if (contentTerms.length === 0 || contentTerms.length === terms.length) return [];
+  return findRanks(contentTerms, corrections);
 }

@@ -49,7 +49,7 @@ export function isWithinOneEdit(first: string, second: string): boolean {
   );
 }
 
-/** Returns, for each of `words`, the indexed words that are one edit away. */
+/** Returns the indexed words that are one edit away, for those of `words` that have any. */
 export async function findCorrections(db: Db, words: string[]): Promise<Map<string, string[]>> {
   const correctableWords = words.filter(
     (word) => word.length <= MAX_CORRECTED_WORD_LENGTH && !isUnspacedScript(word),
@@ -57,10 +57,10 @@ export async function findCorrections(db: Db, words: string[]): Promise<Map<stri
   if (correctableWords.length === 0) return new Map();
   const edits = correctableWords.flatMap(listSingleEdits);
   const knownEdits = [...new Set(await getSearchIndex(db).filterKnownWords(db, edits))];
-  return new Map(
-    correctableWords.map((word) => [
-      word,
-      knownEdits.filter((edit) => edit !== word && isWithinOneEdit(word, edit)),
-    ]),
-  );
+  const corrections = new Map<string, string[]>();
+  for (const word of correctableWords) {
+    const nearWords = knownEdits.filter((edit) => edit !== word && isWithinOneEdit(word, edit));
+    if (nearWords.length > 0) corrections.set(word, nearWords);
+  }
+  return corrections;
 }

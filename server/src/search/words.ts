@@ -6,6 +6,7 @@ const MAX_WORD_LENGTH = 40;
 const UNSPACED_RUN_PATTERN =
   /([\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;
 const WORD_PATTERN = /[\p{L}\p{N}\p{M}]+/gu;
+const PLAIN_WORDS_PATTERN = /^[A-Za-z]{1,20}( [A-Za-z]{1,20})*$/;
 const INITIALS_PATTERN = /(?<!\S)\p{L}( \p{L})+(?!\S)/gu;
 
 /** Truncates by code point, so that no surrogate pair is split. */
@@ -35,6 +36,8 @@ function splitByScript(word: string, splitRun: (run: string) => string[]): strin
  * joined, so that "catch 22", "catch22", "etranger" and "jk rowling" all match.
  */
 export function listIndexWords(text: string): string[] {
+  if (PLAIN_WORDS_PATTERN.test(text)) return text.toLowerCase().split(' ');
+
   const foldedText = foldText(text);
   const words = new Set(foldedText.split(' '));
   for (const initials of foldedText.match(INITIALS_PATTERN) ?? []) {
