@@ -1,6 +1,6 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
 import { toSeriesKey } from '@reading-habit/core/books/text';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { queryInChunks } from '../db/chunks';
 import type { Db } from '../db/database';
 import { toIndexKey } from './keys';
@@ -20,6 +20,12 @@ export interface MatchOptions {
   excludedSourceKey?: string;
 }
 
+function isEligible({ excludedSourceKey }: MatchOptions = {}): RawBuilder<boolean> {
+  return excludedSourceKey === undefined
+    ? sql`true`
+    : sql`"sourceKey" is distinct from ${excludedSourceKey}`;
+}
+
 /**
  * Returns, by ISBN-13, the catalogue book that each ISBN leads to. If several books list one,
  * that is the book whose own `isbn13` it is, and then the best known.
@@ -27,22 +33,22 @@ export interface MatchOptions {
 export async function matchBooksByIsbn(
   db: Db,
   isbns: string[],
-  { excludedSourceKey }: MatchOptions = {},
+  options?: MatchOptions,
 ): Promise<Map<string, BookSummary>> {
   const rows = await queryInChunks(isbns, (chunk) =>
     db
       .selectFrom('bookIsbns')
       .innerJoin('books', 'books.id', 'bookIsbns.bookId')
-      .select([...BOOK_SUMMARY_COLUMNS, 'sourceKey', 'bookIsbns.isbn13 as matchedIsbn'])
+      .select([...BOOK_SUMMARY_COLUMNS, 'bookIsbns.isbn13 as matchedIsbn'])
       .where('bookIsbns.isbn13', 'in', chunk)
+      .where(isEligible(options))
       .orderBy(sql`case when books.isbn13 = "bookIsbns".isbn13 then 0 else 1 end`)
       .orderBy('searchRank')
       .execute(),
   );
   const books = new Map<string, BookSummary>();
   for (const row of rows) {
-    if (row.sourceKey === excludedSourceKey || books.has(row.matchedIsbn)) continue;
-    books.set(row.matchedIsbn, toBookSummary(row));
+    if (!books.has(row.matchedIsbn)) books.set(row.matchedIsbn, toBookSummary(row));
   }
   return books;
 }
@@ -74,6 +80,35 @@ function chooseCandidate(reference: BookReference, candidates: BookSummary[]): B
   return others.some((book) => hasSeriesConflict(firstVolume, book)) ? null : bestKnown;
 }
 
+/** Returns the books of each `"titleKey firstAuthorKey"`, best known first. */
+async function findBooksByMatchKey(
+  db: Db,
+  matchKeys: string[],
+  options?: MatchOptions,
+): Promise<BookSummary[][]> {
+  const booksByKey = new Map<string, BookSummary[]>(matchKeys.map((key) => [key, []]));
+  const keyRows = [...booksByKey.keys()].map((key) => sql`(${sql.join(key.split(' '))})`);
+  const rows = await queryInChunks(keyRows, (chunk) =>
+    db
+      .with(
+        'keys(titleKey, firstAuthorKey)',
+        () => sql<{ titleKey: string; firstAuthorKey: string }>`(values ${sql.join(chunk)})`,
+      )
+      .selectFrom('keys')
+      // SQLite never reorders a cross join, so each key is looked up in the index.
+      .crossJoin('books')
+      .select([...BOOK_SUMMARY_COLUMNS, 'keys.titleKey', 'keys.firstAuthorKey'])
+      .whereRef('books.titleKey', '=', 'keys.titleKey')
+      .whereRef('books.firstAuthorKey', '=', 'keys.firstAuthorKey')
+      .where(isEligible(options))
+      .orderBy('searchRank')
+      .execute(),
+  );
+  for (const row of rows)
+    booksByKey.get(`${row.titleKey} ${row.firstAuthorKey}`)?.push(toBookSummary(row));
+  return matchKeys.map((key) => booksByKey.get(key) ?? []);
+}
+
 /**
  * Returns, for each reference, the catalogue book with the same whole title and first author, or
  * null. A wrong match is worse than none, so a different series or position does not match, and
@@ -82,37 +117,12 @@ function chooseCandidate(reference: BookReference, candidates: BookSummary[]): B
 export async function matchBooksByTitle(
   db: Db,
   references: BookReference[],
-  { excludedSourceKey }: MatchOptions = {},
+  options?: MatchOptions,
 ): Promise<(BookSummary | null)[]> {
-  const keyRows = references.map(
-    ({ title, authors: [firstAuthor = ''] }, index) =>
-      sql`(${sql.lit(index)}, ${toIndexKey(title)}, ${toIndexKey(firstAuthor)})`,
+  const matchKeys = references.map(
+    ({ title, authors: [firstAuthor = ''] }) => `${toIndexKey(title)} ${toIndexKey(firstAuthor)}`,
   );
-  const rows = await queryInChunks(keyRows, (chunk) =>
-    db
-      .with(
-        'keys(referenceIndex, titleKey, firstAuthorKey)',
-        () =>
-          sql<{
-            referenceIndex: number;
-            titleKey: string;
-            firstAuthorKey: string;
-          }>`(values ${sql.join(chunk)})`,
-      )
-      .selectFrom('keys')
-      .crossJoin('books')
-      .select([...BOOK_SUMMARY_COLUMNS, 'sourceKey', 'referenceIndex'])
-      .whereRef('books.titleKey', '=', 'keys.titleKey')
-      .whereRef('books.firstAuthorKey', '=', 'keys.firstAuthorKey')
-      .orderBy('referenceIndex')
-      .orderBy('searchRank')
-      .execute(),
-  );
-  const candidates = references.map((): BookSummary[] => []);
-  for (const row of rows) {
-    if (row.sourceKey !== excludedSourceKey)
-      candidates[row.referenceIndex]?.push(toBookSummary(row));
-  }
+  const candidates = await findBooksByMatchKey(db, matchKeys, options);
   return references.map((reference, index) => chooseCandidate(reference, candidates[index] ?? []));
 }
 

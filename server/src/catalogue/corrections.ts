@@ -22,7 +22,7 @@ export async function addCatalogueBook(
   fields: BookCorrection & Pick<Book, 'title' | 'authors'>,
 ): Promise<string> {
   const book = createBook(validateRecord({ ...fields, id: createId() }));
-  await writeBooks(tx, [{ book, previousRow: undefined }], null);
+  await writeBooks(tx, [{ book }], null);
   return book.id;
 }
 
@@ -42,6 +42,8 @@ export async function correctCatalogueBook(
   const changedFields = givenEntries
     .map(([field]) => field as RecordField)
     .filter((field) => !isDeepStrictEqual(record[field], storedBook[field]));
+  // Otherwise a merge would bring the replaced ISBN back as one of the others.
+  if (changedFields.includes('isbn13') && storedBook.isbn13) changedFields.push('otherIsbns');
   const book: CatalogueBook = {
     ...storedBook,
     ...Object.fromEntries(changedFields.map((field) => [field, record[field]])),

@@ -39,19 +39,24 @@ async function findMatchingIds(
   sourceKey: string,
   records: CatalogueRecord[],
 ): Promise<(string | undefined)[]> {
-  const references = records.map((record) => ({ ...record, isbns: listIsbns(record) }));
+  const references = records.map((record) => ({ isbns: listIsbns(record), ...record }));
   const matches = await matchBooks(db, references, { excludedSourceKey: sourceKey });
   return matches.map((book) => book?.id);
 }
 
-function planWrite({ record, row }: ResolvedRecord): { outcome: Outcome; write?: BookWrite } {
-  if (!row) return { outcome: 'added', write: { book: createBook(record), previousRow: row } };
-  if (row.ownerId !== null) return { outcome: 'rejected' };
-  const storedBook = toCatalogueBook(row);
+/** Adds the record's effect to `writes`, by book id. Merged records can share a book. */
+function planWrite({ record, row }: ResolvedRecord, writes: Map<string, BookWrite>): Outcome {
+  if (!row) {
+    writes.set(record.id, { book: createBook(record) });
+    return 'added';
+  }
+  if (row.ownerId !== null) return 'rejected';
+  const currentBook = writes.get(row.id)?.book ?? toCatalogueBook(row);
   const isOwnRecord = row.id === record.id;
-  const book = isOwnRecord ? updateBook(storedBook, record) : mergeIntoBook(storedBook, record);
-  if (isDeepStrictEqual(book, storedBook)) return { outcome: 'unchanged' };
-  return { outcome: isOwnRecord ? 'updated' : 'merged', write: { book, previousRow: row } };
+  const book = isOwnRecord ? updateBook(currentBook, record) : mergeIntoBook(currentBook, record);
+  if (isDeepStrictEqual(book, currentBook)) return 'unchanged';
+  writes.set(row.id, { book, previousRow: row });
+  return isOwnRecord ? 'updated' : 'merged';
 }
 
 async function applyRecords(
@@ -59,19 +64,20 @@ async function applyRecords(
   sourceKey: string,
   resolvedRecords: ResolvedRecord[],
 ): Promise<RecordResult[]> {
-  const plans = resolvedRecords.map((resolved) => ({ ...resolved, ...planWrite(resolved) }));
-  await writeBooks(
-    tx,
-    plans.flatMap((plan) => plan.write ?? []),
-    sourceKey,
-  );
-  const unchangedIds = plans.flatMap(({ outcome, row }) =>
-    outcome === 'unchanged' && row && row.sourceKey !== sourceKey ? row.id : [],
-  );
+  const writes = new Map<string, BookWrite>();
+  const results: RecordResult[] = [];
+  const unchangedIds: string[] = [];
+  for (const resolved of resolvedRecords) {
+    const { record, row } = resolved;
+    const outcome = planWrite(resolved, writes);
+    results.push({ recordId: record.id, outcome });
+    if (outcome === 'unchanged' && row && row.sourceKey !== sourceKey) unchangedIds.push(row.id);
+  }
+  await writeBooks(tx, [...writes.values()], sourceKey);
   await queryInChunks(unchangedIds, (chunk) =>
     tx.db.updateTable('books').set({ sourceKey }).where('id', 'in', chunk).execute(),
   );
-  return plans.map(({ record, outcome }) => ({ recordId: record.id, outcome }));
+  return results;
 }
 
 /** Loads records with distinct ids, but defers the new ones that match another source's book. */

@@ -1,9 +1,10 @@
+import { isUtf8 } from 'node:buffer';
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import type { Context } from '../context';
 import { OperatorError } from '../settings';
-import { MAX_LINE_LENGTH, readLines } from './lines';
+import { MAX_LINE_BYTES, readLines } from './lines';
 import { loadRecords, type LoadCounts, type LoadListener } from './loadRecords';
 import { parseRecord, type CatalogueRecord, type ParsedRecord } from './record';
 
@@ -24,14 +25,19 @@ async function computeChecksum(filePath: string): Promise<string> {
   return hash.digest('base64url').slice(0, CHECKSUM_LENGTH);
 }
 
-function parseLine(line: string): ParsedRecord {
-  const reject = (problem: string): ParsedRecord => ({ record: null, problems: [problem] });
-  if (line.length > MAX_LINE_LENGTH) return reject(`longer than ${MAX_LINE_LENGTH} characters`);
+/** A blank line has neither a record nor a problem. */
+function parseLine(line: Buffer): ParsedRecord {
+  if (line.length > MAX_LINE_BYTES) {
+    return { record: null, problems: [`longer than ${MAX_LINE_BYTES} bytes`] };
+  }
+  if (!isUtf8(line)) return { record: null, problems: ['invalid UTF-8'] };
+  // `trim` also removes a byte order mark.
+  const text = line.toString().trim();
+  if (!text) return { record: null, problems: [] };
   try {
-    // `trim` also removes a byte order mark.
-    return parseRecord(JSON.parse(line.trim()));
+    return parseRecord(JSON.parse(text));
   } catch (error) {
-    return reject(`invalid JSON: ${(error as Error).message}`);
+    return { record: null, problems: [`invalid JSON: ${(error as Error).message}`] };
   }
 }
 
@@ -48,12 +54,14 @@ export async function loadCatalogueFile(
     try {
       for await (const line of readLines(filePath)) {
         lineNumber++;
-        if (!line.trim()) continue;
         const { record, problems } = parseLine(line);
         for (const problem of problems) listener.onProblem(`line ${lineNumber}: ${problem}`);
-        if (record) validLineCount++;
-        else invalidLineCount++;
-        if (record) yield record;
+        if (record) {
+          validLineCount++;
+          yield record;
+        } else if (problems.length > 0) {
+          invalidLineCount++;
+        }
       }
     } catch (error) {
       throw createReadError(filePath, error);

@@ -30,7 +30,7 @@ function keepCorrections(book: CatalogueBook, record: CatalogueRecord): Catalogu
 }
 
 export function createBook(record: CatalogueRecord): CatalogueBook {
-  return { ...record, isMerged: false, correctedFields: [] };
+  return { isMerged: false, correctedFields: [], ...record };
 }
 
 /** Applies the book's own record. A merged book keeps the fields that the record leaves empty. */

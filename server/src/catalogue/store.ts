@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import { toIndexKey, toSeriesIndexKey } from '../books/keys';
 import { toBook } from '../books/queries';
 import type { BookRow, BookTables } from '../books/tables';
@@ -14,8 +14,8 @@ type NewBookRow = Insertable<BookTables['books']>;
 
 export interface BookWrite {
   book: CatalogueBook;
-  /** Undefined for a new book. */
-  previousRow: BookRow | undefined;
+  /** Absent for a new book. */
+  previousRow?: BookRow;
 }
 
 /** Returns a number that changes whenever a catalogue book is added or changed. */
@@ -109,7 +109,8 @@ async function removeFromIndexes(db: Db, rows: BookRow[]): Promise<void> {
     db
       .deleteFrom('bookIsbns')
       .where('isbn13', 'in', isbns)
-      .where((eb) => eb(eb.cast<string>('bookId', 'text'), 'in', bookIds))
+      // As a bare column it would join the index search, which then probes every pair of the lists.
+      .where(sql<string>`"bookId" || ''`, 'in', bookIds)
       .execute(),
   );
   await getSearchIndex(db).removeDocuments(
