@@ -41,3 +41,9 @@ export function getStatusFields(
       return { status, finishedAt: null };
   }
 }
+
+export function getClampedDateFields(entry: LogEntry, maxDate: LocalDate): EntryFields {
+  const clampDate = (date: LocalDate | null): LocalDate | null =>
+    date && date > maxDate ? maxDate : date;
+  return { startedAt: clampDate(entry.startedAt), finishedAt: clampDate(entry.finishedAt) };
+}

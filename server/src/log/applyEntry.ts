@@ -44,22 +44,30 @@ async function inferStartId(
   return { ...change, startId };
 }
 
-/**
- * Returns the id under which `change` is stored. Two starts with one id merge into one read, unless
- * the merge would overwrite a finished or deleted one. Then the incoming read gets a new id.
- */
+/** True when merging two starts would lose a finished read, or apply one's deletion to the other. */
+function isMergeLossy(stored: LogEntry, change: EntryChange): boolean {
+  if (change.updatedAt > stored.updatedAt) {
+    return (
+      isFinishedRead(stored) || stored.deleted || (change.deleted === true && isStarted(stored))
+    );
+  }
+  return isFinishedRead(change) || (stored.deleted && isStarted(change));
+}
+
+function isStarted(entry: EntryChange): boolean {
+  return entry.status !== 'want' && !entry.deleted;
+}
+
+/** Two starts with one id merge into one read if they can. Otherwise `change` gets a new id. */
 function resolveEntryId(change: EntryChange, bookEntries: LogEntry[]): string {
   if (!change.startId) return change.id;
   const sameRead = bookEntries.find(({ startId }) => startId === change.startId);
   if (sameRead) return sameRead.id;
 
   const stored = bookEntries.find(({ id }) => id === change.id);
-  if (!stored) return change.id;
-  const isConflict =
-    change.updatedAt > stored.updatedAt
-      ? isFinishedRead(stored) || stored.deleted
-      : isFinishedRead(change);
-  return isConflict ? getNextEntryId(change.bookId, bookEntries) : change.id;
+  return stored && isMergeLossy(stored, change)
+    ? getNextEntryId(change.bookId, bookEntries)
+    : change.id;
 }
 
 /** Moves the sessions that were stored before `entry` got an id of its own. */

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { messages } from '../../navigation/messages';
-import { Screen } from '../../ui/Screen';
-
-export default function HomeRoute(): ReactElement {
-  return <Screen header="tab" title={messages.tabs.home} />;
-}
+export { HomeScreen as default } from '../../features/home/HomeScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { messages } from '../../navigation/messages';
-import { Screen } from '../../ui/Screen';
-
-export default function LogRoute(): ReactElement {
-  return <Screen header="tab" title={messages.tabs.log} />;
-}
+export { LogScreen as default } from '../../features/log/LogScreen';

@@ -15,6 +15,7 @@ import {
   isSessionEligible,
 } from '@reading-habit/core/log/rules';
 import {
+  getClampedDateFields,
   getProgressFields,
   getRescaledProgressFields,
   getStatusFields,
@@ -64,6 +65,12 @@ export class LogStore extends LogView {
   /** The last request failed, and a retry is scheduled. */
   get isSyncFailing(): boolean {
     return this.scheduler.failureCount > 0;
+  }
+
+  /** Pages of the log are still arriving, so a missing row may yet exist. */
+  get isLoading(): boolean {
+    const canSync = this.dependencies.connectivity.isOnline && !this.isSyncFailing;
+    return this.replica.checkpoint.hasMore && canSync;
   }
 
   getToday(): LocalDate {
@@ -150,16 +157,22 @@ export class LogStore extends LogView {
   }
 
   updateSession(sessionId: string, fields: Partial<SessionFields>): Promise<void> {
-    return this.commitEdit(() => {
-      const previous = this.requireSession(sessionId);
-      const session = { ...previous, ...fields };
-      if (session.date === previous.date) return this.prepareSession(session);
-      return this.prepareSession({ ...session, ...this.getRecordingFields(session.date) });
-    });
+    return this.commitEdit(() => this.prepareSessionUpdate(this.requireSession(sessionId), fields));
   }
 
   deleteSession(sessionId: string): Promise<void> {
     return this.commitEdit(() => this.prepareSessionDeletion(this.requireSession(sessionId)));
+  }
+
+  /** Queues a rejected entry again, with any date that a wrong clock put in the future set to today. */
+  retryRejectedEntry(entry: LogEntry): Promise<void> {
+    return this.commitEdit(() =>
+      this.prepareEntry({ ...entry, ...getClampedDateFields(entry, this.getToday()) }),
+    );
+  }
+
+  correctRejectedSession(session: ReadingSession, fields: Partial<SessionFields>): Promise<void> {
+    return this.commitEdit(() => this.prepareSessionUpdate(session, fields));
   }
 
   discardRejectedRow(kind: RowKind, id: string): Promise<void> {
@@ -230,6 +243,16 @@ export class LogStore extends LogView {
 
   private prepareSession(session: Omit<ReadingSession, 'updatedAt'>): Mutation[] {
     return this.replica.tables.sessions.prepareEdit(session, this.replica.getTime());
+  }
+
+  /** A changed date counts as recorded now, so it earns only what a new session would. */
+  private prepareSessionUpdate(
+    previous: ReadingSession,
+    fields: Partial<SessionFields>,
+  ): Mutation[] {
+    const session = { ...previous, ...fields };
+    if (session.date === previous.date) return this.prepareSession(session);
+    return this.prepareSession({ ...session, ...this.getRecordingFields(session.date) });
   }
 
   private prepareSessionDeletion(session: ReadingSession): Mutation[] {

@@ -1,10 +1,11 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
-import type {
-  EntryStatus,
-  LogEntry,
-  ReadingSession,
-  RowByKind,
-  RowKind,
+import {
+  ROW_KINDS,
+  type EntryStatus,
+  type LogEntry,
+  type ReadingSession,
+  type RowByKind,
+  type RowKind,
 } from '@reading-habit/core/log/rows';
 import { parseEntryId, sortReads } from '@reading-habit/core/log/rules';
 import { computed, makeObservable } from 'mobx';
@@ -31,6 +32,11 @@ export class LogView {
   /** The number of rows that the server has not acknowledged. */
   get pendingCount(): number {
     return this.replica.pendingCount;
+  }
+
+  /** The number of rejected rows that the reader has not corrected or discarded. */
+  get rejectedCount(): number {
+    return ROW_KINDS.reduce((count, kind) => count + this.replica.tables[kind].rejected.size, 0);
   }
 
   /** Changes whenever the server's copy of the log is known to have changed. */

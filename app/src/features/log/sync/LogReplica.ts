@@ -19,6 +19,8 @@ interface Checkpoint {
   cursor: number;
   /** The server's clock minus the device's, at the last response. */
   clockOffsetMs: number;
+  /** False once a response has been the last page. */
+  hasMore: boolean;
 }
 
 /** The device's copy of one account's log. Memory never holds a change that is not on disk. */
@@ -28,7 +30,7 @@ export class LogReplica {
     sessions: new SyncedTable('sessions', (session) => session.entryId),
   };
   readonly books = createShallowMap<BookSummary>();
-  checkpoint: Checkpoint = { cursor: 0, clockOffsetMs: 0 };
+  checkpoint: Checkpoint = { cursor: 0, clockOffsetMs: 0, hasMore: true };
   private lastCommit: Promise<unknown> = Promise.resolve();
   private isClosed = false;
 
@@ -110,6 +112,7 @@ export class LogReplica {
     const checkpoint = {
       cursor: response.cursor,
       clockOffsetMs: response.serverTime - this.clock.now(),
+      hasMore: response.hasMore,
     };
     return this.commit(() => [
       ...response.books.map((book) => this.prepareBook(book)),

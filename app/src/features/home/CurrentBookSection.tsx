@@ -1,0 +1,53 @@
+import Search from 'lucide-react-native/icons/search';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useReader } from '../../services/hooks';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { SkeletonRows } from '../../ui/Skeleton';
+import { openSignIn } from '../auth/openSignIn';
+import { messages as logMessages } from '../log/messages';
+import { openSearch } from '../log/navigation';
+import { SyncStatus } from '../log/SyncStatus';
+import { CurrentBookCard } from './CurrentBookCard';
+import { messages } from './messages';
+
+const SEARCH_ACTION = { label: logMessages.searchBooks, icon: Search, onPress: openSearch };
+
+/** The current book, or else the way to one. */
+export const CurrentBookSection = observer(function CurrentBookSection(): ReactElement {
+  const logStore = useReader()?.logStore;
+  if (!logStore) {
+    return (
+      <Card>
+        <EmptyState
+          title={messages.guestTitle}
+          message={messages.guestMessage}
+          action={SEARCH_ACTION}
+        >
+          <Button variant="text" label={messages.guestSignIn} onPress={openSignIn} />
+        </EmptyState>
+      </Card>
+    );
+  }
+
+  const entry = logStore.currentEntry;
+  const book = entry && logStore.getBook(entry.bookId);
+  if (entry && book)
+    return <CurrentBookCard key={entry.id} logStore={logStore} entry={entry} book={book} />;
+  if (logStore.isLoading) return <SkeletonRows count={1} />;
+
+  const isLogEmpty = logStore.entries.length === 0;
+  return (
+    <Card>
+      <EmptyState
+        title={isLogEmpty ? messages.firstBookTitle : messages.nextBookTitle}
+        message={isLogEmpty ? messages.firstBookMessage : messages.nextBookMessage}
+        action={SEARCH_ACTION}
+      >
+        {logStore.isSyncFailing && <SyncStatus logStore={logStore} />}
+      </EmptyState>
+    </Card>
+  );
+});

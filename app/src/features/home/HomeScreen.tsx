@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useReader } from '../../services/hooks';
+import { Screen } from '../../ui/Screen';
+import { AccountButton } from '../accounts/AccountButton';
+import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
+import { CurrentBookSection } from './CurrentBookSection';
+import { OtherBooksSection } from './OtherBooksSection';
+import { RejectedRowsBanner } from './RejectedRowsBanner';
+import { useGreeting } from './useGreeting';
+
+/** A list of sections. Each reads its own data, and renders nothing when it has nothing to show. */
+export function HomeScreen(): ReactElement {
+  const greeting = useGreeting();
+  const reader = useReader();
+  return (
+    <Screen
+      header="tab"
+      title={greeting}
+      actions={<AccountButton />}
+      onRefresh={() => reader?.logStore.syncNow()}
+    >
+      <SessionExpiredBanner />
+      <RejectedRowsBanner />
+      <CurrentBookSection />
+      <OtherBooksSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EntryProgress } from './EntryProgress';
+import type { EntryEditorProps } from './entryProps';
+import { finishEntry } from './finishEntry';
+import { messages } from './messages';
+import { PageCountSheet } from './PageCountSheet';
+import { ProgressForm } from './ProgressForm';
+import { saveEdit } from './saveEdit';
+
+/** The main actions of an entry, which depend on its status. */
+export function EntryControls(props: EntryEditorProps): ReactElement {
+  const { logStore, entry, book } = props;
+  const startReading = (): unknown => saveEdit(() => logStore.setStatus(entry.id, 'reading'));
+  const startReread = (): unknown =>
+    saveEdit(async () => router.setParams({ entryId: await logStore.startReading(book) }));
+
+  switch (entry.status) {
+    case 'want':
+      return <Button label={messages.startReading} onPress={startReading} />;
+    case 'reading':
+      return <ReadingControls {...props} />;
+    case 'finished':
+      return (
+        <Button variant="quiet" icon={Repeat} label={messages.readAgain} onPress={startReread} />
+      );
+    case 'dropped':
+      return (
+        <Card>
+          <EntryProgress entry={entry} book={book} />
+          <Button label={messages.resumeReading} onPress={startReading} />
+          <Button variant="quiet" label={messages.startOver} onPress={startReread} />
+        </Card>
+      );
+  }
+}
+
+function ReadingControls(props: EntryEditorProps): ReactElement {
+  const { logStore, entry, book } = props;
+  const [isPageCountOpen, setIsPageCountOpen] = useState(false);
+  return (
+    <>
+      <Card>
+        <EntryProgress entry={entry} book={book} />
+        <ProgressForm
+          {...props}
+          secondaryAction={
+            <Button
+              variant="text"
+              label={messages.editPageCount}
+              onPress={() => setIsPageCountOpen(true)}
+            />
+          }
+        />
+      </Card>
+      <Button
+        variant="quiet"
+        icon={Check}
+        label={messages.finishBook}
+        onPress={() => finishEntry(logStore, entry.id)}
+      />
+      {isPageCountOpen && <PageCountSheet {...props} onClose={() => setIsPageCountOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReadingSession } from '@reading-habit/core/log/rows';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { Column } from '../../ui/Column';
+import { formatDuration } from '../../ui/format';
+import { List } from '../../ui/List';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Text } from '../../ui/Text';
+import { OwnReviewCard } from '../reviews/OwnReviewCard';
+import { EntryControls } from './EntryControls';
+import type { EntryEditorProps } from './entryProps';
+import { EntrySummary } from './EntrySummary';
+import type { SessionFields } from './LogStore';
+import { messages } from './messages';
+import { OtherReads } from './OtherReads';
+import { RejectedRows } from './RejectedRows';
+import { SessionCard } from './SessionCard';
+import { SessionSheet } from './SessionSheet';
+
+/** The entry screen's content: a list of sessions, with everything else as its header and footer. */
+export const EntryDetails = observer(function EntryDetails(props: EntryEditorProps): ReactElement {
+  const { logStore, entry, book } = props;
+  const [sessionSheet, setSessionSheet] = useState<{ session?: ReadingSession } | null>(null);
+  const sessions = logStore.listSessions(entry.id);
+  const totalMinutes = sessions.reduce((total, session) => total + session.minutes, 0);
+
+  function saveSession(fields: SessionFields): Promise<unknown> {
+    const session = sessionSheet?.session;
+    return session
+      ? logStore.updateSession(session.id, fields)
+      : logStore.addSession(entry.id, fields);
+  }
+
+  const header = (
+    <>
+      <EntrySummary {...props} />
+      <RejectedRows logStore={logStore} entryId={entry.id} />
+      <EntryControls {...props} />
+      {entry.status !== 'want' && <OwnReviewCard bookId={book.id} />}
+      <Column>
+        <SectionHeader
+          title={messages.sessions}
+          action={{ label: messages.addSession, icon: Plus, onPress: () => setSessionSheet({}) }}
+        />
+        {sessions.length > 0 && (
+          <Text variant="caption" color="muted">
+            {messages.sessionTotals(sessions.length, formatDuration(totalMinutes))}
+          </Text>
+        )}
+      </Column>
+    </>
+  );
+
+  return (
+    <>
+      <List
+        items={sessions}
+        getKey={(session) => session.id}
+        renderItem={(session) => (
+          <SessionCard
+            session={session}
+            onEdit={() => setSessionSheet({ session })}
+            onDelete={() => logStore.deleteSession(session.id)}
+          />
+        )}
+        header={header}
+        footer={
+          <OtherReads entries={logStore.listReads(book.id).filter(({ id }) => id !== entry.id)} />
+        }
+        empty={{
+          icon: Clock,
+          title: messages.noSessionsTitle,
+          message: messages.noSessionsMessage,
+        }}
+        onRefresh={() => logStore.syncNow()}
+      />
+      {sessionSheet && (
+        <SessionSheet
+          logStore={logStore}
+          session={sessionSheet.session}
+          onSave={saveSession}
+          onClose={() => setSessionSheet(null)}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { BookCover } from '../../ui/BookCover';
+import { Column } from '../../ui/Column';
+import { Row } from '../../ui/Row';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { openBook } from '../books/navigation';
+import type { EntryEditorProps } from './entryProps';
+import { formatEntryDates } from './logText';
+import { messages } from './messages';
+import { SyncStatus } from './SyncStatus';
+
+export function EntrySummary({ logStore, entry, book }: EntryEditorProps): ReactElement {
+  const dates = formatEntryDates(entry);
+  return (
+    <Row gap="lg" align="flex-start">
+      <Touchable
+        role="link"
+        aria-label={messages.aboutBook(book.title)}
+        onPress={() => openBook(book.id)}
+      >
+        <BookCover book={book} width={88} />
+      </Touchable>
+      <Column grow gap="sm">
+        <Column>
+          <Text variant="title" headingLevel={1}>
+            {book.title}
+          </Text>
+          <Text variant="caption" color="muted">
+            {book.authors.join(', ')}
+          </Text>
+        </Column>
+        <Tag
+          label={messages.statuses[entry.status]}
+          tone={entry.status === 'dropped' ? 'neutral' : 'action'}
+        />
+        {dates ? (
+          <Text variant="caption" color="muted">
+            {dates}
+          </Text>
+        ) : null}
+        <SyncStatus logStore={logStore} />
+      </Column>
+    </Row>
+  );
+}

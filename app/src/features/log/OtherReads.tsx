@@ -1,0 +1,25 @@
+import type { LogEntry } from '@reading-habit/core/log/rows';
+import type { ReactElement } from 'react';
+import { Column } from '../../ui/Column';
+import { ListRow } from '../../ui/ListRow';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { formatEntryDates } from './logText';
+import { messages } from './messages';
+import { openEntry } from './navigation';
+
+export function OtherReads({ entries }: { entries: LogEntry[] }): ReactElement | null {
+  if (entries.length === 0) return null;
+  return (
+    <Column>
+      <SectionHeader title={messages.otherReads} />
+      {entries.map((entry) => (
+        <ListRow
+          key={entry.id}
+          title={messages.statuses[entry.status]}
+          subtitle={formatEntryDates(entry)}
+          onPress={() => openEntry(entry.id)}
+        />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,194 @@
+import type { LogStore } from '@reading-habit/app/src/features/log/LogStore';
+import type { RevisionedRecord } from '@reading-habit/app/src/features/log/sync/RevisionedRecords';
+import type { RecordStorage } from '@reading-habit/app/src/services/device';
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import { HOUR_MS } from '@reading-habit/core/dates';
+import type { SyncResponse } from '@reading-habit/core/log/contract';
+import {
+  ENTRY_STATUSES,
+  type LogEntry,
+  type ReadingSession,
+  type SyncedRow,
+} from '@reading-habit/core/log/rows';
+import { getCountedPercent, isFinishedRead } from '@reading-habit/core/log/rules';
+import { getVisibleBook } from '@reading-habit/server/books/queries';
+import { eraseLog } from '@reading-habit/server/log/eraseLog';
+import { getReadingStats } from '@reading-habit/server/log/queries';
+import fc from 'fast-check';
+import { LOG_BOOK_ID } from '../../support/logRows';
+import { createMemoryStorage } from '../../support/memoryStorage';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import type { TestReader } from '../../support/testServer';
+import { SimulatedDevice } from './simulatedDevice';
+
+const SEED = 20270310;
+const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 40);
+
+// Time advances only between steps, so that a seed always produces the same stamps.
+const clock = { time: Date.parse('2027-03-10T12:00Z'), now: () => clock.time };
+const server = setUpTestServer({ ports: { clock } });
+
+interface Step {
+  reader: TestReader;
+  device: SimulatedDevice;
+  store: LogStore;
+  book: BookSummary;
+  entry?: LogEntry;
+  session?: ReadingSession;
+  value: number;
+}
+
+/** An app that predates `pageCount` and `startId` rewrites an entry, which must keep both. */
+async function rewriteFromOlderApp({ reader, value }: Step) {
+  const { cursor, entries } = await reader.api.syncLog({ cursor: 0 });
+  const entry = entries[value % entries.length];
+  if (!entry || !isFinishedRead(entry)) return;
+  const { pageCount, startId, ...knownFields } = { ...entry, updatedAt: entry.updatedAt + 1 };
+  const response = await reader.api.syncLog({ cursor, entries: [knownFields] });
+  expect(response.entries).toEqual([{ ...knownFields, pageCount, startId }]);
+}
+
+const ACTIONS = {
+  startReading: ({ store, book }) => store.startReading(book),
+  addToWantList: ({ store, book, entry }) => entry ?? store.addBook(book, 'want'),
+  finishEntry: ({ store, entry }) => entry && store.setStatus(entry.id, 'finished'),
+  setStatus: ({ store, entry, value }) =>
+    entry && store.setStatus(entry.id, ENTRY_STATUSES[value % ENTRY_STATUSES.length]),
+  setProgress: ({ store, entry, value }) => entry && store.setProgress(entry.id, { page: value }),
+  setPageCount: ({ store, entry, value }) => entry && store.setPageCount(entry.id, value),
+  removeEntry: ({ store, entry }) => entry && store.removeEntry(entry.id),
+  addSession: async ({ store, book, entry, value }) =>
+    store.addSession(entry?.id ?? (await store.startReading(book)), {
+      date: store.getToday(),
+      minutes: value,
+      pagesRead: 0,
+      note: `Note ${value}`,
+    }),
+  updateSession: ({ store, session, value }) =>
+    session && store.updateSession(session.id, { minutes: value }),
+  deleteSession: ({ store, session }) => session && store.deleteSession(session.id),
+  deliverRequest: ({ device }) => device.deliverRequest(),
+  deliverResponse: ({ device }) => device.deliverResponse(),
+  syncUntilIdle: ({ device }) => device.syncUntilIdle(),
+  dropRequest: ({ device }) => device.dropRequest(),
+  dropResponse: ({ device }) => device.dropResponse(),
+  replayRequest: ({ device, value }) => device.replayRequest(value),
+  restartApp: ({ device }) => device.restartApp(),
+  skewClock: ({ device, value }) => (device.clockSkewMs = ((value % 13) - 6) * HOUR_MS),
+  rewriteFromOlderApp,
+} satisfies Record<string, (step: Step) => unknown>;
+
+const scheduleArbitrary = fc.array(
+  fc.record({
+    action: fc.constantFrom(...(Object.keys(ACTIONS) as (keyof typeof ACTIONS)[])),
+    deviceIndex: fc.nat(2),
+    value: fc.integer({ min: 1, max: 300 }),
+  }),
+  { maxLength: 120, size: 'max' },
+);
+
+/** Every version of a row that any device has queued. */
+interface EditHistory {
+  entries: LogEntry[];
+  sessions: ReadingSession[];
+}
+
+function createRecordingStorage(history: EditHistory): RecordStorage {
+  const storage = createMemoryStorage();
+  return {
+    ...storage,
+    writeRecords(changes) {
+      for (const { collection, value } of changes.filter((change) => change.value)) {
+        if (collection === 'log.entries.pending')
+          history.entries.push((value as RevisionedRecord<LogEntry>).value);
+        if (collection === 'log.sessions.pending')
+          history.sessions.push((value as RevisionedRecord<ReadingSession>).value);
+      }
+      return storage.writeRecords(changes);
+    },
+  };
+}
+
+/** Several rows tie when devices with slow clocks edit the same version. */
+function listNewest<Row extends SyncedRow>(rows: Row[]) {
+  const newestStamp = Math.max(...rows.map((row) => row.updatedAt));
+  return rows.filter((row) => row.updatedAt === newestStamp);
+}
+
+const sortById = <Row extends SyncedRow>(rows: Row[]) =>
+  [...rows].sort((a, b) => a.id.localeCompare(b.id));
+
+function assertDeviceMatchesServer({ store }: SimulatedDevice, stored: SyncResponse) {
+  const entries = stored.entries.filter((entry) => !entry.deleted);
+  const sessions = stored.sessions.filter(
+    ({ deleted, entryId }) => !deleted && entries.some(({ id }) => id === entryId),
+  );
+  expect([store.pendingCount, store.rejectedCount]).toEqual([0, 0]);
+  expect(sortById(store.entries)).toEqual(sortById(entries));
+  expect(sortById(store.sessions)).toEqual(sortById(sessions));
+}
+
+function assertSessionsSurvive(history: EditHistory, stored: SyncResponse) {
+  const expectedIds = [...new Set(history.sessions.map(({ id }) => id))].sort();
+  expect(stored.sessions.map(({ id }) => id).sort()).toEqual(expectedIds);
+  for (const { id, minutes, note, deleted, startId, entryId } of stored.sessions) {
+    const newestEdits = listNewest(history.sessions.filter((edit) => edit.id === id));
+    expect(newestEdits).toContainEqual(expect.objectContaining({ minutes, note, deleted }));
+    const ownRead = stored.entries.find((entry) => entry.startId === startId);
+    if (ownRead && !deleted) expect(entryId).toBe(ownRead.id);
+  }
+}
+
+function assertFinishedReadsSurvive(history: EditHistory, stored: SyncResponse) {
+  for (const startId of new Set(history.entries.map((edit) => edit.startId))) {
+    const isSameRead = (entry: LogEntry) => entry.startId === startId;
+    if (!listNewest(history.entries.filter(isSameRead)).every(isFinishedRead)) continue;
+    expect(stored.entries.filter(isSameRead)).toMatchObject([
+      { status: 'finished', deleted: false },
+    ]);
+  }
+}
+
+test(
+  'devices converge, and no session or finished read is lost or doubled',
+  async () => {
+    const book = await getVisibleBook(server.context.db, LOG_BOOK_ID, null);
+    const property = fc.asyncProperty(scheduleArbitrary, async (schedule) => {
+      const reader = await server.createReader();
+      const history: EditHistory = { entries: [], sessions: [] };
+      // A phone, and two tabs of one browser.
+      const browserStorage = createRecordingStorage(history);
+      const storages = [createRecordingStorage(history), browserStorage, browserStorage];
+      const devices = storages.map((storage) => new SimulatedDevice(reader.api, storage, clock));
+      for (const device of devices) await device.restartApp();
+
+      try {
+        for (const { action, deviceIndex, value } of schedule) {
+          clock.time += 1000;
+          const device = devices[deviceIndex];
+          const { store } = device;
+          const entry = sortById(store.entries)[value % store.entries.length];
+          const session = store.sessions[value % store.sessions.length];
+          await ACTIONS[action]({ reader, device, store, book, entry, session, value });
+        }
+        for (const device of [...devices, ...devices]) await device.syncUntilIdle();
+        const stored = await reader.api.syncLog({ cursor: 0 });
+
+        assertSessionsSurvive(history, stored);
+        assertFinishedReadsSurvive(history, stored);
+        for (const device of devices) {
+          assertDeviceMatchesServer(device, stored);
+          await device.restartApp();
+          assertDeviceMatchesServer(device, stored);
+        }
+        const { averageProgress } = await getReadingStats(server.context.db, book.id);
+        expect(averageProgress).toBe(getCountedPercent(stored.entries));
+      } finally {
+        for (const device of devices) device.store.dispose();
+        await server.context.transaction((tx) => eraseLog(tx, reader.id));
+      }
+    });
+    await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT });
+  },
+  SCHEDULE_COUNT * 3000,
+);

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { toUtcDate } from '@reading-habit/core/dates';
+import type { EntryChange, SessionChange } from '@reading-habit/core/log/rows';
+
+/** A book of the bundled catalogue that has 300 pages. */
+export const LOG_BOOK_ID = 'neverwhere';
+
+/** Returns an entry for `syncLog`, with only the required fields and `fields`. */
+export function createEntryChange(fields: Partial<EntryChange> = {}): EntryChange {
+  const { bookId = LOG_BOOK_ID } = fields;
+  return {
+    id: `${bookId}:1`,
+    bookId,
+    status: 'reading',
+    currentPage: 0,
+    percent: 0,
+    updatedAt: 1,
+    ...fields,
+  };
+}
+
+/** Returns a session for `syncLog`, recorded at `time` and dated by it in UTC. */
+export function createSessionChange(
+  time: number,
+  fields: Partial<SessionChange> = {},
+): SessionChange {
+  return {
+    id: randomUUID(),
+    entryId: `${LOG_BOOK_ID}:1`,
+    date: toUtcDate(time),
+    minutes: 15,
+    pagesRead: 10,
+    createdAt: time,
+    updatedAt: time,
+    ...fields,
+  };
+}
