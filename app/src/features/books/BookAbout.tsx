@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Column } from '../../ui/Column';
-import { Row } from '../../ui/Row';
+import { ScrollingRow } from '../../ui/ScrollingRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { formatSubject } from './bookText';
@@ -22,13 +22,13 @@ interface BookAboutProps {
 
 export function BookAbout({ book, description }: BookAboutProps): ReactElement {
   return (
-    <Column gap="xs" style={styles.section}>
+    <Column style={styles.section}>
       {description ? <Description text={description} /> : null}
-      <Row wrap style={styles.subjects}>
+      <ScrollingRow>
         {book.subjects.slice(0, MAX_SUBJECT_COUNT).map((subject) => (
           <Chip key={subject} label={formatSubject(subject)} onPress={() => openSubject(subject)} />
         ))}
-      </Row>
+      </ScrollingRow>
       {book.isbn13 ? (
         <Text selectable variant="caption" color="muted">
           {messages.isbn(book.isbn13)}
@@ -56,5 +56,4 @@ function Description({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   section: { paddingVertical: spacing.sm },
-  subjects: { rowGap: 0 },
 });

@@ -27,7 +27,7 @@ export function BookHero({ book }: { book: BookSummary }): ReactElement {
       <Text variant="display" headingLevel={1} align="center" style={styles.title}>
         {book.title}
       </Text>
-      <Row wrap justify="center" style={styles.authors}>
+      <Row wrap gap="xs" justify="center" style={styles.authors}>
         {book.authors.map((name) => (
           <Button
             key={name}
@@ -56,6 +56,6 @@ export function BookHero({ book }: { book: BookSummary }): ReactElement {
 
 const styles = StyleSheet.create({
   title: { marginTop: spacing.lg },
-  authors: { alignSelf: 'stretch', gap: 0 },
+  authors: { alignSelf: 'stretch' },
   author: { maxWidth: '100%' },
 });

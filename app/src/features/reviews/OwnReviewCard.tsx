@@ -50,7 +50,7 @@ function SavedReviewCard({ review, onEdit }: { review: Review; onEdit: () => voi
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const deleteReview = useApiMutation('deleteReview', {
-    invalidates: ['getBook', 'getOwnReview'],
+    invalidates: ['getBook'],
     onSuccess() {
       removeCachedReview(queryClient, review);
       showToast(messages.deleted);
@@ -64,7 +64,7 @@ function SavedReviewCard({ review, onEdit }: { review: Review; onEdit: () => voi
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.header}>
+      <Row gap="xs" style={styles.header}>
         <Row wrap style={styles.title}>
           <Text variant="overline" color="muted">
             {messages.ownReview}
@@ -90,6 +90,6 @@ function SavedReviewCard({ review, onEdit }: { review: Review; onEdit: () => voi
 // The negative margins align the icons, not their larger touch targets, with the card's padding.
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: { gap: 0, marginVertical: -spacing.md, marginRight: -spacing.md },
+  header: { marginVertical: -spacing.md, marginRight: -spacing.md },
   title: { flex: 1 },
 });

@@ -29,4 +29,4 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ byline: { flex: 1, rowGap: 0 } });
+const styles = StyleSheet.create({ byline: { flex: 1 } });

@@ -6,6 +6,8 @@ import { getListCache } from '../../services/listCache';
 import { createQueryFilter } from '../../services/queryKeys';
 import { upsertInOrder } from './reviewPages';
 
+type OwnReviewResponse = ApiOutput<'getOwnReview'>;
+
 export function cacheListedReview(queryClient: QueryClient, review: Review): void {
   queryClient.setQueriesData<InfiniteData<Page<Review>>>(
     createQueryFilter('listReviews', { bookId: review.bookId }),
@@ -15,7 +17,7 @@ export function cacheListedReview(queryClient: QueryClient, review: Review): voi
 
 export function cacheOwnReview(queryClient: QueryClient, review: Review): void {
   cacheListedReview(queryClient, review);
-  queryClient.setQueriesData<ApiOutput<'getOwnReview'>>(
+  queryClient.setQueriesData<OwnReviewResponse>(
     createQueryFilter('getOwnReview', { bookId: review.bookId }),
     { review },
   );
@@ -26,8 +28,13 @@ export function removeCachedReview(
   { id, bookId }: Pick<Review, 'id' | 'bookId'>,
 ): void {
   getListCache(queryClient, 'listReviews', { bookId }).removeItem(id);
-  queryClient.setQueriesData<ApiOutput<'getOwnReview'>>(
-    createQueryFilter('getOwnReview', { bookId }),
-    (data) => (data?.review?.id === id ? { review: null } : undefined),
-  );
+
+  const ownReviewFilter = createQueryFilter('getOwnReview', { bookId });
+  const isOwnReview = queryClient
+    .getQueriesData<OwnReviewResponse>(ownReviewFilter)
+    .some(([, data]) => data?.review?.id === id);
+  if (!isOwnReview) return;
+  queryClient.setQueriesData<OwnReviewResponse>(ownReviewFilter, { review: null });
+  // If the review was hidden and not deleted, the refetch returns it to its author, marked.
+  void queryClient.invalidateQueries(ownReviewFilter);
 }

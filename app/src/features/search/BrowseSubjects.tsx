@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -30,7 +29,7 @@ export function BrowseSubjects(): ReactElement {
         <SubjectPreview key={subject} subject={subject} />
       ))}
       <SectionHeader title={messages.moreSubjects} />
-      <Row wrap style={styles.chips}>
+      <Row wrap gap="xs">
         {OTHER_SUBJECTS.map((subject) => (
           <Chip key={subject} label={formatSubject(subject)} onPress={() => openSubject(subject)} />
         ))}
@@ -38,5 +37,3 @@ export function BrowseSubjects(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useApiList } from '../../services/useApiList';
 import { BookCover } from '../../ui/BookCover';
 import { Column } from '../../ui/Column';
+import { ScrollingRow } from '../../ui/ScrollingRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
-import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { formatSubject } from '../books/bookText';
 import { openBook, openSubject } from '../books/navigation';
@@ -33,24 +32,13 @@ export function SubjectPreview({ subject }: { subject: string }): ReactElement |
         title={formatSubject(subject)}
         action={{ label: messages.seeAll, onPress: () => openSubject(subject) }}
       />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.covers}
-      >
+      <ScrollingRow gap="md">
         {items.map((book) => (
           <Touchable key={book.id} aria-label={book.title} onPress={() => openBook(book.id)}>
             <BookCover book={book} width={COVER_WIDTH} />
           </Touchable>
         ))}
-      </ScrollView>
+      </ScrollingRow>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  covers: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
