@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
+import { setDeviceOnline } from './fakes/netInfo';
 import { secureItems } from './fakes/secureStore';
 import { renderApp, setUpAppServer } from './renderApp';
 
@@ -38,4 +39,28 @@ test('the theme applies to system views and survives a restart', async () => {
   await renderApp({ path: '/settings' });
 
   expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+test('signing out returns to Home without a token', async () => {
+  const app = await renderApp({ reader: await server.createReader(), path: '/settings' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
+  expect(secureItems.size).toBe(0);
+});
+
+test('signing out with unsent log changes asks first', async () => {
+  const [book] = (await server.guest.searchBooks({ q: 'Frankenstein' })).items;
+  await renderApp({ reader: await server.createReader(), path: `/book/${book.id}` });
+  await screen.findByRole('button', { name: 'Want to read' });
+  setDeviceOnline(false);
+  fireEvent.press(screen.getByRole('button', { name: 'Want to read' }));
+  await screen.findByRole('button', { name: 'Remove from Want to read' });
+  await renderApp({ path: '/settings' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText(/1 change to your reading log hasn’t synced/)).toBeOnTheScreen();
+  expect(secureItems.size).toBe(1);
 });

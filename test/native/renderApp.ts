@@ -2,6 +2,7 @@ import path from 'node:path';
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import type { ComponentType } from 'react';
 import { openStorage } from '../../app/src/device/storage';
 import { tokenStorage } from '../../app/src/device/tokenStorage';
 import { writeStoredAccount } from '../../app/src/features/accounts/AccountStore';
@@ -62,10 +63,16 @@ interface RenderAppOptions {
   /** From `server.createReader()` or `server.signIn()`. */
   reader?: Pick<TestReader, 'token' | 'api'>;
   path?: string;
+  /** Further routes, by file name. */
+  extraRoutes?: Record<string, ComponentType>;
 }
 
 /** Launches the app's real routes. A second call in one test restarts it on the same device. */
-export async function renderApp({ reader, path: initialUrl = '/' }: RenderAppOptions = {}) {
+export async function renderApp({
+  reader,
+  path: initialUrl = '/',
+  extraRoutes = {},
+}: RenderAppOptions = {}) {
   await terminateApp();
   if (reader) {
     const account = await reader.api.getAccount();
@@ -73,7 +80,7 @@ export async function renderApp({ reader, path: initialUrl = '/' }: RenderAppOpt
     await tokenStorage.writeToken(reader.token);
   }
 
-  const result = renderRouter(ROUTES_DIRECTORY, { initialUrl });
+  const result = renderRouter({ appDir: ROUTES_DIRECTORY, overrides: extraRoutes }, { initialUrl });
   // renderRouter installs fake timers, but real responses arrive in real time and outside act().
   jest.useRealTimers();
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
