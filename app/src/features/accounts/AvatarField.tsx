@@ -48,6 +48,7 @@ export function AvatarField({
         <Row wrap justify="center">
           <PickPhotoButton
             label={avatarUrl ? messages.changeAvatar : messages.addAvatar}
+            loading={upload.isPicking}
             onPick={upload.replacePhotos}
           />
           {avatarUrl ? (

@@ -46,7 +46,8 @@ export function PhotoPicker({ upload }: { upload: PhotoUpload }): ReactElement {
       <PhotoFailureBanner upload={upload} />
       <PickPhotoButton
         label={messages.addPhotos}
-        disabled={!upload.canAddPhotos}
+        loading={upload.isPicking}
+        disabled={upload.isFull}
         onPick={upload.addPhotos}
       />
     </Column>

@@ -5,17 +5,19 @@ import { Keyboard } from 'react-native';
 import { IS_CAMERA_SUPPORTED } from '../../device/camera';
 import type { PhotoSource } from '../../device/photos';
 import { ActionSheet } from '../../ui/ActionMenu';
-import { Button } from '../../ui/Button';
+import { Button, type ButtonProps } from '../../ui/Button';
 import { messages } from './messages';
 
-interface PickPhotoButtonProps {
-  label: string;
-  disabled?: boolean;
+interface PickPhotoButtonProps extends Pick<ButtonProps, 'label' | 'loading' | 'disabled'> {
   onPick: (source: PhotoSource) => unknown;
 }
 
 /** Asks for the gallery or the camera, or opens the gallery where it is the only source. */
-export function PickPhotoButton({ label, disabled, onPick }: PickPhotoButtonProps): ReactElement {
+export function PickPhotoButton({
+  label,
+  onPick,
+  ...buttonProps
+}: PickPhotoButtonProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function chooseSource(): void {
@@ -26,13 +28,7 @@ export function PickPhotoButton({ label, disabled, onPick }: PickPhotoButtonProp
 
   return (
     <>
-      <Button
-        variant="quiet"
-        icon={Camera}
-        label={label}
-        disabled={disabled}
-        onPress={chooseSource}
-      />
+      <Button variant="quiet" icon={Camera} label={label} {...buttonProps} onPress={chooseSource} />
       <ActionSheet
         visible={isSheetOpen}
         title={label}

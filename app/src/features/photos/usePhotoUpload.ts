@@ -20,7 +20,9 @@ export interface PhotoUpload {
   photoIds: string[];
   /** False while a photo is being picked or uploaded, or has failed. Disable saving until then. */
   isComplete: boolean;
-  canAddPhotos: boolean;
+  /** The picker is open, or its photos are being re-encoded. */
+  isPicking: boolean;
+  isFull: boolean;
   pickFailure: { source: PhotoSource; isPermissionDenied: boolean } | null;
   addPhotos(source: PhotoSource): Promise<void>;
   /** Keeps the current photos if the picker is cancelled. */
@@ -74,7 +76,8 @@ export function usePhotoUpload(maxCount: number): PhotoUpload {
     photos,
     photoIds: photos.flatMap(({ photoId }) => photoId ?? []),
     isComplete: !isPicking && photos.every(({ status }) => status === 'uploaded'),
-    canAddPhotos: !isPicking && photos.length < maxCount,
+    isPicking,
+    isFull: photos.length >= maxCount,
     pickFailure,
     addPhotos: (source) => pickAndUpload(source, 'add'),
     replacePhotos: (source) => pickAndUpload(source, 'replace'),
