@@ -1,4 +1,5 @@
 import {
+  getTopicKind,
   LIVE_PATH,
   UNAUTHORIZED_CLOSE_CODE,
   type ClientMessage,
@@ -108,7 +109,8 @@ export class LiveConnection {
   private handleOpen(): void {
     if (this.credentials) this.sendMessage({ type: 'authenticate', token: this.credentials.token });
     for (const topic of this.listenersByTopic.keys()) {
-      this.sendMessage({ type: 'subscribe', topic });
+      // Authentication subscribes to the user topic. Doing it twice would refetch twice.
+      if (getTopicKind(topic) !== 'user') this.sendMessage({ type: 'subscribe', topic });
     }
   }
 
