@@ -72,8 +72,9 @@ export async function trainCoFinishingModel(
  */
 export function scoreCoFinishedBooks(
   { readerCount, finishedListsByRank }: CoFinishingModel,
-  sourceRank: number,
+  sourceRank: number | undefined,
 ): Map<number, number> {
+  if (sourceRank === undefined) return new Map();
   const sourceLists = finishedListsByRank.get(sourceRank) ?? [];
   const sharedReaderCounts = new Map<number, number>();
   for (const finishedRanks of sourceLists) {

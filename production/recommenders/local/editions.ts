@@ -1,4 +1,5 @@
 import { foldText, toSeriesKey } from '@reading-habit/core/books/text';
+import { getMainTitle, isSameSeries } from '../titles';
 import { hasSharedAuthor, type BookProfile } from './profile';
 
 const BOX_SET_PATTERNS = [
@@ -10,16 +11,18 @@ const BOX_SET_PATTERNS = [
 /** These words also occur in the titles of numbered volumes, which are single books. */
 const UNNUMBERED_BOX_SET_PATTERN = /\b(trilogy|omnibus)\b|^[^:]* collection$/i;
 const TIE_IN_PATTERN =
-  /\b((movie|visual|official|unofficial) (\w+ )?(companion|guide|movie)|study guide|sparknotes|cliffs ?notes|bookrags|free preview|sampler|colou?ring book)\b/i;
+  /\b((movie|visual|official|unofficial) (\w+ )?(companion|guide|movie)|study guide|sparknotes|cliffs ?notes|bookrags|free preview|sampler|colou?ring book|graphic novel)\b/i;
+/** A guide to an invented world. */
+const FAN_GUIDE_PATTERN = /\b(guide|companion|handbook)$|^the world of /i;
 const LATER_VOLUME_PATTERN =
   /(#|\b(vol|volume|part|book)\.? )([2-9]|[1-9]\d+|ii+|iv|vi*|two|three|four|five)\b/i;
-const SUBTITLE_PATTERN = /(?<=.)([:(;]|, or\b| and other ).*/i;
 const LEADING_ARTICLE_PATTERN = /^(the|an?) /;
 
-export function isBoxSetOrTieIn({ title, series }: BookProfile): boolean {
+export function isBoxSetOrTieIn({ title, series, isSpeculative }: BookProfile): boolean {
   return (
     BOX_SET_PATTERNS.some((pattern) => pattern.test(title)) ||
     TIE_IN_PATTERN.test(title) ||
+    (!series && isSpeculative && FAN_GUIDE_PATTERN.test(title)) ||
     (!series?.position && UNNUMBERED_BOX_SET_PATTERN.test(title))
   );
 }
@@ -33,10 +36,6 @@ export function isFirstVolume({ title, series }: BookProfile): boolean {
 export function isOmnibusOf(book: BookProfile, volume: BookProfile): boolean {
   if (book.series || !volume.series || book.firstAuthorKey !== volume.firstAuthorKey) return false;
   return toSeriesKey(book.title).includes(toSeriesKey(volume.series.name));
-}
-
-export function getMainTitle(title: string): string {
-  return title.replace(SUBTITLE_PATTERN, '').trim();
 }
 
 /** The surrounding spaces make `includes` match whole words. */
@@ -55,8 +54,5 @@ function containsBook(container: BookProfile, book: BookProfile): boolean {
 
 /** Returns true for two editions or adaptations of one work, and for two parts of one series. */
 export function isSameWorkOrSeries(first: BookProfile, second: BookProfile): boolean {
-  if (first.series && second.series) {
-    if (toSeriesKey(first.series.name) === toSeriesKey(second.series.name)) return true;
-  }
-  return containsBook(first, second) || containsBook(second, first);
+  return isSameSeries(first, second) || containsBook(first, second) || containsBook(second, first);
 }

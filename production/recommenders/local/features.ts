@@ -18,6 +18,9 @@ const TYPICAL_LENGTH_GAP = 0.35;
 /** The span of one era grows with age from this year back. */
 const RECENT_YEAR = 2010;
 const RECENT_ERA_YEARS = 20;
+/** Books ranked within about this many of the top count as equally well known. */
+const RANK_OFFSET = 400;
+const TOLERATED_RANK_RATIO = 3;
 
 function averageByAuthor(model: CatalogueModel, scores: Float32Array): Float32Array {
   const averages = new Float32Array(scores.length);
@@ -29,20 +32,20 @@ function averageByAuthor(model: CatalogueModel, scores: Float32Array): Float32Ar
 }
 
 /** `authorBooks` are other books by the source's author. They stand in for its missing data. */
-export function computeSimilarities(
+export async function computeSimilarities(
   model: CatalogueModel,
   source: Book,
   authorBooks: Book[],
-): Similarities {
+): Promise<Similarities> {
   const { subjectIndex, wordIndex } = model;
   const authorSubjects = sumTerms([source, ...authorBooks].map(extractSubjectTerms));
   const authorWords = sumTerms([source, ...authorBooks].map(extractWordTerms));
   const subjects = source.subjects.length > 0 ? extractSubjectTerms(source) : authorSubjects;
   return {
-    subjects: subjectIndex.scoreDocuments(subjects),
-    words: wordIndex.scoreDocuments(extractWordTerms(source)),
-    authorSubjects: averageByAuthor(model, subjectIndex.scoreDocuments(authorSubjects)),
-    authorWords: averageByAuthor(model, wordIndex.scoreDocuments(authorWords)),
+    subjects: await subjectIndex.scoreDocuments(subjects),
+    words: await wordIndex.scoreDocuments(extractWordTerms(source)),
+    authorSubjects: averageByAuthor(model, await subjectIndex.scoreDocuments(authorSubjects)),
+    authorWords: averageByAuthor(model, await wordIndex.scoreDocuments(authorWords)),
   };
 }
 
@@ -52,6 +55,15 @@ export function getEraGap(first: BookProfile, second: BookProfile): number {
   const laterYear = Math.max(first.publishedYear, second.publishedYear);
   const eraYears = RECENT_ERA_YEARS + Math.max(0, RECENT_YEAR - laterYear);
   return Math.sqrt(Math.log1p(Math.abs(first.publishedYear - second.publishedYear) / eraYears));
+}
+
+/**
+ * Keeps a famous book from leading to obscure ones, and a niche book from leading to the bestsellers
+ * that its reader already knows. A somewhat lesser-known book has no gap.
+ */
+export function getPopularityGap(sourceRank: number, rank: number): number {
+  const rankRatio = (rank + RANK_OFFSET) / (sourceRank + RANK_OFFSET);
+  return Math.log(Math.max(1, 1 / rankRatio, rankRatio / TOLERATED_RANK_RATIO));
 }
 
 export function getLengthGap(first: BookProfile, second: BookProfile): number {

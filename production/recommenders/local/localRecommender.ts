@@ -7,10 +7,13 @@ import type {
   Recommender,
   RecommenderContext,
 } from '@reading-habit/server/recommender';
-import { describeSeriesStep } from './messages';
 import { startModelStore, type RefreshIntervals } from './modelStore';
-import { rankBooks, type Match, type Models, type Ranking } from './ranking';
-import { ReasonWriter } from './reasons';
+import { createProfile } from './profile';
+import { findBooks } from './queries';
+import { rankBooks, type Match, type Models } from './ranking';
+import { collectSubjectFacts } from './reasons/facts';
+import { describeSeriesStep } from './reasons/messages';
+import { ReasonWriter } from './reasons/reasonWriter';
 import { selectAlternatives, selectPathMatches } from './selection';
 import { findSeriesSteps } from './series';
 
@@ -19,21 +22,14 @@ const REFRESH_INTERVALS: RefreshIntervals = {
   coFinishingMs: 15 * 60_000,
 };
 
-function toCandidates(
-  matches: Match[],
-  writer: ReasonWriter,
-  isBeforeSource: boolean,
-): Candidate[] {
-  return matches.map((match) => ({
-    book: { id: match.book.id },
-    reason: writer.writeReason(match, isBeforeSource),
-    isRelated: true,
-  }));
+interface StartedState {
+  db: Db;
+  getModels(): Models;
 }
 
 /** The default recommender. It learns from this server's own database and contacts nothing else. */
 export class LocalRecommender implements Recommender {
-  private state?: { db: Db; getModels(): Models };
+  private state?: StartedState;
 
   constructor(private readonly refreshIntervals = REFRESH_INTERVALS) {}
 
@@ -43,33 +39,61 @@ export class LocalRecommender implements Recommender {
   }
 
   async recommendPath({ source }: PathRequest): Promise<Candidate[]> {
-    const { db, ranking, writer } = await this.prepareReply(source);
+    const { db, getModels } = this.getState();
+    const ranking = await rankBooks(db, getModels(), source);
     const seriesSteps = await findSeriesSteps(db, ranking.source);
-    const { before, after } = selectPathMatches(ranking, seriesSteps.length);
-    return [
-      ...toCandidates(before, writer, true),
-      ...seriesSteps.map((book, index) => ({
-        book: { id: book.id },
-        reason: describeSeriesStep(ranking.source, book, seriesSteps[index - 1]),
-        isRelated: false,
-      })),
-      ...toCandidates(after, writer, false),
-    ];
+    const seriesCandidates = seriesSteps.map((book, index) => ({
+      book: { id: book.id },
+      reason: describeSeriesStep(ranking.source, book, seriesSteps[index - 1]),
+      isRelated: false,
+    }));
+    const { before, after } = selectPathMatches(ranking, seriesSteps);
+    const candidates = await this.explainMatches(source, before, after);
+    return candidates.toSpliced(before.length, 0, ...seriesCandidates);
   }
 
-  async recommendAlternatives(request: AlternativesRequest): Promise<Candidate[]> {
-    const { ranking, writer } = await this.prepareReply(request.source);
-    const matches = selectAlternatives(ranking, request.kind, request.excludedBookIds);
-    return toCandidates(matches, writer, request.kind === 'leadUp');
+  async recommendAlternatives({
+    source,
+    kind,
+    excludedBookIds,
+  }: AlternativesRequest): Promise<Candidate[]> {
+    const { db, getModels } = this.getState();
+    const ranking = await rankBooks(db, getModels(), source);
+    const matches = selectAlternatives(ranking, kind, excludedBookIds);
+    return kind === 'leadUp'
+      ? this.explainMatches(source, matches, [])
+      : this.explainMatches(source, [], matches);
   }
 
-  private async prepareReply(
+  /** Writes the reasons for the books that are to be read `before` and `after` the source. */
+  private async explainMatches(
     source: Book,
-  ): Promise<{ db: Db; ranking: Ranking; writer: ReasonWriter }> {
+    before: Match[],
+    after: Match[],
+  ): Promise<Candidate[]> {
+    const { db, getModels } = this.getState();
+    const matches = [...before, ...after];
+    const books = await findBooks(
+      db,
+      matches.map((match) => match.book.id),
+    );
+    const writer = new ReasonWriter();
+    return matches.flatMap((match) => {
+      const book = books.find(({ id }) => id === match.book.id);
+      if (!book) return [];
+      const reason = writer.writeReason({
+        ...collectSubjectFacts(source, book, getModels().catalogue.subjectIndex),
+        source: createProfile(source),
+        book: createProfile(book),
+        isBeforeSource: before.includes(match),
+        isCoFinished: match.isCoFinished,
+      });
+      return { book: { id: book.id }, reason, isRelated: true };
+    });
+  }
+
+  private getState(): StartedState {
     if (!this.state) throw new Error('LocalRecommender.start has not completed');
-    const { db } = this.state;
-    const models = this.state.getModels();
-    const ranking = await rankBooks(db, models, source);
-    return { db, ranking, writer: new ReasonWriter(ranking.source, models.catalogue.subjectIndex) };
+    return this.state;
   }
 }

@@ -13,7 +13,7 @@ import {
 } from './terms';
 
 /** Bounds training time, memory and request time, whatever the size of the catalogue. */
-const MAX_MODEL_BOOKS = 25_000;
+const MAX_MODEL_BOOKS = 20_000;
 const BOOKS_PER_TURN = 100;
 
 /** What is learned from the catalogue. A book's rank is its index in `books` and in both indexes. */
@@ -82,8 +82,8 @@ export async function trainCatalogueModel(db: Db): Promise<CatalogueModel> {
   for await (const books of readBestKnownBooks(db)) {
     for (const book of books) addBook(model, book);
   }
-  await model.subjectIndex.computeNorms();
-  await model.wordIndex.computeNorms();
+  await model.subjectIndex.normalizeDocuments();
+  await model.wordIndex.normalizeDocuments();
 
   for (const [rank, book] of model.books.entries()) {
     if (isEligible(model, book)) model.eligibleRanks.push(rank);

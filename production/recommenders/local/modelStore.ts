@@ -1,17 +1,12 @@
-import type { Db } from '@reading-habit/server/db/database';
 import type { RecommenderContext } from '@reading-habit/server/recommender';
 import { trainCoFinishingModel } from './coFinishing';
 import { trainCatalogueModel } from './model';
+import { getCatalogueRevision } from './queries';
 import type { Models } from './ranking';
 
 export interface RefreshIntervals {
   catalogueCheckMs: number;
   coFinishingMs: number;
-}
-
-async function getCatalogueRevision(db: Db): Promise<number> {
-  const row = await db.selectFrom('catalogueState').select('revision').executeTakeFirstOrThrow();
-  return row.revision;
 }
 
 /** Runs `task` until shutdown, with `intervalMs` between the end of one run and the next. */

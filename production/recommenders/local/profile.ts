@@ -1,13 +1,21 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
 import { toTextKey } from '@reading-habit/core/books/text';
-import { estimateDifficulty, getAudienceLevel, hasNonFictionSubject } from './readingLevel';
+import {
+  estimateDifficulty,
+  getAudienceLevel,
+  getFormId,
+  hasNonFictionSubject,
+  hasSpeculativeSubject,
+} from './readingLevel';
 
 /** What the model keeps of a book. Its subjects are in lower case. */
 export interface BookProfile extends Omit<BookSummary, 'isbn13' | 'coverUrl'> {
   firstAuthorKey: string;
   difficulty: number;
   audienceLevel: number;
+  formId: number;
   isNonFiction: boolean;
+  isSpeculative: boolean;
   hasLatinTitle: boolean;
 }
 
@@ -27,7 +35,9 @@ export function createProfile(book: BookSummary): BookProfile {
     firstAuthorKey: toTextKey(authors[0] ?? ''),
     difficulty: estimateDifficulty({ pageCount, publishedYear, subjects }),
     audienceLevel: getAudienceLevel(subjects),
+    formId: getFormId(subjects),
     isNonFiction: hasNonFictionSubject(subjects),
+    isSpeculative: hasSpeculativeSubject(subjects),
     hasLatinTitle: !NON_LATIN_TITLE_PATTERN.test(title),
   };
 }

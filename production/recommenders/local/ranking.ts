@@ -1,23 +1,27 @@
 import type { Book } from '@reading-habit/core/books/contract';
-import { BOOK_SUMMARY_COLUMNS, toBook } from '@reading-habit/server/books/queries';
 import type { Db } from '@reading-habit/server/db/database';
 import { scoreCoFinishedBooks, type CoFinishingModel } from './coFinishing';
-import { computeSimilarities, getEraGap, getLengthGap } from './features';
+import { computeSimilarities, getEraGap, getLengthGap, getPopularityGap } from './features';
 import type { CatalogueModel } from './model';
 import { createProfile, type BookProfile } from './profile';
+import { findBooks } from './queries';
 
 /** docs/recommenders.md says how these were chosen. Check a change with bench/roadmapQuality.ts. */
-const WEIGHTS = {
-  subjects: 5,
-  words: 7,
-  authorSubjects: 3,
-  authorWords: 8,
+export const WEIGHTS = {
+  subjects: 4.2,
+  words: 5.8,
+  authorSubjects: 3.3,
+  authorWords: 7,
   coFinishing: 15,
   eraGap: -2.5,
   lengthGap: -0.5,
-  audienceGap: -0.7,
-  fictionMismatch: -1,
-  seriesMismatch: -0.3,
+  popularityGap: -0.85,
+  audienceGap: -0.5,
+  firstSubjectMismatch: -0.4,
+  seriesMismatch: -0.4,
+  fictionMismatch: -0.5,
+  speculativeMismatch: -0.5,
+  formMismatch: -0.7,
   scriptMismatch: -3,
 };
 
@@ -41,23 +45,11 @@ export interface Ranking {
   findBestMatch(accepts: (book: BookProfile) => boolean, minScore?: number): Match | undefined;
 }
 
-async function findAuthorBooks(
-  db: Db,
-  model: CatalogueModel,
-  source: BookProfile,
-): Promise<Book[]> {
-  const bookIds = (model.ranksByAuthor.get(source.firstAuthorKey) ?? [])
+function getAuthorBookIds(model: CatalogueModel, source: BookProfile): string[] {
+  return (model.ranksByAuthor.get(source.firstAuthorKey) ?? [])
     .flatMap((rank) => model.books[rank]?.id ?? [])
     .filter((bookId) => bookId !== source.id)
     .slice(0, MAX_AUTHOR_BOOKS);
-  if (bookIds.length === 0) return [];
-  const rows = await db
-    .selectFrom('books')
-    .select([...BOOK_SUMMARY_COLUMNS, 'description'])
-    .where('id', 'in', bookIds)
-    .orderBy('id')
-    .execute();
-  return rows.map(toBook);
 }
 
 /** Returns the part of the score, at most 0, that measures how two books differ in kind. */
@@ -71,6 +63,9 @@ function scoreDifferences(source: BookProfile, book: BookProfile): number {
   return (
     score +
     WEIGHTS.audienceGap * Math.abs(source.audienceLevel - book.audienceLevel) +
+    WEIGHTS.firstSubjectMismatch * Number(source.subjects[0] !== book.subjects[0]) +
+    WEIGHTS.speculativeMismatch * Number(source.isSpeculative !== book.isSpeculative) +
+    WEIGHTS.formMismatch * Number(source.formId !== book.formId) +
     WEIGHTS.fictionMismatch * Number(source.isNonFiction !== book.isNonFiction)
   );
 }
@@ -78,9 +73,9 @@ function scoreDifferences(source: BookProfile, book: BookProfile): number {
 export async function rankBooks(db: Db, models: Models, sourceBook: Book): Promise<Ranking> {
   const { catalogue, coFinishing } = models;
   const source = createProfile(sourceBook);
-  const sourceRank = catalogue.ranksById.get(source.id) ?? catalogue.books.length;
-  const authorBooks = await findAuthorBooks(db, catalogue, source);
-  const similarities = computeSimilarities(catalogue, sourceBook, authorBooks);
+  const sourceRank = catalogue.ranksById.get(source.id);
+  const authorBooks = await findBooks(db, getAuthorBookIds(catalogue, source));
+  const similarities = await computeSimilarities(catalogue, sourceBook, authorBooks);
   const coFinishingScores = scoreCoFinishedBooks(coFinishing, sourceRank);
 
   const scores = new Float32Array(catalogue.books.length);
@@ -91,6 +86,8 @@ export async function rankBooks(db: Db, models: Models, sourceBook: Book): Promi
       WEIGHTS.authorSubjects * (similarities.authorSubjects[rank] ?? 0) +
       WEIGHTS.authorWords * (similarities.authorWords[rank] ?? 0) +
       WEIGHTS.coFinishing * (coFinishingScores.get(rank) ?? 0) +
+      // A source outside the model is matched with well-known books.
+      WEIGHTS.popularityGap * getPopularityGap(sourceRank ?? 0, rank) +
       scoreDifferences(source, book);
   });
 

@@ -10,6 +10,8 @@ const MAX_AGE_DIFFICULTY = 1.5;
 /** Subjects that mark each audience, youngest first. Any other book is for adults. */
 const AUDIENCE_PATTERNS = [/^picture books?$/, /^(children|juvenile|middle grade)/, /^young adult/];
 const NON_FICTION_PATTERN = /^(non.?fiction|(auto)?biography|memoirs?)$/;
+const SPECULATIVE_PATTERN = /fantasy|science fiction|paranormal|horror|dystopia|^magic$/;
+const FORM_PATTERNS = [/^(graphic novels?|comics|manga)$/, /^plays$/, /^poetry$/];
 
 const SUBJECT_DIFFICULTIES: [pattern: RegExp, difficulty: number][] = [
   [/^(graphic novels?|comics|manga)$/, -1],
@@ -29,8 +31,17 @@ export function getAudienceLevel(subjects: string[]): number {
   return levels.includes(0) ? 0 : (levels[0] ?? AUDIENCE_PATTERNS.length);
 }
 
+/** Returns 0 for comics, 1 for plays, 2 for poetry and -1 for prose. */
+export function getFormId(subjects: string[]): number {
+  return FORM_PATTERNS.findIndex((pattern) => subjects.some((subject) => pattern.test(subject)));
+}
+
 export function hasNonFictionSubject(subjects: string[]): boolean {
   return subjects.some((subject) => NON_FICTION_PATTERN.test(subject));
+}
+
+export function hasSpeculativeSubject(subjects: string[]): boolean {
+  return subjects.some((subject) => SPECULATIVE_PATTERN.test(subject));
 }
 
 /** Estimates how demanding a book is. A typical modern novel is 0, and twice its length adds 1. */

@@ -43,12 +43,23 @@ function isLeadUp(book: BookProfile, target: BookProfile): boolean {
   return isShorter && book.difficulty <= target.difficulty - DIFFICULTY_STEP;
 }
 
+/** A book of about the same difficulty, or of unknown length, does not delay the reader's choice. */
+function belongsBefore(book: BookProfile, firstVolume: BookProfile): boolean {
+  const mayBeSpinOff =
+    firstVolume.series !== null &&
+    book.firstAuthorKey === firstVolume.firstAuthorKey &&
+    (book.publishedYear ?? Infinity) > (firstVolume.publishedYear ?? -Infinity);
+  const isEasier = book.difficulty <= firstVolume.difficulty - DIFFICULTY_STEP;
+  return isEasier && book.pageCount !== null && !mayBeSpinOff;
+}
+
 /**
  * Chooses, in order of priority: the closest books by three other authors, one more by the source's
  * author, a lead-up if the source is demanding and has none yet, and a more demanding book to end on.
  */
-export function selectPathMatches(ranking: Ranking, seriesStepCount: number): PathMatches {
+export function selectPathMatches(ranking: Ranking, seriesSteps: BookProfile[]): PathMatches {
   const { source } = ranking;
+  const [firstVolume = source] = seriesSteps;
   const selection = new MatchSelection(ranking);
   const { matches } = selection;
   const isByOtherAuthor = (book: BookProfile): boolean => !hasSharedAuthor(source, book);
@@ -57,9 +68,12 @@ export function selectPathMatches(ranking: Ranking, seriesStepCount: number): Pa
   const minScore = (matches.at(-1)?.score ?? -Infinity) - MAX_SCORE_DROP;
   selection.addBestMatch((book) => book.firstAuthorKey === source.firstAuthorKey, minScore);
 
-  const hasLeadUp = matches.some(({ book }) => isLeadUp(book, source));
-  if (source.difficulty > DEMANDING_DIFFICULTY && !hasLeadUp) {
-    selection.addBestMatch((book) => isLeadUp(book, source) && isByOtherAuthor(book), minScore);
+  const hasLeadUp = matches.some(({ book }) => isLeadUp(book, firstVolume));
+  if (firstVolume.difficulty > DEMANDING_DIFFICULTY && !hasLeadUp) {
+    selection.addBestMatch(
+      (book) => isLeadUp(book, firstVolume) && isByOtherAuthor(book),
+      minScore,
+    );
   }
   const finalDifficulty = Math.max(
     source.difficulty + DIFFICULTY_STEP,
@@ -71,15 +85,10 @@ export function selectPathMatches(ranking: Ranking, seriesStepCount: number): Pa
   );
 
   const orderedMatches = matches
-    .slice(0, MAX_GENERATED_STEPS - seriesStepCount)
+    .slice(0, MAX_GENERATED_STEPS - seriesSteps.length)
     .sort((first, second) => first.book.difficulty - second.book.difficulty);
-  // A book of about the same difficulty does not delay the one that the reader chose.
-  const isEasier = ({ book }: Match): boolean =>
-    book.difficulty <= source.difficulty - DIFFICULTY_STEP;
-  return {
-    before: orderedMatches.filter(isEasier),
-    after: orderedMatches.filter((match) => !isEasier(match)),
-  };
+  const before = orderedMatches.filter(({ book }) => belongsBefore(book, firstVolume));
+  return { before, after: orderedMatches.filter((match) => !before.includes(match)) };
 }
 
 export function selectAlternatives(

@@ -11,86 +11,90 @@ export interface TermIndexOptions {
   computeIdf(matchCount: number, documentCount: number): number;
 }
 
-const NO_POSTING = -1;
-const POSTINGS_PER_TURN = 50_000;
+const DOCUMENTS_PER_TURN = 1000;
 
 /**
- * An inverted index that scores documents by TF-IDF cosine similarity. A posting is one term of one
- * document. Each term's postings form a linked list in three typed arrays, at 12 bytes a posting.
+ * Scores documents by TF-IDF cosine similarity. The documents' terms are stored back to back in two
+ * typed arrays, at 8 bytes an entry. Capacity that is never written uses no physical memory.
  */
 export class TermIndex {
   private readonly termIds = new Map<string, number>();
-  private readonly firstPostingByTerm: number[] = [];
-  private readonly documentCountByTerm: number[] = [];
-  private readonly nextPostings: Int32Array;
-  private readonly postingDocuments: Uint32Array;
-  private readonly postingWeights: Float32Array;
-  private documentNorms = new Float32Array();
-  private postingCount = 0;
+  private readonly matchCountByTerm: number[] = [];
+  private readonly entryTermIds: Uint32Array;
+  private readonly entryWeights: Float32Array;
+  /** A document's entries run from its own offset to the next one. */
+  private readonly documentOffsets = [0];
+  private idfByTerm: number[] = [];
   private documentCount = 0;
 
   constructor(private readonly options: TermIndexOptions) {
     const capacity = options.maxDocumentCount * options.maxTermsPerDocument;
-    this.nextPostings = new Int32Array(capacity);
-    this.postingDocuments = new Uint32Array(capacity);
-    this.postingWeights = new Float32Array(capacity);
+    this.entryTermIds = new Uint32Array(capacity);
+    this.entryWeights = new Float32Array(capacity);
   }
 
   addDocument(terms: TermWeights): void {
-    const postingLimit = this.postingCount + this.options.maxTermsPerDocument;
+    let entry = this.getOffset(this.documentCount++);
+    const entryLimit = entry + this.options.maxTermsPerDocument;
     for (const [term, weight] of terms) {
-      if (this.postingCount === postingLimit) break;
+      if (entry === entryLimit) break;
       const termId = this.termIds.get(term) ?? this.addTerm(term);
-      const posting = this.postingCount++;
-      this.nextPostings[posting] = this.firstPostingByTerm[termId] ?? NO_POSTING;
-      this.postingDocuments[posting] = this.documentCount;
-      this.postingWeights[posting] = weight;
-      this.firstPostingByTerm[termId] = posting;
-      this.documentCountByTerm[termId] = (this.documentCountByTerm[termId] ?? 0) + 1;
+      this.matchCountByTerm[termId] = (this.matchCountByTerm[termId] ?? 0) + 1;
+      this.entryTermIds[entry] = termId;
+      this.entryWeights[entry++] = weight;
     }
-    this.documentCount++;
+    this.documentOffsets.push(entry);
   }
 
-  /** Must follow the last `addDocument`. Yields to the event loop as it goes. */
-  async computeNorms(): Promise<void> {
-    const squareSums = new Float32Array(this.documentCount);
-    let postingsThisTurn = 0;
-    for (const termId of this.termIds.values()) {
-      const idf = this.getIdf(termId);
-      this.visitPostings(termId, (document, weight) => {
-        squareSums[document] = (squareSums[document] ?? 0) + (weight * idf) ** 2;
-        postingsThisTurn++;
+  /** Turns each document into a TF-IDF vector of length 1. Must follow the last `addDocument`. */
+  async normalizeDocuments(): Promise<void> {
+    this.idfByTerm = this.matchCountByTerm.map((matchCount) =>
+      this.options.computeIdf(matchCount, this.documentCount),
+    );
+    for (let document = 0; document < this.documentCount; document++) {
+      const offset = this.getOffset(document);
+      const weights = this.entryWeights.subarray(offset, this.getOffset(document + 1));
+      weights.forEach((weight, index) => {
+        weights[index] = weight * this.getIdf(this.entryTermIds[offset + index] ?? 0);
       });
-      if (postingsThisTurn < POSTINGS_PER_TURN) continue;
-      postingsThisTurn = 0;
-      await setImmediate();
+      const length = Math.hypot(...weights) || 1;
+      weights.forEach((weight, index) => (weights[index] = weight / length));
+      if (document % DOCUMENTS_PER_TURN === 0) await setImmediate();
     }
-    this.documentNorms = squareSums.map(Math.sqrt);
   }
 
   countDocuments(term: string): number {
     const termId = this.termIds.get(term);
-    return termId === undefined ? 0 : (this.documentCountByTerm[termId] ?? 0);
+    return termId === undefined ? 0 : (this.matchCountByTerm[termId] ?? 0);
   }
 
   /** Returns each document's similarity to `query`, from 0 to 1, in order of addition. */
-  scoreDocuments(query: TermWeights): Float32Array {
-    const dotProducts = new Float32Array(this.documentCount);
-    let querySquareSum = 0;
-    for (const [term, queryWeight] of query) {
+  async scoreDocuments(query: TermWeights): Promise<Float32Array> {
+    // Each scan gets its own turn of the event loop.
+    await setImmediate();
+    const queryWeights = new Float32Array(this.termIds.size);
+    let squareSum = 0;
+    for (const [term, termWeight] of query) {
       const termId = this.termIds.get(term);
       if (termId === undefined) continue;
-      const idf = this.getIdf(termId);
-      if (idf === 0) continue;
-      querySquareSum += (queryWeight * idf) ** 2;
-      this.visitPostings(termId, (document, weight) => {
-        dotProducts[document] = (dotProducts[document] ?? 0) + queryWeight * weight * idf * idf;
-      });
+      const weight = termWeight * this.getIdf(termId);
+      queryWeights[termId] = weight;
+      squareSum += weight ** 2;
     }
-    const queryNorm = Math.sqrt(querySquareSum);
-    return dotProducts.map((dotProduct, document) =>
-      dotProduct === 0 ? 0 : dotProduct / (queryNorm * (this.documentNorms[document] ?? 1)),
+    const queryLength = Math.sqrt(squareSum) || 1;
+    return new Float32Array(this.documentCount).map(
+      (_score, document) => this.computeDotProduct(document, queryWeights) / queryLength,
     );
+  }
+
+  private computeDotProduct(document: number, queryWeights: Float32Array): number {
+    const { entryTermIds, entryWeights } = this;
+    const endOffset = this.getOffset(document + 1);
+    let sum = 0;
+    for (let entry = this.getOffset(document); entry < endOffset; entry++) {
+      sum += (entryWeights[entry] ?? 0) * (queryWeights[entryTermIds[entry] ?? 0] ?? 0);
+    }
+    return sum;
   }
 
   private addTerm(term: string): number {
@@ -100,14 +104,10 @@ export class TermIndex {
   }
 
   private getIdf(termId: number): number {
-    return this.options.computeIdf(this.documentCountByTerm[termId] ?? 0, this.documentCount);
+    return this.idfByTerm[termId] ?? 0;
   }
 
-  private visitPostings(termId: number, visit: (document: number, weight: number) => void): void {
-    let posting = this.firstPostingByTerm[termId] ?? NO_POSTING;
-    while (posting !== NO_POSTING) {
-      visit(this.postingDocuments[posting] ?? 0, this.postingWeights[posting] ?? 0);
-      posting = this.nextPostings[posting] ?? NO_POSTING;
-    }
+  private getOffset(document: number): number {
+    return this.documentOffsets[document] ?? 0;
   }
 }

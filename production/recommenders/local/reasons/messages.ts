@@ -1,26 +1,23 @@
-import { getMainTitle } from './editions';
-import { hasSharedAuthor, type BookProfile } from './profile';
+import { getMainTitle } from '../../titles';
+import type { BookProfile } from '../profile';
+import type { SubjectFacts } from './facts';
 
 /** Everything that a reason may state about a suggested book. */
-export interface ReasonFacts {
+export interface ReasonFacts extends SubjectFacts {
   source: BookProfile;
   book: BookProfile;
   isBeforeSource: boolean;
   isCoFinished: boolean;
-  /** Phrases for up to two subjects of both books. */
-  sharedSubjects: string[];
-  /** The phrase for a leading subject of `book` that `source` lacks. */
-  newSubject: string | undefined;
 }
 
-/** A kind of clause. It returns false where it would not be true. */
-export type Clause = (facts: ReasonFacts) => string | false;
+/** Returns part of a sentence, or a falsy value where that part would not be true. */
+export type Clause = (facts: ReasonFacts) => string | false | null | undefined;
 
 const SHORT_BOOK_PAGES = 220;
 const NOTABLE_LENGTH_RATIO = 1.3;
+const NOTABLE_PAGE_GAP = 70;
+const SIMILAR_LENGTH_TOLERANCE = 0.15;
 const NOTABLE_YEAR_GAP = 15;
-
-const listFormat = new Intl.ListFormat('en');
 
 function formatSeriesName(name: string): string {
   if (/^(the|an?) /i.test(name)) return name;
@@ -28,26 +25,47 @@ function formatSeriesName(name: string): string {
   return hasSeriesWord ? `the ${name}` : `the ${name} series`;
 }
 
-function withSubjects(describe: (subjects: string, facts: ReasonFacts) => string | false): Clause {
-  return (facts) =>
-    facts.sharedSubjects.length > 0 && describe(listFormat.format(facts.sharedSubjects), facts);
+function joinTopics(topics: string[]): string {
+  return topics.slice(0, 2).join(' and ');
+}
+
+/** Returns, for example, "a dystopia about politics" or "a mystery that is also a romance". */
+function describeBook([genre, secondGenre]: string[], topics: string[]): string | undefined {
+  if (topics.length > 0) return `${genre ?? 'a book'} about ${joinTopics(topics)}`;
+  return secondGenre ? `${genre} that is also ${secondGenre}` : genre;
+}
+
+function addPrefix(prefix: string, text: string | undefined): string | undefined {
+  return text && `${prefix} ${text}`;
 }
 
 /** Openings that say what links a book to the source, most telling first. */
 export const LINK_CLAUSES: Clause[] = [
-  ({ source, book, sharedSubjects }) =>
-    hasSharedAuthor(source, book) &&
-    (sharedSubjects.length > 0
-      ? `Also by ${book.authors[0]}, with ${listFormat.format(sharedSubjects)} in common`
-      : `Another book by ${book.authors[0]}`),
+  ({ source, book, ownGenres, sharedTopics, ownTopics }) => {
+    if (source.firstAuthorKey !== book.firstAuthorKey) return false;
+    const opening = `More from ${book.authors[0]}`;
+    return (
+      addPrefix(`${opening}:`, describeBook(ownGenres, [...sharedTopics, ...ownTopics])) ?? opening
+    );
+  },
   ({ source, isCoFinished }) =>
     isCoFinished && `A book that readers of ${getMainTitle(source.title)} also finish`,
-  withSubjects((subjects, facts) => facts.isBeforeSource && `An easier way into ${subjects}`),
-  withSubjects((subjects, { source }) => `Linked to ${getMainTitle(source.title)} by ${subjects}`),
-  ({ sharedSubjects: [subject], newSubject }) =>
-    Boolean(subject && newSubject) && `Stays with ${subject} and brings in ${newSubject}`,
-  withSubjects((subjects, { book }) => `${book.authors[0]}’s take on ${subjects}`),
-  withSubjects((subjects) => `Another angle on ${subjects}`),
+  ({ source, book, isBeforeSource, sharedGenres, sharedTopics }) =>
+    isBeforeSource &&
+    isMuchLonger(source, book) &&
+    addPrefix('Warm up with', describeBook(sharedGenres, sharedTopics)),
+  ({ source, sharedGenres, sharedTopics }) =>
+    addPrefix(`Like ${getMainTitle(source.title)},`, describeBook(sharedGenres, sharedTopics)),
+  ({ book, sharedTopics }) =>
+    sharedTopics.length > 1 && `${book.authors[0]}’s take on ${joinTopics(sharedTopics)}`,
+  ({ sharedTopics: [sharedTopic], ownTopics: [ownTopic] }) =>
+    sharedTopic && ownTopic && `Stays with ${sharedTopic} and turns to ${ownTopic} as well`,
+  ({ sharedGenres: [genre], sharedTopics, ownTopics: [ownTopic] }) =>
+    sharedTopics.length === 0 && genre && ownTopic && `Also ${genre}, with ${ownTopic} as a theme`,
+  ({ book, ownGenres, sharedTopics, ownTopics }) =>
+    addPrefix(`From ${book.authors[0]},`, describeBook(ownGenres, [...sharedTopics, ...ownTopics])),
+  ({ sharedGenres, sharedTopics }) =>
+    describeBook(sharedGenres, sharedTopics)?.replace(/^an?/, 'Another'),
 ];
 
 /** The opening for a book that has no link to the source that could be named. */
@@ -57,7 +75,10 @@ export function describeAuthorChange({ book }: ReasonFacts): string {
 
 function isMuchLonger(first: BookProfile, second: BookProfile): boolean {
   if (!first.pageCount || !second.pageCount) return false;
-  return first.pageCount >= second.pageCount * NOTABLE_LENGTH_RATIO;
+  return (
+    first.pageCount >= second.pageCount * NOTABLE_LENGTH_RATIO &&
+    first.pageCount >= second.pageCount + NOTABLE_PAGE_GAP
+  );
 }
 
 function describeYearGap({ source, book }: ReasonFacts): string | false {
@@ -74,14 +95,16 @@ export const DETAIL_CLAUSES: Clause[] = [
     (Number(book.pageCount) <= SHORT_BOOK_PAGES
       ? `, in just ${book.pageCount} pages`
       : `, in ${book.pageCount} pages rather than ${source.pageCount}`),
-  ({ source, book }) =>
-    isMuchLonger(book, source) && `, and a longer read at ${book.pageCount} pages`,
-  ({ book }) => book.series !== null && `; it opens ${formatSeriesName(book.series.name)}`,
+  ({ source, book }) => isMuchLonger(book, source) && `; a longer read, at ${book.pageCount} pages`,
+  ({ book }) => book.series && `; it opens ${formatSeriesName(book.series.name)}`,
   describeYearGap,
   ({ source, book }) =>
     Number(book.publishedYear) > 0 &&
     book.publishedYear === source.publishedYear &&
-    `, also from ${book.publishedYear}`,
+    `, from the same year, ${book.publishedYear}`,
+  ({ source, book }) =>
+    Math.abs(Number(book.pageCount) / Number(source.pageCount) - 1) <= SIMILAR_LENGTH_TOLERANCE &&
+    `, at a similar ${book.pageCount} pages`,
 ];
 
 /** Returns the reason for the source book or a volume of its series. */

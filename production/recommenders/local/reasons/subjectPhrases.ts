@@ -1,42 +1,33 @@
-/** Subjects that are too broad to explain a suggestion. */
-const VAGUE_SUBJECT_PATTERN = /^(fiction|general|literature|novels?|reference|contemporary)$/;
+import { findGenrePhrase } from './genres';
 
-/** Subjects that do not read as a noun phrase. */
-const PHRASES = new Map([
+/** Subjects that are too broad to explain a suggestion. */
+const VAGUE_SUBJECT_PATTERN =
+  /^((non.?)?fiction|general|literature|novels?|reference|contemporary|\d+\w\w century)$/;
+
+/** Topics that cannot follow "about" as they are. */
+const TOPIC_PHRASES = new Map([
   ['african american', 'African American life'],
-  ['arabic', 'Arabic writing'],
+  ['arabic', 'the Arabic-speaking world'],
   ['arthurian', 'Arthurian legend'],
-  ['books and writing', 'the literary life'],
-  ['childrens', 'children’s books'],
+  ['books and writing', 'the world of books'],
   ['christian', 'Christian faith'],
-  ['classics', 'the classics'],
-  ['detective', 'detective work'],
-  ['gothic', 'the Gothic'],
   ['holocaust', 'the Holocaust'],
   ['jewish', 'Jewish life'],
-  ['legal thriller', 'legal thrillers'],
   ['lgbt', 'LGBT lives'],
   ['medieval', 'the Middle Ages'],
   ['middle east', 'the Middle East'],
-  ['middle grade', 'middle-grade reading'],
   ['military', 'military life'],
   ['native american', 'Native American life'],
   ['paranormal', 'the paranormal'],
-  ['post apocalyptic', 'life after the apocalypse'],
-  ['psychological thriller', 'psychological thrillers'],
   ['regency', 'the Regency'],
   ['scandinavian', 'Scandinavia'],
   ['southern', 'the American South'],
   ['supernatural', 'the supernatural'],
-  ['thriller', 'thrillers'],
   ['victorian', 'the Victorian age'],
   ['western', 'the American West'],
-  ['womens fiction', 'women’s fiction'],
   ['wwii', 'the Second World War'],
-  ['young adult', 'young adult reading'],
 ]);
 
-const CENTURY_PATTERN = /^\d+\w\w century$/;
 const PROPER_NAME_PATTERN = new RegExp(
   `\\b(${[
     '(latin )?american?( south| west)?|african?|asian?|australian?|european|europe|indian?|russian?',
@@ -48,17 +39,18 @@ const PROPER_NAME_PATTERN = new RegExp(
   'g',
 );
 
-export function isSpecificSubject(subject: string): boolean {
-  return !VAGUE_SUBJECT_PATTERN.test(subject);
+export function isGenre(subject: string): boolean {
+  return !VAGUE_SUBJECT_PATTERN.test(subject) && findGenrePhrase(subject) !== undefined;
+}
+
+export function isTopic(subject: string): boolean {
+  return !VAGUE_SUBJECT_PATTERN.test(subject) && findGenrePhrase(subject) === undefined;
 }
 
 /** Returns a lower-case subject as it is written inside a sentence. */
 export function toSubjectPhrase(subject: string): string {
-  if (CENTURY_PATTERN.test(subject)) return `the ${subject}`;
-  return (
-    PHRASES.get(subject) ??
-    subject.replace(PROPER_NAME_PATTERN, (name) =>
-      name.replace(/\b\w/g, (letter) => letter.toUpperCase()),
-    )
+  const phrase = findGenrePhrase(subject) ?? TOPIC_PHRASES.get(subject) ?? subject;
+  return phrase.replace(PROPER_NAME_PATTERN, (name) =>
+    name.replace(/\b\w/g, (letter) => letter.toUpperCase()),
   );
 }
