@@ -2,17 +2,14 @@ import type { Config } from '@reading-habit/server/config';
 import type { Ports } from '@reading-habit/server/ports';
 import type { Environment } from '@reading-habit/server/settings';
 import { createDiskPhotoStore } from './diskPhotoStore';
-import { LocalRecommender } from './recommenders/local/localRecommender';
+import { createRecommender } from './recommenders/createRecommender';
 import { createSmtpMailer } from './smtpMailer';
 
 /** The real ports that work with no settings. The dev entry point hands these in too. */
-export function createCommonPorts(
-  config: Config,
-  _environment: Environment,
-): Omit<Ports, 'mailer'> {
+export function createCommonPorts(config: Config, environment: Environment): Omit<Ports, 'mailer'> {
   return {
     clock: { now: Date.now },
-    recommender: new LocalRecommender(),
+    recommender: createRecommender(environment),
     photoStore: createDiskPhotoStore(config.dataDirectory),
   };
 }
