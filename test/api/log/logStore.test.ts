@@ -159,7 +159,7 @@ describe('with a book in progress on both devices', () => {
     await getLog(otherTab).setProgress(ENTRY_ID, { page: 60 });
     otherTab.stopApp();
 
-    // A background tab syncs without adopting other tabs' edits.
+    // A background tab sends its own edit before it has seen the other one.
     phone.connectivity.setForeground(false);
     await syncDevices(phone);
     await phone.startApp();

@@ -87,11 +87,11 @@ export class LogReplica {
     });
   }
 
-  /** Adopts the edits that another browser tab has queued since `loadAll`. */
+  /** Adopts the edits that another browser tab has queued. */
   async loadPending(): Promise<void> {
     const { storage, tables } = this;
     await this.commit(() =>
-      Promise.all(ROW_KINDS.map((kind) => tables[kind].pending.prepareLoad(storage))),
+      Promise.all(ROW_KINDS.map((kind) => tables[kind].preparePendingLoad(storage))),
     );
     for (const { bookId } of tables.entries.pending.listValues()) {
       if (this.books.has(bookId)) continue;

@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import type { RecordStorage, StorageChange } from '../../../services/device';
 
 /** A prepared state change. `apply` updates memory, and runs only once `records` are on disk. */
@@ -7,6 +8,8 @@ export interface Mutation {
 }
 
 export interface RevisionedRecord<Value> {
+  /** The storage key, which no other write shares. */
+  key: string;
   id: string;
   revision: number;
   value: Value;
@@ -14,10 +17,13 @@ export interface RevisionedRecord<Value> {
 
 /**
  * A storage collection mirrored in memory. Browser tabs share storage but not memory, so each
- * revision has its own key: a tab deletes only revisions that it has seen, and can never overwrite
- * another tab's newer one. Loading keeps the highest revision of each id.
+ * write has its own key: a tab deletes only records that it has seen, and can never overwrite
+ * another tab's. Loading keeps the highest revision of each id.
  */
 export class RevisionedRecords<Value> {
+  private readonly keyPrefix = createUuid();
+  private writeCount = 0;
+
   constructor(
     private readonly collection: string,
     /** Pass an observable map to make reads observable. */
@@ -37,13 +43,14 @@ export class RevisionedRecords<Value> {
     return Array.from(this.recordsById.values(), (record) => record.value);
   }
 
+  /** The mutation's `records` delete the superseded revisions. */
   async prepareLoad(storage: RecordStorage): Promise<Mutation> {
     const stored = await storage.readCollection<RevisionedRecord<Value>>(this.collection);
     const newestById = new Map<string, RevisionedRecord<Value>>();
     const deletions: StorageChange[] = [];
     for (const record of stored.values()) {
       const known = newestById.get(record.id) ?? this.recordsById.get(record.id);
-      if (known?.revision === record.revision) continue;
+      if (known?.key === record.key) continue;
       const isNewer = !known || record.revision > known.revision;
       if (isNewer) newestById.set(record.id, record);
       if (known) deletions.push(this.createChange(isNewer ? known : record, undefined));
@@ -55,11 +62,9 @@ export class RevisionedRecords<Value> {
   }
 
   preparePut(id: string, revision: number, value: Value): Mutation {
-    const record = { id, revision, value };
-    const isSameKey = this.recordsById.get(id)?.revision === revision;
-    const deletions = isSameKey ? [] : this.prepareDelete(id).records;
+    const record = { key: `${this.keyPrefix}:${this.writeCount++}`, id, revision, value };
     return {
-      records: [...deletions, this.createChange(record, record)],
+      records: [...this.prepareDelete(id).records, this.createChange(record, record)],
       apply: () => this.setRecord(record),
     };
   }
@@ -81,7 +86,7 @@ export class RevisionedRecords<Value> {
     this.onChange?.(record.id);
   }
 
-  private createChange({ id, revision }: RevisionedRecord<Value>, value: unknown): StorageChange {
-    return { collection: this.collection, key: `${id}@${revision}`, value };
+  private createChange({ key }: RevisionedRecord<Value>, value: unknown): StorageChange {
+    return { collection: this.collection, key, value };
   }
 }

@@ -87,6 +87,7 @@ export class SyncScheduler {
     const request = createSyncRequest(this.replica.checkpoint.cursor, batch);
     const response = await this.dependencies.api.syncLog(request);
     await this.replica.applyResponse(batch, response);
+    if (batch.length > 0 && this.replica.pendingCount === 0) await this.replica.loadPending();
     if (response.hasMore) this.isPullRequested = true;
     runInAction(() => (this.failureCount = 0));
   }

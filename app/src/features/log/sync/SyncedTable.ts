@@ -14,7 +14,7 @@ export function createShallowMap<Value>(): Map<string, Value> {
 }
 
 /**
- * One kind of synced row on the device. The visible row is the pending one, else the confirmed one.
+ * One kind of synced row on the device. Of a pending and a confirmed row, the newer is visible.
  * Visible rows are indexed by parent, and only that index is observable, so an edit notifies the
  * observers of one parent whatever the size of the table.
  */
@@ -34,7 +34,10 @@ export class SyncedTable<Row extends SyncedRow> {
 
   /** Not observable. Like the lists below, it includes deleted rows. */
   peekRow(id: string): Row | undefined {
-    return this.pending.getValue(id) ?? this.confirmed.getValue(id);
+    const pending = this.pending.getValue(id);
+    const confirmed = this.confirmed.getValue(id);
+    if (!pending || !confirmed) return pending ?? confirmed;
+    return pending.updatedAt > confirmed.updatedAt ? pending : confirmed;
   }
 
   listByParent(parentId: string): readonly Row[] {
@@ -46,8 +49,19 @@ export class SyncedTable<Row extends SyncedRow> {
   }
 
   prepareLoad(storage: RecordStorage): Promise<Mutation[]> {
-    const collections = [this.confirmed, this.pending, this.rejected];
-    return Promise.all(collections.map((records) => records.prepareLoad(storage)));
+    return Promise.all([
+      this.confirmed.prepareLoad(storage),
+      this.preparePendingLoad(storage),
+      this.rejected.prepareLoad(storage),
+    ]);
+  }
+
+  /**
+   * Only the server can merge two tabs' edits of one row. So the older edit stays on disk, and is
+   * loaded in its turn once the newer one has been acknowledged.
+   */
+  async preparePendingLoad(storage: RecordStorage): Promise<Mutation> {
+    return { ...(await this.pending.prepareLoad(storage)), records: [] };
   }
 
   /** Stamps the edit later than the row that it replaces, even if the clock has gone back. */
