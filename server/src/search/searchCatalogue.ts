@@ -12,8 +12,8 @@ import { listQueryWords } from './words';
 
 /** Further words of a query are ignored. */
 const MAX_QUERY_WORDS = 16;
-/** With fewer literal matches, and no whole title among them, the query may be mistyped. */
-const MIN_TRUSTED_MATCH_COUNT = 5;
+const MIN_CONCLUSIVE_MATCH_COUNT = 5;
+const MIN_CONCLUSIVE_WORD_COUNT = 3;
 
 const selectRanksByTitle = prepareQuery((db, params: { titleKey: string; limit: number }) =>
   db
@@ -25,6 +25,11 @@ const selectRanksByTitle = prepareQuery((db, params: { titleKey: string; limit: 
     .limit(params.limit)
     .$narrowType<{ searchRank: number }>(),
 );
+
+/** A mistyped query of one or two words can match a few books by accident. */
+function isConclusive(matchCount: number, words: string[]): boolean {
+  return matchCount >= (words.length >= MIN_CONCLUSIVE_WORD_COUNT ? 1 : MIN_CONCLUSIVE_MATCH_COUNT);
+}
 
 async function searchByIsbn(db: Db, isbn: string): Promise<Book[]> {
   const summary = (await matchBooksByIsbn(db, [isbn])).get(isbn);
@@ -72,7 +77,7 @@ async function findFuzzyHits(
   limit: number,
 ): Promise<Hit[]> {
   const ranks = await findAbbreviatedRanks(db, words, limit);
-  if (ranks.length < MIN_TRUSTED_MATCH_COUNT)
+  if (!isConclusive(ranks.length, words))
     ranks.push(...(await findCorrectedRanks(db, words, limit)));
   return rankFuzzyHits(await loadHits(db, query, ranks));
 }
@@ -86,7 +91,7 @@ export async function searchCatalogue(db: Db, query: string, limit: number): Pro
   const candidateLimit = Math.max(limit, RERANKED_COUNT);
   const hits = await findLiteralHits(db, query, words, candidateLimit);
 
-  if (hits.length < MIN_TRUSTED_MATCH_COUNT && !hits[0]?.isExact) {
+  if (!isConclusive(hits.length, words) && !hits[0]?.isExact) {
     // Beside literal matches, a guess is noise unless it resembles the title or is better known.
     const literalRanks = hits.map((hit) => hit.rank);
     const isPlausible = ({ rank, isMistyped, isUnfinished }: Hit): boolean =>

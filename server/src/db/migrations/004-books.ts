@@ -83,6 +83,8 @@ const SQLITE_SEARCH_INDEX = [
     terms, content = '', contentless_delete = 1, detail = none, prefix = '1 2 3 4 5',
     tokenize = "ascii tokenchars '_'"
   )`,
+  // FTS5 skips through a frequent term's matches page by page, so small pages make AND faster.
+  sql`insert into "searchDocuments" ("searchDocuments", rank) values ('pgsz', 128)`,
   sql`create table "searchWords" (word text primary key) without rowid`,
 ];
 
