@@ -1,0 +1,14 @@
+import type { AccessCases } from '../accessCase';
+import { accountCases } from './accounts';
+import { bookCases } from './books';
+import { logCases } from './log';
+import { roadmapCases } from './roadmaps';
+
+export const accessCases: AccessCases = {
+  getHealth: { expectedStatus: 200 },
+  getOpenApiDocument: { expectedStatus: 200 },
+  ...accountCases,
+  ...bookCases,
+  ...logCases,
+  ...roadmapCases,
+};
