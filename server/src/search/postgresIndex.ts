@@ -1,15 +1,18 @@
 import { sql } from 'kysely';
+import type { Db } from '../db/database';
 import type { SearchDocument } from './documents';
+import { expandPrefixes } from './prefixes';
 import type { IndexQuery, SearchIndex, Term } from './searchIndex';
 
 // GIN answers a prefix by reading every entry under it, so short prefixes are stored as lexemes.
-const MAX_STORED_PREFIX_LENGTH = 3;
+const MAX_INDEXED_PREFIX_LENGTH = 3;
 
-/** How many of the best-known documents are scanned, per requested match, before GIN is used. */
-const SCANNED_DOCUMENTS_PER_MATCH = 200;
+/** The best-known documents from which a query's frequency is estimated. */
+const SAMPLE_SIZE = 1000;
+const MAX_SCAN_SIZE = 15_000;
 
 function listPrefixLexemes(word: string): string[] {
-  const characters = [...word].slice(0, MAX_STORED_PREFIX_LENGTH);
+  const characters = [...word].slice(0, MAX_INDEXED_PREFIX_LENGTH);
   return characters.map((_, index) => `${characters.slice(0, index + 1).join('')}-`);
 }
 
@@ -19,11 +22,32 @@ function toTsvector({ words, facets }: SearchDocument): string {
 
 function formatTerm({ text, isPrefix }: Term): string {
   if (!isPrefix) return `'${text}'`;
-  return [...text].length > MAX_STORED_PREFIX_LENGTH ? `'${text}':*` : `'${text}-'`;
+  return [...text].length > MAX_INDEXED_PREFIX_LENGTH ? `'${text}':*` : `'${text}-'`;
 }
 
 function toTsquery(query: IndexQuery): string {
   return query.map((clause) => `(${clause.map(formatTerm).join(' | ')})`).join(' & ');
+}
+
+async function scanBestKnown(
+  db: Db,
+  query: IndexQuery,
+  scanSize: number,
+  limit: number,
+): Promise<number[]> {
+  const { rows } = await sql<{ rank: number }>`select rank
+    from (select * from "searchDocuments" order by rank limit ${scanSize}) as "bestKnown"
+    where terms @@ ${toTsquery(query)}::tsquery order by rank limit ${limit}`.execute(db);
+  return rows.map((row) => row.rank);
+}
+
+/** The subqueries hide the terms and the order from the planner, which then always uses GIN. */
+async function searchGinIndex(db: Db, query: IndexQuery, limit: number): Promise<number[]> {
+  const tsquery = toTsquery(await expandPrefixes(db, query, MAX_INDEXED_PREFIX_LENGTH));
+  const { rows } = await sql<{ rank: number }>`with matches as materialized (
+      select rank from "searchDocuments" where terms @@ (select ${tsquery}::tsquery)
+    ) select rank from matches order by rank limit ${limit}`.execute(db);
+  return rows.map((row) => row.rank);
 }
 
 /** A tsvector per book, cast from folded terms so that no parser or dictionary alters them. */
@@ -44,19 +68,15 @@ export const postgresIndex: SearchIndex = {
     await sql`delete from "searchDocuments" where rank = any(${ranks}::bigint[])`.execute(db);
   },
 
-  // GIN returns matches unordered, so a frequent term would sort most of the table. Such a term
-  // fills the page from the best-known documents instead. The subqueries fix each plan.
+  // GIN returns matches unordered, so a frequent term would sort much of the table. Such a term
+  // fills the page sooner from a scan in rank order.
   async findRanks(db, query, limit) {
-    const isMatch = sql`terms @@ ${toTsquery(query)}::tsquery`;
-    const scanned = await sql<{ rank: number }>`select rank from (
-        select * from "searchDocuments" order by rank limit ${limit * SCANNED_DOCUMENTS_PER_MATCH}
-      ) as "bestKnown" where ${isMatch} order by rank limit ${limit}`.execute(db);
-    if (scanned.rows.length === limit) return scanned.rows.map((row) => row.rank);
-
-    const indexed = await sql<{ rank: number }>`with matches as materialized (
-        select rank from "searchDocuments" where ${isMatch}
-      ) select rank from matches order by rank limit ${limit}`.execute(db);
-    return indexed.rows.map((row) => row.rank);
+    let ranks = await scanBestKnown(db, query, SAMPLE_SIZE, limit);
+    const sufficientScanSize = Math.ceil((2 * SAMPLE_SIZE * limit) / ranks.length);
+    if (ranks.length < limit && sufficientScanSize <= MAX_SCAN_SIZE) {
+      ranks = await scanBestKnown(db, query, sufficientScanSize, limit);
+    }
+    return ranks.length === limit ? ranks : searchGinIndex(db, query, limit);
   },
 
   async filterKnownWords(db, words) {

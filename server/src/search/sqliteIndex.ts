@@ -1,21 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
+import { expandPrefixes } from './prefixes';
 import type { IndexQuery, SearchIndex, Term } from './searchIndex';
 
 const PAGES_PER_MERGE_STEP = 500;
 /** The largest value in the table's `prefix` option. */
 const MAX_INDEXED_PREFIX_LENGTH = 5;
-const MAX_COMPLETIONS = 30;
-
-/** FTS5 reads every match of an unindexed prefix before returning one, but streams whole words. */
-async function expandPrefix(db: Db, term: Term): Promise<Term[]> {
-  if (!term.isPrefix || [...term.text].length <= MAX_INDEXED_PREFIX_LENGTH) return [term];
-  const { rows } = await sql<{ word: string }>`select word from "searchWords"
-    where word between ${term.text} and ${`${term.text}\u{10ffff}`}
-    limit ${sql.lit(MAX_COMPLETIONS + 1)}`.execute(db);
-  if (rows.length > MAX_COMPLETIONS) return [term];
-  return rows.map(({ word }) => ({ text: word, isPrefix: false }));
-}
 
 function toMatchExpression(query: IndexQuery): string {
   const formatTerm = ({ text, isPrefix }: Term): string => `"${text}"${isPrefix ? '*' : ''}`;
@@ -54,12 +44,7 @@ export const sqliteIndex: SearchIndex = {
   },
 
   async findRanks(db, query, limit) {
-    const expandedQuery: IndexQuery = [];
-    for (const clause of query) {
-      const terms = (await Promise.all(clause.map((term) => expandPrefix(db, term)))).flat();
-      if (terms.length === 0) return [];
-      expandedQuery.push(terms);
-    }
+    const expandedQuery = await expandPrefixes(db, query, MAX_INDEXED_PREFIX_LENGTH);
     const { rows } = await sql<{ rowid: number }>`select rowid from "searchDocuments"
       where "searchDocuments" match ${toMatchExpression(expandedQuery)}
       order by rowid limit ${limit}`.execute(db);
