@@ -2,9 +2,11 @@ import { accountEndpoints } from './accounts/contract';
 import { authEndpoints } from './auth/contract';
 import { bookDetailEndpoints } from './bookDetail/contract';
 import { bookEndpoints } from './books/contract';
+import { challengeEndpoints } from './challenges/contract';
 import { logEndpoints } from './log/contract';
 import { photoEndpoints } from './photos/contract';
 import { reviewEndpoints } from './reviews/contract';
+import { rewardEndpoints } from './rewards/contract';
 import { roadmapEndpoints } from './roadmaps/contract';
 import { systemEndpoints } from './system/contract';
 
@@ -14,9 +16,11 @@ export const contract = {
   ...authEndpoints,
   ...bookEndpoints,
   ...bookDetailEndpoints,
+  ...challengeEndpoints,
   ...logEndpoints,
   ...photoEndpoints,
   ...reviewEndpoints,
+  ...rewardEndpoints,
   ...roadmapEndpoints,
   ...systemEndpoints,
 };

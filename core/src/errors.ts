@@ -9,6 +9,8 @@ export const ERROR_STATUS = {
   not_found: 404,
   nickname_taken: 409,
   duplicate_book: 409,
+  challenge_active: 409,
+  challenge_ended: 409,
   limit_exceeded: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,

@@ -3,10 +3,12 @@ import { accountHandlers } from './accounts/handlers';
 import { authHandlers } from './auth/handlers';
 import { bookDetailHandlers } from './bookDetail/handlers';
 import { bookHandlers } from './books/handlers';
+import { challengeHandlers } from './challenges/handlers';
 import type { Handlers } from './http/handler';
 import { logHandlers } from './log/handlers';
 import { photoHandlers } from './photos/handlers';
 import { reviewHandlers } from './reviews/handlers';
+import { rewardHandlers } from './rewards/handlers';
 import { roadmapHandlers } from './roadmaps/handlers';
 import { systemHandlers } from './system/handlers';
 
@@ -16,9 +18,11 @@ export const handlers: Handlers<Contract> = {
   ...authHandlers,
   ...bookHandlers,
   ...bookDetailHandlers,
+  ...challengeHandlers,
   ...logHandlers,
   ...photoHandlers,
   ...reviewHandlers,
+  ...rewardHandlers,
   ...roadmapHandlers,
   ...systemHandlers,
 };

@@ -39,6 +39,9 @@ export const darkColors: Colors = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
+/** An earned badge looks the same in both themes. */
+export const medalColors = { disc: '#1F5C45', ring: '#D9A441', glyph: '#F6DFA4' } as const;
+
 /** A 4-point grid. */
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type SpacingName = keyof typeof spacing;

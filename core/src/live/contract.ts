@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { ChallengeEvent } from '../challenges/contract';
 import type { ErrorBody } from '../errors';
 import { MAX_ID_LENGTH } from '../limits';
 import type { LogEvent } from '../log/contract';
@@ -18,7 +19,7 @@ export const LIVE_LIMITS = {
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** Every event that the server publishes. */
-export type LiveEvent = LogEvent | ReviewEvent | RewardEvent;
+export type LiveEvent = ChallengeEvent | LogEvent | ReviewEvent | RewardEvent;
 
 /** Who may subscribe to each kind of topic. A socket joins its own `user` topic on authentication. */
 export const TOPIC_ACCESS = {

@@ -17,6 +17,8 @@ export interface AccountTables {
     points: Generated<number>;
     /** The highest version given to a row of the user's log. Only `LogWriter` raises it. */
     logVersion: Generated<number>;
+    /** The `logVersion` up to which `sweepAwardsJob` has checked the user's awards. */
+    sweptLogVersion: Generated<number>;
     createdAt: number;
     suspendedAt: number | null;
     deletionRequestedAt: number | null;

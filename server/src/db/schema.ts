@@ -2,6 +2,7 @@ import type { AccountTables } from '../accounts/tables';
 import type { AuthTables } from '../auth/tables';
 import type { BookTables } from '../books/tables';
 import type { CatalogueTables } from '../catalogue/tables';
+import type { ChallengeTables } from '../challenges/tables';
 import type { JobTables } from '../jobs/tables';
 import type { LogTables } from '../log/tables';
 import type { PhotoTables } from '../photos/tables';
@@ -17,6 +18,7 @@ export type Schema = AccountTables &
   AuthTables &
   BookTables &
   CatalogueTables &
+  ChallengeTables &
   JobTables &
   PhotoTables &
   LogTables &

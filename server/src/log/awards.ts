@@ -1,4 +1,6 @@
 import { isFinishedRead } from '@reading-habit/core/log/rules';
+import { listAffectedDates, reconcileDates } from '../challenges/reconcileDates';
+import { awardBookBadges } from '../rewards/bookBadges';
 import { awardPoints } from '../rewards/ledger';
 import type { Transaction } from '../transaction';
 import type { LogOwner } from './LogWriter';
@@ -19,6 +21,7 @@ export async function awardAppliedRows(
   for (const date of new Set(eligibleDates)) {
     await awardPoints(tx, { userId: owner.id, reason: 'session', source: date });
   }
+  await reconcileDates(tx, owner, listAffectedDates(applied.sessions));
 
   // Only the transition pays, so that editing an imported finished read earns nothing.
   const finishedBookIds = applied.entries
@@ -27,4 +30,5 @@ export async function awardAppliedRows(
   for (const bookId of new Set(finishedBookIds)) {
     await awardPoints(tx, { userId: owner.id, reason: 'finishBook', source: bookId });
   }
+  if (finishedBookIds.length > 0) await awardBookBadges(tx, owner.id);
 }

@@ -52,13 +52,16 @@ export async function awardPoints(tx: Transaction, award: PointAward): Promise<v
   tx.publish(`user:${userId}`, { type: 'points.awarded', reason, amount, totalPoints });
 }
 
+const insertBadge = prepareQuery((db, badge: RewardTables['userBadges']) =>
+  db
+    .insertInto('userBadges')
+    .values({ userId: badge.userId, badgeCode: badge.badgeCode, earnedAt: badge.earnedAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('badgeCode'),
+);
+
 /** Idempotent: a badge is earned once. */
 export async function awardBadge(tx: Transaction, userId: string, code: BadgeCode): Promise<void> {
-  const insertedBadge = await tx.db
-    .insertInto('userBadges')
-    .values({ userId, badgeCode: code, earnedAt: tx.now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('badgeCode')
-    .executeTakeFirst();
+  const [insertedBadge] = await insertBadge(tx.db, { userId, badgeCode: code, earnedAt: tx.now });
   if (insertedBadge) tx.publish(`user:${userId}`, { type: 'badge.awarded', code });
 }

@@ -13,6 +13,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('role', 'text', (column) => column.notNull().defaultTo('reader'))
     .addColumn('timeZone', 'text', (column) => column.notNull().defaultTo('UTC'))
     .addColumn('points', 'integer', zeroByDefault)
+    .addColumn('sweptLogVersion', 'bigint', zeroByDefault)
     .addColumn('createdAt', 'bigint', notNull)
     .addColumn('suspendedAt', 'bigint')
     .addColumn('deletionRequestedAt', 'bigint')

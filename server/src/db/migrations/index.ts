@@ -7,6 +7,7 @@ import * as photos from './005-photos';
 import * as log from './006-log';
 import * as reviews from './007-reviews';
 import * as roadmaps from './008-roadmaps';
+import * as challenges from './009-challenges';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '006-log': log,
   '007-reviews': reviews,
   '008-roadmaps': roadmaps,
+  '009-challenges': challenges,
 };

@@ -1,6 +1,7 @@
 import type { AccessCases } from '../accessCase';
 import { accountCases } from './accounts';
 import { bookCases } from './books';
+import { challengeCases } from './challenges';
 import { logCases } from './log';
 import { roadmapCases } from './roadmaps';
 
@@ -9,6 +10,7 @@ export const accessCases: AccessCases = {
   getOpenApiDocument: { expectedStatus: 200 },
   ...accountCases,
   ...bookCases,
+  ...challengeCases,
   ...logCases,
   ...roadmapCases,
 };
