@@ -8,6 +8,7 @@ import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { BookHeading } from '../log/BookHeading';
 import { EntryProgress } from '../log/EntryProgress';
 import type { EntryEditorProps } from '../log/entryProps';
 import { messages as logMessages } from '../log/messages';
@@ -31,12 +32,7 @@ export function CurrentBookCard(props: EntryEditorProps): ReactElement {
               <Text variant="overline" color="muted">
                 {messages.readingNow}
               </Text>
-              <Text variant="title" numberOfLines={3}>
-                {book.title}
-              </Text>
-              <Text variant="caption" color="muted" numberOfLines={1}>
-                {book.authors.join(', ')}
-              </Text>
+              <BookHeading book={book} variant="title" numberOfLines={3} />
             </Column>
             <EntryProgress entry={entry} book={book} />
           </Column>

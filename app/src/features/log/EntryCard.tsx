@@ -5,6 +5,7 @@ import { Column } from '../../ui/Column';
 import { formatLocalDate } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { BookHeading } from './BookHeading';
 import { EntryProgress } from './EntryProgress';
 import type { EntryViewProps } from './entryProps';
 import { messages } from './messages';
@@ -17,14 +18,7 @@ export function EntryCard({ entry, book }: EntryViewProps): ReactElement {
       <Row gap="lg">
         <BookCover book={book} width={56} />
         <Column grow gap="sm">
-          <Column>
-            <Text variant="heading" numberOfLines={2}>
-              {book.title}
-            </Text>
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {book.authors.join(', ')}
-            </Text>
-          </Column>
+          <BookHeading book={book} variant="heading" numberOfLines={2} />
           {hasProgress && <EntryProgress entry={entry} book={book} />}
           {entry.finishedAt !== null && (
             <Text variant="captionStrong" color="action">

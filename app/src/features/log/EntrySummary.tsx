@@ -6,6 +6,7 @@ import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { openBook } from '../books/navigation';
+import { BookHeading } from './BookHeading';
 import type { EntryEditorProps } from './entryProps';
 import { formatEntryDates } from './logText';
 import { messages } from './messages';
@@ -23,14 +24,7 @@ export function EntrySummary({ logStore, entry, book }: EntryEditorProps): React
         <BookCover book={book} width={88} />
       </Touchable>
       <Column grow gap="sm">
-        <Column>
-          <Text variant="title" headingLevel={1}>
-            {book.title}
-          </Text>
-          <Text variant="caption" color="muted">
-            {book.authors.join(', ')}
-          </Text>
-        </Column>
+        <BookHeading book={book} variant="title" headingLevel={1} />
         <Tag
           label={messages.statuses[entry.status]}
           tone={entry.status === 'dropped' ? 'neutral' : 'action'}

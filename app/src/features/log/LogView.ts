@@ -8,7 +8,7 @@ import {
   type RowKind,
 } from '@reading-habit/core/log/rows';
 import { parseEntryId, sortReads } from '@reading-habit/core/log/rules';
-import { computed, makeObservable } from 'mobx';
+import { compareShallow, computed, makeObservable, type IComputedValue } from 'mobx';
 import type { LogReplica } from './sync/LogReplica';
 import type { RejectedRow } from './sync/SyncedTable';
 
@@ -20,6 +20,10 @@ function compareDatesDescending(a: string | null, b: string | null): number {
 
 /** The read side of `LogStore`. Everything here is observable and omits deleted rows. */
 export class LogView {
+  private readonly wantList = this.createStatusList('want');
+  private readonly finishedList = this.createStatusList('finished');
+  private readonly droppedList = this.createStatusList('dropped');
+
   constructor(protected readonly replica: LogReplica) {
     makeObservable(this, {
       entries: computed,
@@ -71,17 +75,11 @@ export class LogView {
 
   /** Each list is latest first. */
   get entriesByStatus(): Record<EntryStatus, LogEntry[]> {
-    const listEntries = (status: EntryStatus): LogEntry[] =>
-      this.entries
-        .filter((entry) => entry.status === status)
-        .sort(
-          (a, b) => compareDatesDescending(a.finishedAt, b.finishedAt) || b.updatedAt - a.updatedAt,
-        );
     return {
       reading: this.readingEntries,
-      want: listEntries('want'),
-      finished: listEntries('finished'),
-      dropped: listEntries('dropped'),
+      want: this.wantList.get(),
+      finished: this.finishedList.get(),
+      dropped: this.droppedList.get(),
     };
   }
 
@@ -113,6 +111,18 @@ export class LogView {
 
   listRejectedRows<Kind extends RowKind>(kind: Kind): RejectedRow<RowByKind[Kind]>[] {
     return this.replica.tables[kind].rejected.listValues();
+  }
+
+  /** Two computeds, so that the list is sorted again only when one of its own entries changes. */
+  private createStatusList(status: EntryStatus): IComputedValue<LogEntry[]> {
+    const unsorted = computed(() => this.entries.filter((entry) => entry.status === status), {
+      equals: compareShallow,
+    });
+    return computed(() =>
+      [...unsorted.get()].sort(
+        (a, b) => compareDatesDescending(a.finishedAt, b.finishedAt) || b.updatedAt - a.updatedAt,
+      ),
+    );
   }
 
   private getLastActivityTime(entry: LogEntry): number {

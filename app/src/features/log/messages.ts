@@ -82,7 +82,7 @@ export const messages = {
   sessionTotals: (count: number, duration: string): string =>
     `${formatCount(count, 'session')} · ${duration}`,
   noSessionsTitle: 'No sessions yet',
-  noSessionsMessage: 'Add the minutes you read, with a note if you like.',
+  noSessionsMessage: 'Add one each time you read.',
   addSession: 'Add session',
   editSession: 'Edit session',
   saveSession: 'Save session',

@@ -1,5 +1,5 @@
 import type { RowKind, SyncedRow } from '@reading-habit/core/log/rows';
-import { observable } from 'mobx';
+import { createAtom, observable } from 'mobx';
 import type { RecordStorage } from '../../../services/device';
 import { RevisionedRecords, type Mutation } from './RevisionedRecords';
 
@@ -15,14 +15,15 @@ export function createShallowMap<Value>(): Map<string, Value> {
 
 /**
  * One kind of synced row on the device. Of a pending and a confirmed row, the newer is visible.
- * Visible rows are indexed by parent, and only that index is observable, so an edit notifies the
- * observers of one parent whatever the size of the table.
+ * Visible rows are indexed by parent, so an edit does not notify the observers of other parents.
  */
 export class SyncedTable<Row extends SyncedRow> {
   readonly pending: RevisionedRecords<Row>;
   readonly rejected: RevisionedRecords<RejectedRow<Row>>;
   private readonly confirmed: RevisionedRecords<Row>;
-  private readonly parentIdsByRowId = new Map<string, string>();
+  private readonly visibleRows = new Map<string, Row>();
+  /** Iterating an observable map would make `listAll` subscribe to each of its values. */
+  private readonly visibleRowsAtom = createAtom('visibleRows');
   private readonly rowsByParentId = createShallowMap<readonly Row[]>();
 
   constructor(kind: RowKind, getParentId: (row: Row) => string) {
@@ -34,10 +35,7 @@ export class SyncedTable<Row extends SyncedRow> {
 
   /** Not observable. Like the lists below, it includes deleted rows. */
   peekRow(id: string): Row | undefined {
-    const pending = this.pending.getValue(id);
-    const confirmed = this.confirmed.getValue(id);
-    if (!pending || !confirmed) return pending ?? confirmed;
-    return pending.updatedAt > confirmed.updatedAt ? pending : confirmed;
+    return this.visibleRows.get(id);
   }
 
   listByParent(parentId: string): readonly Row[] {
@@ -45,7 +43,8 @@ export class SyncedTable<Row extends SyncedRow> {
   }
 
   listAll(): Row[] {
-    return [...this.rowsByParentId.values()].flat();
+    this.visibleRowsAtom.reportObserved();
+    return [...this.visibleRows.values()];
   }
 
   prepareLoad(storage: RecordStorage): Promise<Mutation[]> {
@@ -89,17 +88,26 @@ export class SyncedTable<Row extends SyncedRow> {
     ];
   }
 
+  private selectNewerRow(id: string): Row | undefined {
+    const pending = this.pending.getValue(id);
+    const confirmed = this.confirmed.getValue(id);
+    if (!pending || !confirmed) return pending ?? confirmed;
+    return pending.updatedAt > confirmed.updatedAt ? pending : confirmed;
+  }
+
   private reindexRow(id: string, getParentId: (row: Row) => string): void {
-    const previousParentId = this.parentIdsByRowId.get(id);
-    if (previousParentId !== undefined) {
-      const siblings = this.listByParent(previousParentId).filter((row) => row.id !== id);
-      this.rowsByParentId.set(previousParentId, siblings);
-      this.parentIdsByRowId.delete(id);
+    const previous = this.visibleRows.get(id);
+    if (previous) {
+      const siblings = this.listByParent(getParentId(previous)).filter((row) => row.id !== id);
+      this.rowsByParentId.set(getParentId(previous), siblings);
+      this.visibleRows.delete(id);
     }
-    const row = this.peekRow(id);
-    if (!row) return;
-    const parentId = getParentId(row);
-    this.rowsByParentId.set(parentId, [...this.listByParent(parentId), row]);
-    this.parentIdsByRowId.set(id, parentId);
+    const current = this.selectNewerRow(id);
+    if (current) {
+      const siblings = this.listByParent(getParentId(current));
+      this.rowsByParentId.set(getParentId(current), [...siblings, current]);
+      this.visibleRows.set(id, current);
+    }
+    this.visibleRowsAtom.reportChanged();
   }
 }
