@@ -78,14 +78,34 @@ const ACTIONS = {
   rewriteFromOlderApp,
 } satisfies Record<string, (step: Step) => unknown>;
 
+type ActionName = keyof typeof ACTIONS;
+
 const scheduleArbitrary = fc.array(
   fc.record({
-    action: fc.constantFrom(...(Object.keys(ACTIONS) as (keyof typeof ACTIONS)[])),
+    action: fc.constantFrom(...(Object.keys(ACTIONS) as ActionName[])),
     deviceIndex: fc.nat(2),
     value: fc.integer({ min: 1, max: 300 }),
   }),
   { maxLength: 120, size: 'max' },
 );
+
+const createSteps = (deviceIndex: number, ...actions: ActionName[]) =>
+  actions.map((action) => ({ action, deviceIndex, value: 1 }));
+
+/** In each, a tab's unsent finished read is hidden by a later start with the same id. */
+const EXAMPLE_SCHEDULES = [
+  [
+    ...createSteps(1, 'startReading', 'finishEntry'),
+    ...createSteps(2, 'startReading'),
+    ...createSteps(1, 'restartApp'),
+  ],
+  [
+    ...createSteps(1, 'startReading', 'finishEntry'),
+    ...createSteps(0, 'startReading', 'syncUntilIdle'),
+    ...createSteps(2, 'syncUntilIdle'),
+    ...createSteps(1, 'restartApp', 'setProgress'),
+  ],
+];
 
 /** Every version of a row that any device has queued. */
 interface EditHistory {
@@ -188,7 +208,8 @@ test(
         await server.context.transaction((tx) => eraseLog(tx, reader.id));
       }
     });
-    await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT });
+    const examples = EXAMPLE_SCHEDULES.map((schedule): [typeof schedule] => [schedule]);
+    await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT, examples });
   },
   SCHEDULE_COUNT * 3000,
 );

@@ -62,11 +62,14 @@ export class RevisionedRecords<Value> {
   }
 
   preparePut(id: string, revision: number, value: Value): Mutation {
+    const { records, apply } = this.prepareAppend(id, revision, value);
+    return { records: [...this.prepareDelete(id).records, ...records], apply };
+  }
+
+  /** Like `preparePut`, but the record that it replaces in memory stays on disk. */
+  prepareAppend(id: string, revision: number, value: Value): Mutation {
     const record = { key: `${this.keyPrefix}:${this.writeCount++}`, id, revision, value };
-    return {
-      records: [...this.prepareDelete(id).records, this.createChange(record, record)],
-      apply: () => this.setRecord(record),
-    };
+    return { records: [this.createChange(record, record)], apply: () => this.setRecord(record) };
   }
 
   prepareDelete(id: string): Mutation {

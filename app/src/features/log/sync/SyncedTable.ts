@@ -67,7 +67,12 @@ export class SyncedTable<Row extends SyncedRow> {
   prepareEdit(fields: Omit<Row, 'updatedAt'> & { id: string }, now: number): Mutation[] {
     const updatedAt = Math.max(now, (this.peekRow(fields.id)?.updatedAt ?? 0) + 1);
     const row = { ...fields, updatedAt } as unknown as Row;
-    return [this.pending.preparePut(row.id, updatedAt, row), this.rejected.prepareDelete(row.id)];
+    // A pending row hidden by a newer confirmed one is not the base of this edit, so it is kept.
+    const enqueue =
+      this.pending.getValue(row.id) === this.peekRow(row.id)
+        ? this.pending.preparePut(row.id, updatedAt, row)
+        : this.pending.prepareAppend(row.id, updatedAt, row);
+    return [enqueue, this.rejected.prepareDelete(row.id)];
   }
 
   prepareConfirm(row: Row, cursor: number): Mutation {
