@@ -14,8 +14,23 @@ function loadTestServerModule() {
 
 /** Exposes `nodeRuntime`: what must run outside the sandbox, where React Native mocks the globals. */
 module.exports = class NativeTestEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
   async setup() {
     await super.setup();
     this.global.nodeRuntime = { Database, fetch, loadTestServerModule, WebSocket };
+    this.global.setTimeout = (...args) => this.trackTimer(setTimeout(...args));
+    this.global.setInterval = (...args) => this.trackTimer(setInterval(...args));
+  }
+
+  async teardown() {
+    // The app's cache expiry and retry timers would keep jest's process alive.
+    for (const timer of this.timers) clearTimeout(timer);
+    await super.teardown();
+  }
+
+  trackTimer(timer) {
+    this.timers.push(timer);
+    return timer;
   }
 };

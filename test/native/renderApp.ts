@@ -1,7 +1,6 @@
 import path from 'node:path';
-import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
 import { openStorage } from '../../app/src/device/storage';
 import { tokenStorage } from '../../app/src/device/tokenStorage';
@@ -15,14 +14,6 @@ import { nodeRuntime } from './nodeRuntime';
 const ROUTES_DIRECTORY = path.join(__dirname, '../../app/src/app');
 
 configure({ asyncUtilTimeout: 15_000 });
-
-// Cache expiry timers would keep jest's process alive for minutes.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
-});
 
 const fetchWhileOnline: typeof fetch = async (...args) => {
   if (!isDeviceOnline()) throw new TypeError('Network request failed');
@@ -43,6 +34,10 @@ async function terminateApp() {
  * test. The result is filled in `beforeAll`.
  */
 export function setUpAppServer(options?: TestServerOptions) {
+  // Loaded outside any test's timeout, because compiling every screen is slow on a cold cache.
+  const loadRoute = getMockContext(ROUTES_DIRECTORY);
+  for (const routeFile of loadRoute.keys()) loadRoute(routeFile);
+
   const server = {} as TestServer;
   beforeAll(async () => {
     Object.assign(server, await nodeRuntime.loadTestServerModule().startTestServer(options));
