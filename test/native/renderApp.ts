@@ -7,6 +7,7 @@ import { tokenStorage } from '../../app/src/device/tokenStorage';
 import { writeStoredAccount } from '../../app/src/features/accounts/AccountStore';
 import type { TestReader, TestServer, TestServerOptions } from '../support/testServer';
 import { isDeviceOnline, removeNetInfoListeners, setDeviceOnline } from './fakes/netInfo';
+import { resetNotificationCenter } from './fakes/notifications';
 import { secureItems } from './fakes/secureStore';
 import { deleteAllRows } from './fakes/sqlite';
 import { nodeRuntime } from './nodeRuntime';
@@ -49,6 +50,7 @@ export function setUpAppServer(options?: TestServerOptions) {
     setDeviceOnline(true);
     secureItems.clear();
     deleteAllRows();
+    resetNotificationCenter();
   });
   afterAll(() => server.close());
   return server;

@@ -29,6 +29,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./fakes/netInfo'));
+jest.mock('expo-notifications', () => jest.requireActual('./fakes/notifications'));
 jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'));
 jest.mock('expo-sqlite', () => jest.requireActual('./fakes/sqlite'));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'UTC' }] }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ProfileSetUpRedirect } from '../features/accounts/ProfileSetUpRedirect';
 import { ThemedUiProvider } from '../features/settings/ThemedUiProvider';
 import { RootStack } from '../navigation/RootStack';
+import { NotificationProvider } from '../services/NotificationProvider';
 import { ServicesProvider } from '../services/ServicesProvider';
 
 export { RootErrorBoundary as ErrorBoundary } from '../navigation/RootErrorBoundary';
@@ -10,8 +11,10 @@ export default function RootLayout(): ReactElement {
   return (
     <ServicesProvider>
       <ThemedUiProvider>
-        <RootStack />
-        <ProfileSetUpRedirect />
+        <NotificationProvider>
+          <RootStack />
+          <ProfileSetUpRedirect />
+        </NotificationProvider>
       </ThemedUiProvider>
     </ServicesProvider>
   );

@@ -1,0 +1,4 @@
+export const messages = {
+  reminderChannelName: 'Reading reminders',
+  openNotification: 'Open',
+};
