@@ -5,6 +5,7 @@ import { bookEndpoints } from './books/contract';
 import { challengeEndpoints } from './challenges/contract';
 import { logEndpoints } from './log/contract';
 import { photoEndpoints } from './photos/contract';
+import { reminderEndpoints } from './reminders/contract';
 import { reviewEndpoints } from './reviews/contract';
 import { rewardEndpoints } from './rewards/contract';
 import { roadmapEndpoints } from './roadmaps/contract';
@@ -19,6 +20,7 @@ export const contract = {
   ...challengeEndpoints,
   ...logEndpoints,
   ...photoEndpoints,
+  ...reminderEndpoints,
   ...reviewEndpoints,
   ...rewardEndpoints,
   ...roadmapEndpoints,

@@ -7,6 +7,7 @@ import { challengeHandlers } from './challenges/handlers';
 import type { Handlers } from './http/handler';
 import { logHandlers } from './log/handlers';
 import { photoHandlers } from './photos/handlers';
+import { reminderHandlers } from './reminders/handlers';
 import { reviewHandlers } from './reviews/handlers';
 import { rewardHandlers } from './rewards/handlers';
 import { roadmapHandlers } from './roadmaps/handlers';
@@ -21,6 +22,7 @@ export const handlers: Handlers<Contract> = {
   ...challengeHandlers,
   ...logHandlers,
   ...photoHandlers,
+  ...reminderHandlers,
   ...reviewHandlers,
   ...rewardHandlers,
   ...roadmapHandlers,

@@ -3,6 +3,7 @@ import type { ChallengeEvent } from '../challenges/contract';
 import type { ErrorBody } from '../errors';
 import { MAX_ID_LENGTH } from '../limits';
 import type { LogEvent } from '../log/contract';
+import type { ReminderEvent } from '../reminders/contract';
 import type { ReviewEvent } from '../reviews/contract';
 import type { RewardEvent } from '../rewards/contract';
 
@@ -19,7 +20,7 @@ export const LIVE_LIMITS = {
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** Every event that the server publishes. */
-export type LiveEvent = ChallengeEvent | LogEvent | ReviewEvent | RewardEvent;
+export type LiveEvent = ChallengeEvent | LogEvent | ReminderEvent | ReviewEvent | RewardEvent;
 
 /** Who may subscribe to each kind of topic. A socket joins its own `user` topic on authentication. */
 export const TOPIC_ACCESS = {

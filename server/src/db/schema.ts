@@ -6,6 +6,7 @@ import type { ChallengeTables } from '../challenges/tables';
 import type { JobTables } from '../jobs/tables';
 import type { LogTables } from '../log/tables';
 import type { PhotoTables } from '../photos/tables';
+import type { ReminderTables } from '../reminders/tables';
 import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
 import type { RoadmapTables } from '../roadmaps/tables';
@@ -22,6 +23,7 @@ export type Schema = AccountTables &
   JobTables &
   PhotoTables &
   LogTables &
+  ReminderTables &
   ReviewTables &
   RewardTables &
   RoadmapTables;

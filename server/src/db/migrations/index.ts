@@ -8,6 +8,7 @@ import * as log from './006-log';
 import * as reviews from './007-reviews';
 import * as roadmaps from './008-roadmaps';
 import * as challenges from './009-challenges';
+import * as reminders from './010-reminders';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   '007-reviews': reviews,
   '008-roadmaps': roadmaps,
   '009-challenges': challenges,
+  '010-reminders': reminders,
 };

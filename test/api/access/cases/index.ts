@@ -3,6 +3,7 @@ import { accountCases } from './accounts';
 import { bookCases } from './books';
 import { challengeCases } from './challenges';
 import { logCases } from './log';
+import { reminderCases } from './reminders';
 import { roadmapCases } from './roadmaps';
 
 export const accessCases: AccessCases = {
@@ -12,5 +13,6 @@ export const accessCases: AccessCases = {
   ...bookCases,
   ...challengeCases,
   ...logCases,
+  ...reminderCases,
   ...roadmapCases,
 };
