@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ProfileSetUpRedirect } from '../features/accounts/ProfileSetUpRedirect';
+import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
 import { ThemedUiProvider } from '../features/settings/ThemedUiProvider';
 import { RootStack } from '../navigation/RootStack';
 import { NotificationProvider } from '../services/NotificationProvider';
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactElement {
         <NotificationProvider>
           <RootStack />
           <ProfileSetUpRedirect />
+          <ReminderScheduler />
         </NotificationProvider>
       </ThemedUiProvider>
     </ServicesProvider>

@@ -3,11 +3,13 @@ import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { Column } from './Column';
 import { Text } from './Text';
 import { useTheme } from './theme';
-import { lightColors, radius, spacing } from './tokens';
+import { layout, lightColors, radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   label: string;
+  /** Shows the switch alone. The label remains its accessible name. */
+  hideLabel?: boolean;
   description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
@@ -22,6 +24,7 @@ const WEB_SWITCH_PROPS = Platform.select({ web: { activeThumbColor: THUMB_COLOR 
 /** The whole row is the control, since a switch alone is smaller than a touch target. */
 export function SwitchRow({
   label,
+  hideLabel,
   description,
   value,
   onChange,
@@ -38,14 +41,16 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Column grow>
-        <Text variant="label">{label}</Text>
-        {description ? (
-          <Text variant="caption" color="muted">
-            {description}
-          </Text>
-        ) : null}
-      </Column>
+      {!hideLabel && (
+        <Column grow>
+          <Text variant="label">{label}</Text>
+          {description ? (
+            <Text variant="caption" color="muted">
+              {description}
+            </Text>
+          ) : null}
+        </Column>
+      )}
       <View aria-hidden style={styles.indicator} {...WEB_WRAPPER_PROPS}>
         <Switch
           value={value}
@@ -63,6 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    minWidth: layout.touchTarget,
     minHeight: 52,
     borderRadius: radius.sm,
   },

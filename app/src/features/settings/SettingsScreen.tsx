@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../services/hooks';
 import { Screen } from '../../ui/Screen';
 import { SignInPrompt } from '../auth/SignInPrompt';
+import { RemindersRow } from '../reminders/RemindersRow';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { messages } from './messages';
 import { ProfileSection } from './ProfileSection';
+import { SettingsSection } from './SettingsSection';
 
 export function SettingsScreen(): ReactElement {
   const account = useAccount();
@@ -20,6 +22,11 @@ export function SettingsScreen(): ReactElement {
           title={messages.guestTitle}
           message={messages.guestMessage}
         />
+      )}
+      {account && (
+        <SettingsSection title={messages.habit}>
+          <RemindersRow />
+        </SettingsSection>
       )}
       <AppearanceSection />
       {account && <AccountSection email={account.email} />}

@@ -3,6 +3,7 @@ export const messages = {
   guestTitle: 'Make it yours',
   guestMessage: 'Sign in to keep a reading log and choose how other readers see you.',
   editProfile: 'Edit profile',
+  habit: 'Reading habit',
   appearance: 'Appearance',
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },

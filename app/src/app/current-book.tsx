@@ -1,0 +1,1 @@
+export { CurrentBookRedirect as default } from '../features/log/CurrentBookRedirect';
