@@ -2,6 +2,7 @@ import type { Account } from '@reading-habit/core/accounts/contract';
 import type { Topic } from '@reading-habit/core/live/contract';
 import { AccountStore } from '../features/accounts/AccountStore';
 import { LogStore } from '../features/log/LogStore';
+import { TimerStore } from '../features/timer/TimerStore';
 import type { Backend } from './backend';
 import type { ConnectivityStore } from './ConnectivityStore';
 import type { DeviceClock } from './device';
@@ -18,6 +19,7 @@ export interface StoreDependencies extends Backend {
 export interface ReaderServices {
   accountStore: AccountStore;
   logStore: LogStore;
+  timerStore: TimerStore;
   dispose(): void;
 }
 
@@ -27,13 +29,16 @@ export async function openReaderServices(
   account: Account,
 ): Promise<ReaderServices> {
   const logStore = await LogStore.open(dependencies, account.createdAt);
+  const timerStore = await TimerStore.open(dependencies);
   const accountStore = new AccountStore(dependencies, account);
   return {
     accountStore,
     logStore,
+    timerStore,
     dispose() {
       accountStore.dispose();
       logStore.dispose();
+      timerStore.dispose();
     },
   };
 }

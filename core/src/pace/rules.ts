@@ -62,20 +62,20 @@ export function estimateDaysLeft(
 
 /**
  * Returns the date on which each of `books` ends if they are read in order from `today`. A book
- * with no page count is taken to be as long as the others' mean. If none has one, returns null.
+ * with no page count is taken to be as long as the others' mean. Empty if none has one.
  */
-export function estimateArrivalDates(
-  books: readonly BookPosition[],
+export function estimateArrivals<Book extends BookPosition>(
+  books: readonly Book[],
   pace: Pace,
   today: LocalDate,
-): LocalDate[] | null {
+): { book: Book; date: LocalDate }[] {
   const knownPageCounts = books.flatMap(({ pageCount }) => pageCount ?? []);
-  if (knownPageCounts.length === 0) return null;
+  if (knownPageCounts.length === 0) return [];
   const meanPageCount = sumNumbers(knownPageCounts) / knownPageCounts.length;
 
   let remainingPageCount = 0;
-  return books.map(({ pageCount, currentPage }) => {
-    remainingPageCount += Math.max(0, (pageCount ?? meanPageCount) - currentPage);
-    return addDays(today, estimateDayCount(remainingPageCount, pace));
+  return books.map((book) => {
+    remainingPageCount += Math.max(0, (book.pageCount ?? meanPageCount) - book.currentPage);
+    return { book, date: addDays(today, estimateDayCount(remainingPageCount, pace)) };
   });
 }
