@@ -19,7 +19,7 @@ export const WEIGHTS = {
   audienceGap: -0.5,
   firstSubjectMismatch: -0.4,
   seriesMismatch: -0.4,
-  fictionMismatch: -0.5,
+  fictionMismatch: -1,
   speculativeMismatch: -0.5,
   formMismatch: -0.7,
   scriptMismatch: -3,

@@ -43,14 +43,14 @@ function isLeadUp(book: BookProfile, target: BookProfile): boolean {
   return isShorter && book.difficulty <= target.difficulty - DIFFICULTY_STEP;
 }
 
-/** A book of about the same difficulty, or of unknown length, does not delay the reader's choice. */
+/** Only a book that is easier and shorter delays the one that the reader chose. */
 function belongsBefore(book: BookProfile, firstVolume: BookProfile): boolean {
-  const mayBeSpinOff =
-    firstVolume.series !== null &&
-    book.firstAuthorKey === firstVolume.firstAuthorKey &&
-    (book.publishedYear ?? Infinity) > (firstVolume.publishedYear ?? -Infinity);
-  const isEasier = book.difficulty <= firstVolume.difficulty - DIFFICULTY_STEP;
-  return isEasier && book.pageCount !== null && !mayBeSpinOff;
+  if (!firstVolume.series || book.firstAuthorKey !== firstVolume.firstAuthorKey) {
+    return isLeadUp(book, firstVolume);
+  }
+  // The author's earlier book can be a prelude to the series, and a later one a spin-off.
+  const isEarlier = (book.publishedYear ?? Infinity) < (firstVolume.publishedYear ?? -Infinity);
+  return isEarlier && book.difficulty <= firstVolume.difficulty;
 }
 
 /**

@@ -22,6 +22,9 @@ const MIN_OWN_MOTIF_MENTIONS = 2;
 const STEM_LENGTH = 4;
 /** Genres that are named only when a book has no other. */
 const BROAD_GENRES = ['classics', 'literary fiction'];
+/** Genres that a narrower one often implies, and that are therefore never named second. */
+const PARENT_GENRE_PATTERN =
+  /^(science fiction|fantasy|mystery|crime|suspense|thriller|drama|comics|graphic|children|realistic)/;
 
 /** Returns true for "history" beside "historical fiction", for example. */
 function isRedundant(subject: string, otherSubjects: string[]): boolean {
@@ -45,7 +48,9 @@ function chooseGenres(subjects: string[]): string[] {
     (subject) => isGenre(subject) && !(isNonFiction && subject.endsWith('fiction')),
   );
   const specificGenres = genres.filter((genre) => !BROAD_GENRES.includes(genre));
-  return removeRedundant(specificGenres.length > 0 ? specificGenres : genres);
+  return removeRedundant(specificGenres.length > 0 ? specificGenres : genres).filter(
+    (genre, index) => index === 0 || !PARENT_GENRE_PATTERN.test(genre),
+  );
 }
 
 export function collectSubjectFacts(

@@ -18,6 +18,7 @@ const NOTABLE_LENGTH_RATIO = 1.3;
 const NOTABLE_PAGE_GAP = 70;
 const SIMILAR_LENGTH_TOLERANCE = 0.15;
 const NOTABLE_YEAR_GAP = 15;
+const CENTURIES_YEAR_GAP = 200;
 
 function formatSeriesName(name: string): string {
   if (/^(the|an?) /i.test(name)) return name;
@@ -85,6 +86,8 @@ function describeYearGap({ source, book }: ReasonFacts): string | false {
   if (source.publishedYear === null || book.publishedYear === null) return false;
   const yearGap = Math.abs(book.publishedYear - source.publishedYear);
   const direction = book.publishedYear < source.publishedYear ? 'earlier' : 'later';
+  // The years of very old books are estimates.
+  if (yearGap >= CENTURIES_YEAR_GAP) return `, from centuries ${direction}`;
   return yearGap >= NOTABLE_YEAR_GAP && `, published ${yearGap} years ${direction}`;
 }
 
@@ -96,7 +99,9 @@ export const DETAIL_CLAUSES: Clause[] = [
       ? `, in just ${book.pageCount} pages`
       : `, in ${book.pageCount} pages rather than ${source.pageCount}`),
   ({ source, book }) => isMuchLonger(book, source) && `; a longer read, at ${book.pageCount} pages`,
-  ({ book }) => book.series && `; it opens ${formatSeriesName(book.series.name)}`,
+  ({ book: { series, title } }) =>
+    series &&
+    `; it opens ${title.includes(series.name) ? 'a series' : formatSeriesName(series.name)}`,
   describeYearGap,
   ({ source, book }) =>
     Number(book.publishedYear) > 0 &&

@@ -4,7 +4,7 @@ const MAX_DESCRIPTION_LENGTH = 1000;
 const MOTIF_PATTERNS: Record<string, RegExp> = {
   'a conspiracy': /\bconspirac/,
   'a curse': /\b(a|the|ancient|family) curse\b/,
-  'a disappearance': /\b(disappearance|disappears|vanishes|(goes|gone|went) missing)\b/,
+  'missing persons': /\b(disappearance|disappears|vanishes|(goes|gone|went) missing)\b/,
   'a kidnapping': /\b(kidnap|abduct)/,
   'a prophecy': /\bprophec(y|ies)\b/,
   'a serial killer': /\bserial (killer|murder)/,
@@ -24,7 +24,7 @@ const MOTIF_PATTERNS: Record<string, RegExp> = {
   'other planets': /\b(interstellar|galactic|(alien|desert|distant) planets?)\b/,
   pirates: /\bpirates?\b/,
   prison: /\b(prison|death row)\b/,
-  racism: /\b(racism|racist|segregat|civil rights)/,
+  race: /\b(racism|racist|segregat|civil rights)/,
   rebellion: /\b(rebellion|uprising|rebels)\b/,
   revenge: /\b(revenge|vengeance|avenge)/,
   robots: /\b(robots?|androids?)\b/,
