@@ -5,7 +5,7 @@ import { hasSharedAuthor, type BookProfile } from './profile';
 const BOX_SET_PATTERNS = [
   /\b(box(ed)? ?set|(book|volume) (set|collection)|bundle|collector's edition)\b/i,
   /\b(complete|collected) (works|novels)\b/i,
-  /(#|\b(books|bks|volumes|vols)\.? )\w+ ?(-|–|to|&|and) ?\w+/i,
+  /(#|\b(books|bks|volumes|vols)\.? )(\d+|one|i) ?(-|–|to|&|and) ?\w+/i,
   /\w \/ \w/,
 ];
 /** These words also occur in the titles of numbered volumes, which are single books. */
@@ -15,7 +15,7 @@ const TIE_IN_PATTERN =
 /** A guide to an invented world. */
 const FAN_GUIDE_PATTERN = /\b(guide|companion|handbook)$|^the world of /i;
 const LATER_VOLUME_PATTERN =
-  /(#|\b(vol|volume|part|book)\.? )([2-9]|[1-9]\d+|ii+|iv|vi*|two|three|four|five)\b/i;
+  /(#|\b(vol|volume|part|book)\.? )(0?[2-9]|[1-9]\d+|ii+|iv|vi*|two|three|four|five)\b/i;
 const LEADING_ARTICLE_PATTERN = /^(the|an?) /;
 
 export function isBoxSetOrTieIn({ title, series, isSpeculative }: BookProfile): boolean {

@@ -1,7 +1,7 @@
+import { getCatalogueRevision } from '@reading-habit/server/catalogue/store';
 import type { RecommenderContext } from '@reading-habit/server/recommender';
 import { trainCoFinishingModel } from './coFinishing';
 import { trainCatalogueModel } from './model';
-import { getCatalogueRevision } from './queries';
 import type { Models } from './ranking';
 
 export interface RefreshIntervals {

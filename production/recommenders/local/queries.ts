@@ -13,8 +13,3 @@ export async function findBooks(db: Db, bookIds: string[]): Promise<Book[]> {
     .execute();
   return rows.map(toBook);
 }
-
-export async function getCatalogueRevision(db: Db): Promise<number> {
-  const row = await db.selectFrom('catalogueState').select('revision').executeTakeFirstOrThrow();
-  return row.revision;
-}

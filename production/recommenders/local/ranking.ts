@@ -7,7 +7,7 @@ import { createProfile, type BookProfile } from './profile';
 import { findBooks } from './queries';
 
 /** docs/recommenders.md says how these were chosen. Check a change with bench/roadmapQuality.ts. */
-export const WEIGHTS = {
+const WEIGHTS = {
   subjects: 4.2,
   words: 5.8,
   authorSubjects: 3.3,
