@@ -1,8 +1,8 @@
-// Imported first because it registers a Reanimated mock, which the one below must replace.
 import 'expo-router/testing-library';
 
-// react-native-sortables needs the real Reanimated, which runs on its JavaScript implementation.
-jest.doMock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
+// expo-router's testing library installs Reanimated's mock, which crashes react-native-sortables.
+// The real module runs on its JavaScript implementation.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
