@@ -66,7 +66,9 @@ export function selectPathMatches(ranking: Ranking, seriesSteps: BookProfile[]):
 
   for (let count = 0; count < CLOSEST_MATCH_COUNT; count++) selection.addBestMatch(isByOtherAuthor);
   const minScore = (matches.at(-1)?.score ?? -Infinity) - MAX_SCORE_DROP;
-  selection.addBestMatch((book) => book.firstAuthorKey === source.firstAuthorKey, minScore);
+  // Without subjects, the author is the best evidence that there is.
+  const minAuthorScore = source.subjects.length > 0 ? minScore : -Infinity;
+  selection.addBestMatch((book) => book.firstAuthorKey === source.firstAuthorKey, minAuthorScore);
 
   const hasLeadUp = matches.some(({ book }) => isLeadUp(book, firstVolume));
   if (firstVolume.difficulty > DEMANDING_DIFFICULTY && !hasLeadUp) {

@@ -7,6 +7,8 @@ export interface TermIndexOptions {
   maxDocumentCount: number;
   /** A document's further terms are dropped. */
   maxTermsPerDocument: number;
+  /** A shorter vector is not scaled up fully, so that little evidence gives little similarity. */
+  minVectorLength: number;
   /** Returns the inverse document frequency of a term that `matchCount` documents hold. */
   computeIdf(matchCount: number, documentCount: number): number;
 }
@@ -46,7 +48,7 @@ export class TermIndex {
     this.documentOffsets.push(entry);
   }
 
-  /** Turns each document into a TF-IDF vector of length 1. Must follow the last `addDocument`. */
+  /** Turns each document into a normalized TF-IDF vector. Must follow the last `addDocument`. */
   async normalizeDocuments(): Promise<void> {
     this.idfByTerm = this.matchCountByTerm.map((matchCount) =>
       this.options.computeIdf(matchCount, this.documentCount),
@@ -57,7 +59,7 @@ export class TermIndex {
       weights.forEach((weight, index) => {
         weights[index] = weight * this.getIdf(this.entryTermIds[offset + index] ?? 0);
       });
-      const length = Math.hypot(...weights) || 1;
+      const length = Math.max(Math.hypot(...weights), this.options.minVectorLength);
       weights.forEach((weight, index) => (weights[index] = weight / length));
       if (document % DOCUMENTS_PER_TURN === 0) await setImmediate();
     }
@@ -81,7 +83,7 @@ export class TermIndex {
       queryWeights[termId] = weight;
       squareSum += weight ** 2;
     }
-    const queryLength = Math.sqrt(squareSum) || 1;
+    const queryLength = Math.max(Math.sqrt(squareSum), this.options.minVectorLength);
     return new Float32Array(this.documentCount).map(
       (_score, document) => this.computeDotProduct(document, queryWeights) / queryLength,
     );

@@ -4,6 +4,8 @@ import { TermIndex, type TermWeights } from './termIndex';
 
 const MAX_TEXT_LENGTH = 1000;
 const MAX_WORDS_PER_BOOK = 100;
+/** A title alone is shorter than this, so one shared word does not make two books alike. */
+const ONE_SENTENCE_VECTOR_LENGTH = 16;
 const WORD_PATTERN = /\p{L}{3,}/gu;
 /** Truncation is a stemmer that needs no dictionary: "detective" and "detection" share a stem. */
 const STEM_LENGTH = 7;
@@ -46,6 +48,7 @@ export function createSubjectIndex(maxDocumentCount: number): TermIndex {
   return new TermIndex({
     maxDocumentCount,
     maxTermsPerDocument: MAX_SUBJECTS,
+    minVectorLength: 1,
     // Dampened, because a broad genre says nearly as much about a book as a rare subject does.
     computeIdf: (matchCount, documentCount) => Math.log(1 + documentCount / matchCount) ** 0.5,
   });
@@ -55,6 +58,7 @@ export function createWordIndex(maxDocumentCount: number): TermIndex {
   return new TermIndex({
     maxDocumentCount,
     maxTermsPerDocument: MAX_WORDS_PER_BOOK,
+    minVectorLength: ONE_SENTENCE_VECTOR_LENGTH,
     computeIdf(matchCount, documentCount) {
       const isStopWord = matchCount > Math.max(MIN_STOP_WORD_COUNT, MAX_WORD_SHARE * documentCount);
       return matchCount === 1 || isStopWord ? 0 : Math.log(documentCount / matchCount);

@@ -19,6 +19,7 @@ const NOTABLE_PAGE_GAP = 70;
 const SIMILAR_LENGTH_TOLERANCE = 0.15;
 const NOTABLE_YEAR_GAP = 15;
 const CENTURIES_YEAR_GAP = 200;
+const LONG_WORD_PATTERN = /\p{L}{6,}/gu;
 
 function formatSeriesName(name: string): string {
   if (/^(the|an?) /i.test(name)) return name;
@@ -67,6 +68,26 @@ export const LINK_CLAUSES: Clause[] = [
     addPrefix(`From ${book.authors[0]},`, describeBook(ownGenres, [...sharedTopics, ...ownTopics])),
   ({ sharedGenres, sharedTopics }) =>
     describeBook(sharedGenres, sharedTopics)?.replace(/^an?/, 'Another'),
+];
+
+function findSharedTitleWord({ source, book }: ReasonFacts): string | undefined {
+  const getWords = ({ title }: BookProfile): string[] =>
+    title.toLowerCase().match(LONG_WORD_PATTERN) ?? [];
+  return getWords(book).find((word) => getWords(source).includes(word));
+}
+
+/** Openings for books of which the catalogue knows little. */
+export const WEAK_LINK_CLAUSES: Clause[] = [
+  (facts) => {
+    const word = findSharedTitleWord(facts);
+    return word && `From ${facts.book.authors[0]}, another book with “${word}” in its title`;
+  },
+  ({ source, book }) =>
+    source.publishedYear !== null &&
+    book.publishedYear !== null &&
+    source.publishedYear !== book.publishedYear &&
+    Math.abs(source.publishedYear - book.publishedYear) < NOTABLE_YEAR_GAP &&
+    `From ${book.authors[0]}, a book of the same period`,
 ];
 
 /** The opening for a book that has no link to the source that could be named. */

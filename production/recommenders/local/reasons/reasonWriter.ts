@@ -2,6 +2,7 @@ import {
   describeAuthorChange,
   DETAIL_CLAUSES,
   LINK_CLAUSES,
+  WEAK_LINK_CLAUSES,
   type Clause,
   type ReasonFacts,
 } from './messages';
@@ -12,7 +13,10 @@ export class ReasonWriter {
   private readonly usedTexts = new Set<string>();
 
   writeReason(facts: ReasonFacts): string {
-    const link = this.chooseText(LINK_CLAUSES, facts) ?? describeAuthorChange(facts);
+    const link =
+      this.chooseText(LINK_CLAUSES, facts) ??
+      this.chooseText(WEAK_LINK_CLAUSES, facts) ??
+      describeAuthorChange(facts);
     return `${link}${this.chooseText(DETAIL_CLAUSES, facts) ?? ''}.`;
   }
 
