@@ -87,7 +87,8 @@ export const postgresIndex: SearchIndex = {
 
   async runMaintenanceStep(db) {
     await sql`select gin_clean_pending_list('"searchDocumentsByTerm"')`.execute(db);
-    await sql`analyze "searchDocuments", "searchWords"`.execute(db);
+    // Until autovacuum gathers statistics, even a lookup by ISBN would get a slow parallel plan.
+    await sql`analyze books, "bookIsbns", "searchDocuments", "searchWords"`.execute(db);
     return false;
   },
 };
