@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ProfileSetUpRedirect } from '../features/accounts/ProfileSetUpRedirect';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
+import { CelebrationHost } from '../features/rewards/CelebrationHost';
 import { ThemedUiProvider } from '../features/settings/ThemedUiProvider';
 import { RootStack } from '../navigation/RootStack';
 import { NotificationProvider } from '../services/NotificationProvider';
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactElement {
       <ThemedUiProvider>
         <NotificationProvider>
           <RootStack />
+          <CelebrationHost />
           <ProfileSetUpRedirect />
           <ReminderScheduler />
         </NotificationProvider>

@@ -1,7 +1,9 @@
 import type { Account } from '@reading-habit/core/accounts/contract';
 import type { Topic } from '@reading-habit/core/live/contract';
 import { AccountStore } from '../features/accounts/AccountStore';
+import { ChallengeStore } from '../features/challenges/ChallengeStore';
 import { LogStore } from '../features/log/LogStore';
+import { RewardStore } from '../features/rewards/RewardStore';
 import { TimerStore } from '../features/timer/TimerStore';
 import type { Backend } from './backend';
 import type { ConnectivityStore } from './ConnectivityStore';
@@ -18,6 +20,8 @@ export interface StoreDependencies extends Backend {
 /** The stores of one signed-in reader. They are created on sign-in and disposed on sign-out. */
 export interface ReaderServices {
   accountStore: AccountStore;
+  challengeStore: ChallengeStore;
+  rewardStore: RewardStore;
   logStore: LogStore;
   timerStore: TimerStore;
   dispose(): void;
@@ -31,12 +35,18 @@ export async function openReaderServices(
   const logStore = await LogStore.open(dependencies, account.createdAt);
   const timerStore = await TimerStore.open(dependencies);
   const accountStore = new AccountStore(dependencies, account);
+  const challengeStore = await ChallengeStore.open(dependencies, logStore);
+  const rewardStore = await RewardStore.open({ ...dependencies, accountStore, logStore });
   return {
     accountStore,
+    challengeStore,
+    rewardStore,
     logStore,
     timerStore,
     dispose() {
       accountStore.dispose();
+      challengeStore.dispose();
+      rewardStore.dispose();
       logStore.dispose();
       timerStore.dispose();
     },

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { messages } from '../../navigation/messages';
-import { Screen } from '../../ui/Screen';
-
-export default function ChallengesRoute(): ReactElement {
-  return <Screen header="tab" title={messages.tabs.challenges} />;
-}
+export { ChallengesScreen as default } from '../../features/challenges/ChallengesScreen';

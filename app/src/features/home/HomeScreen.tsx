@@ -3,6 +3,7 @@ import { useReader } from '../../services/hooks';
 import { Screen } from '../../ui/Screen';
 import { AccountButton } from '../accounts/AccountButton';
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
+import { ChallengeSection } from '../challenges/ChallengeSection';
 import { CurrentBookSection } from './CurrentBookSection';
 import { OtherBooksSection } from './OtherBooksSection';
 import { RejectedRowsBanner } from './RejectedRowsBanner';
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
       <SessionExpiredBanner />
       <RejectedRowsBanner />
       <CurrentBookSection />
+      <ChallengeSection />
       <OtherBooksSection />
     </Screen>
   );

@@ -7,11 +7,11 @@ export const messages = {
     title: 'Earn points as you read',
     message: 'Sign in to collect points, levels and badges.',
   },
-  level: (level: number) => `Level ${level}`,
-  points: (points: number) => formatCount(points, 'point'),
-  pointsToLevel: (points: number, level: number) =>
+  level: (level: number): string => `Level ${level}`,
+  points: (points: number): string => formatCount(points, 'point'),
+  pointsToLevel: (points: number, level: number): string =>
     `${formatCount(points, 'point')} to level ${level}`,
-  levelProgress: (level: number) => `Progress to level ${level}`,
+  levelProgress: (level: number): string => `Progress to level ${level}`,
   seeRewards: 'See all rewards',
 
   badgesTitle: 'Badges',
@@ -23,10 +23,10 @@ export const messages = {
     challenge90: { name: '90-day challenge', rule: 'Complete all 90 days' },
     tenBooks: { name: '10 books', rule: 'Finish 10 books' },
   } satisfies Record<BadgeCode, { name: string; rule: string }>,
-  earnedBadge: (name: string) => `${name} badge, earned`,
-  lockedBadge: (name: string) => `${name} badge, locked`,
-  earnedOn: (date: string) => `Earned ${date}`,
-  badgeProgress: (count: number, target: number) => `${count} of ${target}`,
+  earnedBadge: (name: string): string => `${name} badge, earned`,
+  lockedBadge: (name: string): string => `${name} badge, locked`,
+  earnedOn: (date: string): string => `Earned ${date}`,
+  badgeProgress: (count: number, target: number): string => `${count} of ${target}`,
 
   history: {
     title: 'Points history',
@@ -35,12 +35,13 @@ export const messages = {
       message: 'Log a reading session today to earn your first 5.',
     },
     offline: 'Points history needs a connection to update',
-    amount: (points: number) => `+${formatNumber(points)}`,
+    amount: (points: number): string => `+${formatNumber(points)}`,
     unknownBook: 'a book',
-    session: (date: string) => `Read on ${date}`,
-    review: (title: string) => `Reviewed ${title}`,
-    finishBook: (title: string) => `Finished ${title}`,
-    challenge: (length: number) => `Completed the ${length}-day challenge`,
+    session: (date: string): string => `Read on ${date}`,
+    review: (title: string): string => `Reviewed ${title}`,
+    finishBook: (title: string): string => `Finished ${title}`,
+    challenge30: 'Completed the 30-day challenge',
+    challenge90: 'Completed the 90-day challenge',
   },
 
   earningTitle: 'How to earn points',
@@ -61,9 +62,8 @@ export const messages = {
       challenge90: '90 days. You did it!',
     } satisfies Record<PointReason, string>,
     badgeTitle: 'Well earned',
-    points: (points: number) => `+${formatCount(points, 'point')}`,
-    level: (level: number) => `You reached level ${level}`,
-    badges: (names: string[]) =>
-      `${names.length === 1 ? 'New badge' : 'New badges'}: ${names.join(', ')}`,
+    points: (points: number): string => `+${formatCount(points, 'point')}`,
+    level: (level: number): string => `You reached level ${level}`,
+    badge: (name: string): string => `New badge: ${name}`,
   },
 };

@@ -1,0 +1,1 @@
+export { ChallengeHistoryScreen as default } from '../features/challenges/ChallengeHistoryScreen';

@@ -1,0 +1,64 @@
+import type { ChallengeRun } from '@reading-habit/core/challenges/contract';
+import { getRunProgress } from '@reading-habit/core/challenges/rules';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/Banner';
+import { Card } from '../../ui/Card';
+import { Column } from '../../ui/Column';
+import { formatLocalDate } from '../../ui/format';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import type { ChallengeStore } from './ChallengeStore';
+import { formatTodayNeed } from './challengeText';
+import { messages } from './messages';
+import { ProgressRing } from './ProgressRing';
+import { RunCalendar } from './RunCalendar';
+import { StreakLabel } from './StreakLabel';
+
+interface ActiveRunCardProps {
+  challengeStore: ChallengeStore;
+  run: ChallengeRun;
+  onStartFresh: () => void;
+}
+
+export const ActiveRunCard = observer(function ActiveRunCard({
+  challengeStore,
+  run,
+  onStartFresh,
+}: ActiveRunCardProps): ReactElement {
+  const { today, streak } = challengeStore;
+  const { spareDayCount, outlook } = getRunProgress(run, today);
+  const isReachable = outlook === 'reachable';
+  const deadline = messages.endsBy(formatLocalDate(run.endDate, 'short'));
+  return (
+    <Card>
+      <Row gap="lg">
+        <ProgressRing run={run} />
+        <Column grow gap="xs">
+          <Text variant="title" headingLevel={2}>
+            {messages.name(run.length)}
+          </Text>
+          <StreakLabel dayCount={streak} />
+          <Text variant="caption" color="muted">
+            {`${messages.spareDays(spareDayCount)} · ${deadline}`}
+          </Text>
+        </Column>
+      </Row>
+      {!isReachable && (
+        <Banner
+          tone="action"
+          icon={Sunrise}
+          message={formatTodayNeed(challengeStore)}
+          action={{ label: messages.freshStart.action, onPress: onStartFresh }}
+        />
+      )}
+      <RunCalendar run={run} today={today} />
+      {isReachable && (
+        <Text variant="caption" color="muted">
+          {formatTodayNeed(challengeStore)}
+        </Text>
+      )}
+    </Card>
+  );
+});
