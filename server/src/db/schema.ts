@@ -1,5 +1,6 @@
 import type { AccountTables } from '../accounts/tables';
 import type { AuthTables } from '../auth/tables';
+import type { BlockTables } from '../blocks/tables';
 import type { BookTables } from '../books/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { ChallengeTables } from '../challenges/tables';
@@ -17,6 +18,7 @@ import type { RoadmapTables } from '../roadmaps/tables';
  */
 export type Schema = AccountTables &
   AuthTables &
+  BlockTables &
   BookTables &
   CatalogueTables &
   ChallengeTables &

@@ -47,9 +47,10 @@ async function writeReview(
   const stats = await updateReviewTotals(tx, previous, current);
 
   const topic = `book:${current.bookId}` as const;
-  if (review) publishContentEvent(tx, current, topic, { type: 'review.saved', review, stats });
+  if (review)
+    await publishContentEvent(tx, current, topic, { type: 'review.saved', review, stats });
   if (previous && !isPublicReview(current)) {
-    publishContentEvent(tx, previous, topic, {
+    await publishContentEvent(tx, previous, topic, {
       type: 'review.removed',
       reviewId: current.id,
       stats,

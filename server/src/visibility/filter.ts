@@ -2,9 +2,18 @@ import type { LiveEvent, Topic } from '@reading-habit/core/live/contract';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Schema } from '../db/schema';
 import type { Transaction } from '../transaction';
+import {
+  isAuthorVisibleTo,
+  isReaderVisibleTo,
+  listBlockedUserIds,
+  type ViewerParams,
+} from './readers';
 
-// The one rule for who may see what a reader wrote: hidden content reaches its author alone.
+// The one rule for who may see what a reader wrote. Hidden content reaches its author alone, a
+// suspended reader's reaches nobody, and none crosses a block in either direction.
 // Reads apply it with `isVisibleTo`, counts with `isPublic`, and live events with `publishContentEvent`.
+
+export type { ViewerParams };
 
 /** The columns that every table of reader-written content has. */
 export interface Content {
@@ -17,35 +26,42 @@ export type ContentTableName = {
   [Name in keyof Schema]: Selectable<Schema[Name]> extends Content ? Name : never;
 }[keyof Schema];
 
-export interface ViewerParams {
-  /** Null for a guest. */
-  viewerId: string | null;
-}
+/** These vanish when their author requests deletion. Other content stays, as "deleted reader". */
+const TABLES_ERASED_WITH_AUTHOR: ContentTableName[] = ['reviews'];
 
 /** A SQL predicate. It binds `viewerId` without inspecting it, so it works in `prepareQuery`. */
 export function isVisibleTo(
   tableName: ContentTableName,
   params: ViewerParams,
 ): RawBuilder<boolean> {
+  const authorIdColumn = `${tableName}.userId`;
+  const isAuthorVisible = TABLES_ERASED_WITH_AUTHOR.includes(tableName)
+    ? isReaderVisibleTo(authorIdColumn, params)
+    : isAuthorVisibleTo(authorIdColumn, params);
   const hidden = sql.ref(`${tableName}.hidden`);
-  const authorId = sql.ref(`${tableName}.userId`);
-  return sql<boolean>`(${hidden} = 0 or ${authorId} = ${params.viewerId})`;
+  const isOwn = sql`${sql.ref(authorIdColumn)} = ${params.viewerId}`;
+  return sql<boolean>`((${hidden} = 0 or ${isOwn}) and ${isAuthorVisible})`;
 }
 
-/** True when `content` belongs in the counts and averages that all viewers share. */
+/**
+ * True when `content` belongs in the stored counts and averages. A suspension hides each of the
+ * reader's items, so `hidden` decides alone.
+ */
 export function isPublic(content: Content): boolean {
   return content.hidden === 0;
 }
 
 /**
- * Publishes `event` on `topic` unless it would reveal `content`.
+ * Publishes `event` on `topic` to the subscribers who may see `content`.
  * For a removal, pass the content as it was before the change.
  */
-export function publishContentEvent(
+export async function publishContentEvent(
   tx: Transaction,
   content: Content,
   topic: Topic,
   event: LiveEvent,
-): void {
-  if (isPublic(content)) tx.publish(topic, event);
+): Promise<void> {
+  if (!isPublic(content)) return;
+  const excludedUserIds = content.userId ? await listBlockedUserIds(tx.db, content.userId) : [];
+  tx.publish(topic, event, excludedUserIds);
 }

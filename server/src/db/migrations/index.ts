@@ -9,6 +9,7 @@ import * as reviews from './007-reviews';
 import * as roadmaps from './008-roadmaps';
 import * as challenges from './009-challenges';
 import * as reminders from './010-reminders';
+import * as moderation from './013-moderation';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '008-roadmaps': roadmaps,
   '009-challenges': challenges,
   '010-reminders': reminders,
+  '013-moderation': moderation,
 };
