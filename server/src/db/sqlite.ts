@@ -11,8 +11,11 @@ import type { Schema } from './schema';
 export const SQLITE_FILE_NAME = 'database.sqlite';
 
 const MAX_CACHED_STATEMENTS = 500;
+/** Per connection. The default, 16 MB, mostly duplicates the operating system's file cache. */
+const PAGE_CACHE_KIB = 4000;
 
 function createDb(connection: Sqlite.Database): Db {
+  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: MAX_CACHED_STATEMENTS,
     memoMethod: (sql) => connection.prepare(sql),
