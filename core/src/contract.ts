@@ -5,6 +5,7 @@ import { bookEndpoints } from './books/contract';
 import { challengeEndpoints } from './challenges/contract';
 import { logEndpoints } from './log/contract';
 import { photoEndpoints } from './photos/contract';
+import { postEndpoints } from './posts/contract';
 import { reminderEndpoints } from './reminders/contract';
 import { reviewEndpoints } from './reviews/contract';
 import { rewardEndpoints } from './rewards/contract';
@@ -20,6 +21,7 @@ export const contract = {
   ...challengeEndpoints,
   ...logEndpoints,
   ...photoEndpoints,
+  ...postEndpoints,
   ...reminderEndpoints,
   ...reviewEndpoints,
   ...rewardEndpoints,

@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
   challenge_active: 409,
   challenge_ended: 409,
   limit_exceeded: 409,
+  confirmation_required: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

@@ -7,6 +7,7 @@ import { challengeHandlers } from './challenges/handlers';
 import type { Handlers } from './http/handler';
 import { logHandlers } from './log/handlers';
 import { photoHandlers } from './photos/handlers';
+import { postHandlers } from './posts/handlers';
 import { reminderHandlers } from './reminders/handlers';
 import { reviewHandlers } from './reviews/handlers';
 import { rewardHandlers } from './rewards/handlers';
@@ -22,6 +23,7 @@ export const handlers: Handlers<Contract> = {
   ...challengeHandlers,
   ...logHandlers,
   ...photoHandlers,
+  ...postHandlers,
   ...reminderHandlers,
   ...reviewHandlers,
   ...rewardHandlers,

@@ -4,9 +4,11 @@ import type { BlockTables } from '../blocks/tables';
 import type { BookTables } from '../books/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { ChallengeTables } from '../challenges/tables';
+import type { FollowTables } from '../follows/tables';
 import type { JobTables } from '../jobs/tables';
 import type { LogTables } from '../log/tables';
 import type { PhotoTables } from '../photos/tables';
+import type { PostTables } from '../posts/tables';
 import type { ReminderTables } from '../reminders/tables';
 import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
@@ -22,8 +24,10 @@ export type Schema = AccountTables &
   BookTables &
   CatalogueTables &
   ChallengeTables &
+  FollowTables &
   JobTables &
   PhotoTables &
+  PostTables &
   LogTables &
   ReminderTables &
   ReviewTables &

@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 
 /** What a photo can be attached to. An avatar's target id is its user's id. */
-export type PhotoTargetType = 'avatar';
+export type PhotoTargetType = 'avatar' | 'post';
 
 export interface PhotoTables {
   photos: {

@@ -1,5 +1,6 @@
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
+import { isPostVisible } from '../posts/queries';
 import type { PhotoTargetType } from './tables';
 
 const selectPhotoOfActiveOwner = prepareQuery((db, params: { photoId: string }) =>
@@ -16,6 +17,7 @@ type TargetVisibilityCheck = (db: Db, targetId: string) => Promise<boolean>;
 /** A photo is served only while its target is visible. A new target type must add its check. */
 const TARGET_VISIBILITY_CHECKS: Record<PhotoTargetType, TargetVisibilityCheck> = {
   avatar: async () => true,
+  post: (db, postId) => isPostVisible(db, { postId, viewerId: null }),
 };
 
 /** `viewerId` is usually undefined, because an image element sends no token. */

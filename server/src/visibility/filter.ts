@@ -53,15 +53,20 @@ export function isPublic(content: Content): boolean {
 
 /**
  * Publishes `event` on `topic` to the subscribers who may see `content`.
+ * For a comment, pass its post too.
  * For a removal, pass the content as it was before the change.
  */
 export async function publishContentEvent(
   tx: Transaction,
-  content: Content,
+  content: Content | Content[],
   topic: Topic,
   event: LiveEvent,
 ): Promise<void> {
-  if (!isPublic(content)) return;
-  const excludedUserIds = content.userId ? await listBlockedUserIds(tx.db, content.userId) : [];
-  tx.publish(topic, event, excludedUserIds);
+  const items = [content].flat();
+  if (!items.every(isPublic)) return;
+  const blockedUserIds: string[][] = [];
+  for (const { userId } of items) {
+    if (userId) blockedUserIds.push(await listBlockedUserIds(tx.db, userId));
+  }
+  tx.publish(topic, event, blockedUserIds.flat());
 }

@@ -9,6 +9,8 @@ import * as reviews from './007-reviews';
 import * as roadmaps from './008-roadmaps';
 import * as challenges from './009-challenges';
 import * as reminders from './010-reminders';
+import * as follows from './011-follows';
+import * as posts from './012-posts';
 import * as moderation from './013-moderation';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
@@ -23,5 +25,7 @@ export const migrations: Record<string, Migration> = {
   '008-roadmaps': roadmaps,
   '009-challenges': challenges,
   '010-reminders': reminders,
+  '011-follows': follows,
+  '012-posts': posts,
   '013-moderation': moderation,
 };

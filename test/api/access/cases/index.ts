@@ -3,6 +3,7 @@ import { accountCases } from './accounts';
 import { bookCases } from './books';
 import { challengeCases } from './challenges';
 import { logCases } from './log';
+import { postCases } from './posts';
 import { reminderCases } from './reminders';
 import { roadmapCases } from './roadmaps';
 
@@ -13,6 +14,7 @@ export const accessCases: AccessCases = {
   ...bookCases,
   ...challengeCases,
   ...logCases,
+  ...postCases,
   ...reminderCases,
   ...roadmapCases,
 };

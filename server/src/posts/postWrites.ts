@@ -1,0 +1,109 @@
+import { ApiError, createNotFoundError } from '@reading-habit/core/errors';
+import type { NewPost, Post } from '@reading-habit/core/posts/contract';
+import { lockUser } from '../accounts/queries';
+import { findVisibleBooks, getVisibleBook } from '../books/queries';
+import { createId } from '../db/ids';
+import { attachPhotos, detachPhotos } from '../photos/queries';
+import type { Transaction } from '../transaction';
+import { publishContentEvent } from '../visibility/filter';
+import { lockPost } from './locks';
+import { getVisiblePost } from './queries';
+import type { PostRow } from './tables';
+
+async function resolveBookColumns(
+  tx: Transaction,
+  userId: string,
+  { bookId, sharePrivateBook }: NewPost,
+): Promise<Partial<Pick<PostRow, 'bookId' | 'privateBook'>>> {
+  if (!bookId) return {};
+  const catalogueBooks = await findVisibleBooks(tx.db, [bookId], null);
+  if (catalogueBooks.has(bookId)) return { bookId };
+
+  const { title, authors } = await getVisibleBook(tx.db, bookId, userId);
+  if (!sharePrivateBook) {
+    const message = `Book "${bookId}" is private: set sharePrivateBook to share its title and authors`;
+    throw new ApiError('confirmation_required', message);
+  }
+  return { privateBook: JSON.stringify({ title, authors }) };
+}
+
+/** Returns the value of the post's `photos` column. */
+async function attachPostPhotos(
+  tx: Transaction,
+  postId: string,
+  uploads: { ownerId: string; photoIds: string[] },
+): Promise<string | null> {
+  if (uploads.photoIds.length === 0) return null;
+  await attachPhotos(tx, { targetType: 'post', targetId: postId }, uploads);
+  const photos = await tx.db
+    .selectFrom('photos')
+    .select(['id', 'width', 'height'])
+    .where('id', 'in', uploads.photoIds)
+    .orderBy('position')
+    .execute();
+  return JSON.stringify(photos);
+}
+
+async function findRepeatedPostId(
+  tx: Transaction,
+  userId: string,
+  { idempotencyKey }: NewPost,
+): Promise<string | undefined> {
+  if (!idempotencyKey) return undefined;
+  const row = await tx.db
+    .selectFrom('posts')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+  return row?.id;
+}
+
+async function insertPost(tx: Transaction, userId: string, input: NewPost): Promise<string> {
+  const { type, text, photoIds, idempotencyKey } = input;
+  const id = createId();
+  const bookColumns = await resolveBookColumns(tx, userId, input);
+  const photos = await attachPostPhotos(tx, id, { ownerId: userId, photoIds });
+  await tx.db
+    .insertInto('posts')
+    .values({ id, userId, idempotencyKey, type, text, photos, ...bookColumns, createdAt: tx.now })
+    .execute();
+  return id;
+}
+
+export async function createPost(tx: Transaction, userId: string, input: NewPost): Promise<Post> {
+  await lockUser(tx, userId);
+  const postId =
+    (await findRepeatedPostId(tx, userId, input)) ?? (await insertPost(tx, userId, input));
+  return getVisiblePost(tx.db, { postId, viewerId: userId });
+}
+
+/** Its comments and likes are deleted by cascade, and its photo files by the next job run. */
+export async function deletePostRow(tx: Transaction, post: PostRow): Promise<void> {
+  await tx.db.deleteFrom('posts').where('id', '=', post.id).execute();
+  await detachPhotos(tx, { targetType: 'post', targetId: post.id });
+  await publishContentEvent(tx, post, `post:${post.id}`, { type: 'post.removed', postId: post.id });
+}
+
+export async function deletePost(tx: Transaction, userId: string, postId: string): Promise<void> {
+  const post = await lockPost(tx, postId);
+  if (post?.userId !== userId) throw createNotFoundError('post of this account', postId);
+  await deletePostRow(tx, post);
+}
+
+/** Idempotent. Does nothing if the post was deleted. */
+export async function setPostHidden(
+  tx: Transaction,
+  postId: string,
+  isHidden: boolean,
+): Promise<void> {
+  const hidden = isHidden ? 1 : 0;
+  const post = await lockPost(tx, postId);
+  if (!post || post.hidden === hidden) return;
+
+  await tx.db.updateTable('posts').set({ hidden }).where('id', '=', postId).execute();
+  await publishContentEvent(tx, { ...post, hidden: 0 }, `post:${postId}`, {
+    type: isHidden ? 'post.removed' : 'post.restored',
+    postId,
+  });
+}

@@ -1,0 +1,106 @@
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import { createNotFoundError } from '@reading-habit/core/errors';
+import type { Photo } from '@reading-habit/core/photos/contract';
+import type { Post, SharedPrivateBook } from '@reading-habit/core/posts/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
+import { findVisibleBooks } from '../books/queries';
+import type { Db } from '../db/database';
+import { prepareQuery } from '../db/preparedQuery';
+import type { Schema } from '../db/schema';
+import { toPhoto } from '../photos/queries';
+import { isVisibleTo, type ViewerParams } from '../visibility/filter';
+import type { PostRow } from './tables';
+
+/** A longer thread shows its stored count, so that the cost of a feed page stays bounded. */
+const MAX_COMMENTS_COUNTED_PER_VIEWER = 200;
+
+export type PostViewerParams = ViewerParams & { postId: string };
+
+export type VisiblePostRow = PostRow &
+  AuthorRow & { likedAt: number | null; visibleCommentCount: number | null };
+
+/** The base of every query that returns posts to a client. */
+export function selectVisiblePosts(
+  db: Db,
+  params: ViewerParams,
+): SelectQueryBuilder<Schema, 'posts', VisiblePostRow> {
+  return db
+    .selectFrom('posts')
+    .leftJoin('users', 'users.id', 'posts.userId')
+    .selectAll('posts')
+    .select(AUTHOR_COLUMNS)
+    .select((eb) => [
+      eb
+        .selectFrom('postLikes')
+        .select('postLikes.createdAt')
+        .whereRef('postLikes.postId', '=', 'posts.id')
+        .where('postLikes.userId', '=', params.viewerId)
+        .as('likedAt'),
+      eb
+        .case()
+        .when('posts.commentCount', '<=', MAX_COMMENTS_COUNTED_PER_VIEWER)
+        .then(
+          eb
+            .selectFrom('comments')
+            .select(eb.fn.countAll<number>().as('count'))
+            .whereRef('comments.postId', '=', 'posts.id')
+            .where(isVisibleTo('comments', params))
+            .$asScalar(),
+        )
+        .end()
+        .as('visibleCommentCount'),
+    ])
+    .where(isVisibleTo('posts', params));
+}
+
+export function parsePostPhotos({ photos }: Pick<PostRow, 'photos'>): Photo[] {
+  return photos ? (JSON.parse(photos) as Photo[]).map(toPhoto) : [];
+}
+
+export function findLinkedBooks(db: Db, rows: PostRow[]): Promise<Map<string, BookSummary>> {
+  const bookIds = rows.flatMap(({ bookId }) => bookId ?? []);
+  return findVisibleBooks(db, bookIds, null);
+}
+
+export function toPost(row: VisiblePostRow, booksById: Map<string, BookSummary>): Post {
+  const author = toAuthor(row);
+  const arePhotosServed = row.hidden === 0 && author.id !== null;
+  return {
+    id: row.id,
+    type: row.type,
+    text: row.text,
+    book: row.bookId ? (booksById.get(row.bookId) ?? null) : null,
+    privateBook: row.privateBook ? (JSON.parse(row.privateBook) as SharedPrivateBook) : null,
+    photos: arePhotosServed ? parsePostPhotos(row) : [],
+    likeCount: row.likeCount,
+    isLiked: row.likedAt !== null,
+    commentCount: row.visibleCommentCount ?? row.commentCount,
+    hidden: row.hidden === 1,
+    createdAt: row.createdAt,
+    author,
+  };
+}
+
+const selectPost = prepareQuery((db, params: PostViewerParams) =>
+  selectVisiblePosts(db, params).where('posts.id', '=', params.postId),
+);
+
+const selectPostId = prepareQuery((db, params: PostViewerParams) =>
+  db
+    .selectFrom('posts')
+    .select('id')
+    .where('id', '=', params.postId)
+    .where(isVisibleTo('posts', params)),
+);
+
+/** Throws `not_found` unless the viewer may see the post. */
+export async function getVisiblePost(db: Db, params: PostViewerParams): Promise<Post> {
+  const [row] = await selectPost(db, params);
+  if (!row) throw createNotFoundError('post', params.postId);
+  return toPost(row, await findLinkedBooks(db, [row]));
+}
+
+export async function isPostVisible(db: Db, params: PostViewerParams): Promise<boolean> {
+  return (await selectPostId(db, params)).length > 0;
+}
