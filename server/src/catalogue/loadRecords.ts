@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { getSearchIndex } from '../search/engines';
 import { loadBatch, loadDeferredBatch, type Outcome, type RecordResult } from './loadBatch';
+import { paceTransactions } from './pacedTransactions';
 import type { CatalogueRecord } from './record';
 
 /** Records per transaction. On SQLite, a running server's writes wait for one batch. */
@@ -48,6 +49,7 @@ export async function loadRecords(
   source: CatalogueSource,
   listener: LoadListener,
 ): Promise<LoadCounts> {
+  const runTransaction = paceTransactions(context.transaction);
   const counts: LoadCounts = { added: 0, updated: 0, merged: 0, unchanged: 0, rejected: 0 };
   const reportResults = (results: RecordResult[]): void => {
     for (const { recordId, outcome } of results) {
@@ -58,20 +60,16 @@ export async function loadRecords(
   };
 
   for await (const batch of splitIntoBatches(source.records)) {
-    reportResults(await context.transaction((tx) => loadBatch(tx, source.key, batch)));
+    reportResults(await runTransaction((tx) => loadBatch(tx, source.key, batch)));
   }
   for (;;) {
-    const results = await context.transaction((tx) =>
-      loadDeferredBatch(tx, source.key, BATCH_SIZE),
-    );
+    const results = await runTransaction((tx) => loadDeferredBatch(tx, source.key, BATCH_SIZE));
     if (results.length === 0) break;
     reportResults(results);
   }
   let isMaintenanceDue = counts.added + counts.updated + counts.merged > 0;
   while (isMaintenanceDue) {
-    isMaintenanceDue = await context.transaction(({ db }) =>
-      getSearchIndex(db).runMaintenanceStep(db),
-    );
+    isMaintenanceDue = await runTransaction(({ db }) => getSearchIndex(db).runMaintenanceStep(db));
   }
   return counts;
 }
