@@ -3,6 +3,7 @@ import { authEndpoints } from './auth/contract';
 import { bookDetailEndpoints } from './bookDetail/contract';
 import { bookEndpoints } from './books/contract';
 import { challengeEndpoints } from './challenges/contract';
+import { curationEndpoints } from './curations/contract';
 import { logEndpoints } from './log/contract';
 import { photoEndpoints } from './photos/contract';
 import { postEndpoints } from './posts/contract';
@@ -19,6 +20,7 @@ export const contract = {
   ...bookEndpoints,
   ...bookDetailEndpoints,
   ...challengeEndpoints,
+  ...curationEndpoints,
   ...logEndpoints,
   ...photoEndpoints,
   ...postEndpoints,

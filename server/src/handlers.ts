@@ -4,6 +4,7 @@ import { authHandlers } from './auth/handlers';
 import { bookDetailHandlers } from './bookDetail/handlers';
 import { bookHandlers } from './books/handlers';
 import { challengeHandlers } from './challenges/handlers';
+import { curationHandlers } from './curations/handlers';
 import type { Handlers } from './http/handler';
 import { logHandlers } from './log/handlers';
 import { photoHandlers } from './photos/handlers';
@@ -21,6 +22,7 @@ export const handlers: Handlers<Contract> = {
   ...bookHandlers,
   ...bookDetailHandlers,
   ...challengeHandlers,
+  ...curationHandlers,
   ...logHandlers,
   ...photoHandlers,
   ...postHandlers,

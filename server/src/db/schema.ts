@@ -4,6 +4,7 @@ import type { BlockTables } from '../blocks/tables';
 import type { BookTables } from '../books/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { ChallengeTables } from '../challenges/tables';
+import type { CurationTables } from '../curations/tables';
 import type { FollowTables } from '../follows/tables';
 import type { JobTables } from '../jobs/tables';
 import type { LogTables } from '../log/tables';
@@ -24,6 +25,7 @@ export type Schema = AccountTables &
   BookTables &
   CatalogueTables &
   ChallengeTables &
+  CurationTables &
   FollowTables &
   JobTables &
   PhotoTables &

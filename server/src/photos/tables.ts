@@ -1,12 +1,12 @@
 import type { Generated } from 'kysely';
 
 /** What a photo can be attached to. An avatar's target id is its user's id. */
-export type PhotoTargetType = 'avatar' | 'post';
+export type PhotoTargetType = 'avatar' | 'curation' | 'post';
 
 export interface PhotoTables {
   photos: {
     id: string;
-    /** The uploader. Null once the photo is being deleted. */
+    /** The uploader. Null for a curation's cover, and once the photo is being deleted. */
     ownerId: string | null;
     targetType: PhotoTargetType | null;
     targetId: string | null;

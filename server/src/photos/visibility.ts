@@ -1,3 +1,4 @@
+import { isCurationVisible } from '../curations/queries';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import { isPostVisible } from '../posts/queries';
@@ -6,18 +7,25 @@ import type { PhotoTargetType } from './tables';
 const selectPhotoOfActiveOwner = prepareQuery((db, params: { photoId: string }) =>
   db
     .selectFrom('photos')
-    .innerJoin('users', 'users.id', 'photos.ownerId')
+    .leftJoin('users', 'users.id', 'photos.ownerId')
     .select(['photos.ownerId', 'photos.targetType', 'photos.targetId'])
     .where('photos.id', '=', params.photoId)
+    // A curation's cover has no owner.
+    .where((eb) => eb('users.id', 'is not', null).or('photos.targetType', '=', 'curation'))
     .where('users.deletionRequestedAt', 'is', null),
 );
 
-type TargetVisibilityCheck = (db: Db, targetId: string) => Promise<boolean>;
+type TargetVisibilityCheck = (
+  db: Db,
+  targetId: string,
+  viewerId: string | null,
+) => Promise<boolean>;
 
 /** A photo is served only while its target is visible. A new target type must add its check. */
 const TARGET_VISIBILITY_CHECKS: Record<PhotoTargetType, TargetVisibilityCheck> = {
   avatar: async () => true,
   post: (db, postId) => isPostVisible(db, { postId, viewerId: null }),
+  curation: (db, curationId, viewerId) => isCurationVisible(db, { curationId, viewerId }),
 };
 
 /** `viewerId` is usually undefined, because an image element sends no token. */
@@ -25,5 +33,5 @@ export async function isPhotoVisible(db: Db, photoId: string, viewerId?: string)
   const [photo] = await selectPhotoOfActiveOwner(db, { photoId });
   if (!photo) return false;
   if (photo.targetType === null || photo.targetId === null) return photo.ownerId === viewerId;
-  return TARGET_VISIBILITY_CHECKS[photo.targetType](db, photo.targetId);
+  return TARGET_VISIBILITY_CHECKS[photo.targetType](db, photo.targetId, viewerId ?? null);
 }

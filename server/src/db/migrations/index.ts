@@ -12,6 +12,7 @@ import * as reminders from './010-reminders';
 import * as follows from './011-follows';
 import * as posts from './012-posts';
 import * as moderation from './013-moderation';
+import * as curations from './014-curations';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '011-follows': follows,
   '012-posts': posts,
   '013-moderation': moderation,
+  '014-curations': curations,
 };

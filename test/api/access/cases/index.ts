@@ -2,6 +2,7 @@ import type { AccessCases } from '../accessCase';
 import { accountCases } from './accounts';
 import { bookCases } from './books';
 import { challengeCases } from './challenges';
+import { curationCases } from './curations';
 import { logCases } from './log';
 import { postCases } from './posts';
 import { reminderCases } from './reminders';
@@ -13,6 +14,7 @@ export const accessCases: AccessCases = {
   ...accountCases,
   ...bookCases,
   ...challengeCases,
+  ...curationCases,
   ...logCases,
   ...postCases,
   ...reminderCases,
