@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts/contract';
 import { authEndpoints } from './auth/contract';
 import { bookDetailEndpoints } from './bookDetail/contract';
 import { bookEndpoints } from './books/contract';
+import { catalogueEditingEndpoints } from './catalogueEditing/contract';
 import { challengeEndpoints } from './challenges/contract';
 import { curationEndpoints } from './curations/contract';
 import { logEndpoints } from './log/contract';
@@ -19,6 +20,7 @@ export const contract = {
   ...authEndpoints,
   ...bookEndpoints,
   ...bookDetailEndpoints,
+  ...catalogueEditingEndpoints,
   ...challengeEndpoints,
   ...curationEndpoints,
   ...logEndpoints,

@@ -3,6 +3,7 @@ import { accountHandlers } from './accounts/handlers';
 import { authHandlers } from './auth/handlers';
 import { bookDetailHandlers } from './bookDetail/handlers';
 import { bookHandlers } from './books/handlers';
+import { catalogueEditingHandlers } from './catalogueEditing/handlers';
 import { challengeHandlers } from './challenges/handlers';
 import { curationHandlers } from './curations/handlers';
 import type { Handlers } from './http/handler';
@@ -21,6 +22,7 @@ export const handlers: Handlers<Contract> = {
   ...authHandlers,
   ...bookHandlers,
   ...bookDetailHandlers,
+  ...catalogueEditingHandlers,
   ...challengeHandlers,
   ...curationHandlers,
   ...logHandlers,

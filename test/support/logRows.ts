@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toUtcDate } from '@reading-habit/core/dates';
-import type { EntryChange, SessionChange } from '@reading-habit/core/log/rows';
+import type { EntryChange, PrivateBookChange, SessionChange } from '@reading-habit/core/log/rows';
+import { createPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 
 /** A book of the bundled catalogue that has 300 pages. */
 export const LOG_BOOK_ID = 'neverwhere';
@@ -32,6 +33,20 @@ export function createSessionChange(
     pagesRead: 10,
     createdAt: time,
     updatedAt: time,
+    ...fields,
+  };
+}
+
+/** Returns a new private book of `ownerId` for `syncLog`. */
+export function createPrivateBookChange(
+  ownerId: string,
+  fields: Partial<PrivateBookChange> = {},
+): PrivateBookChange {
+  return {
+    id: createPrivateBookId(ownerId, randomUUID()),
+    title: 'Letters from Zennor',
+    authors: ['Ada Penhale'],
+    updatedAt: 1,
     ...fields,
   };
 }

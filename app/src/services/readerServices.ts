@@ -32,7 +32,7 @@ export async function openReaderServices(
   dependencies: StoreDependencies,
   account: Account,
 ): Promise<ReaderServices> {
-  const logStore = await LogStore.open(dependencies, account.createdAt);
+  const logStore = await LogStore.open(dependencies, account);
   const timerStore = await TimerStore.open(dependencies);
   const accountStore = new AccountStore(dependencies, account);
   const challengeStore = await ChallengeStore.open(dependencies, logStore);

@@ -2,7 +2,14 @@ import * as v from 'valibot';
 import { bookSummarySchema } from '../books/contract';
 import type { Endpoints } from '../endpoint';
 import { createIntegerSchema, timestampSchema } from '../schemas';
-import { CHANGE_SCHEMAS, entrySchema, ROW_KINDS, sessionSchema, type RowKind } from './rows';
+import {
+  CHANGE_SCHEMAS,
+  entrySchema,
+  privateBookSchema,
+  ROW_KINDS,
+  sessionSchema,
+  type RowKind,
+} from './rows';
 
 export const SYNC_LIMITS = {
   /** Of each kind. */
@@ -32,6 +39,7 @@ export type Rejection = v.InferOutput<typeof rejectionSchema>;
 
 const syncRequestSchema = v.object({
   cursor: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
+  privateBooks: createChangeListSchema('privateBooks'),
   entries: createChangeListSchema('entries'),
   sessions: createChangeListSchema('sessions'),
 });
@@ -41,6 +49,7 @@ const syncResponseSchema = v.object({
   cursor: v.number(),
   hasMore: v.boolean(),
   serverTime: timestampSchema,
+  privateBooks: v.array(privateBookSchema),
   entries: v.array(entrySchema),
   sessions: v.array(sessionSchema),
   /** The books of `entries`. */

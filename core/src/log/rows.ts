@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { bookFieldsSchema } from '../books/fields';
 import { MAX_ID_LENGTH } from '../limits';
 import {
   createIntegerSchema,
@@ -27,6 +28,23 @@ export interface SyncedRow {
   updatedAt: number;
   deleted: boolean;
 }
+
+/** A book that the reader added by hand. Nobody else can see it. */
+export const privateBookSchema = v.object({
+  /** From `createPrivateBookId`. */
+  id: idSchema,
+  ...bookFieldsSchema.entries,
+  updatedAt: timestampSchema,
+  /** Keeps the other fields, because a roadmap or an unsent entry may still refer to the book. */
+  deleted: v.boolean(),
+});
+export type PrivateBook = v.InferOutput<typeof privateBookSchema>;
+
+export const privateBookChangeSchema = v.object({
+  ...v.partial(privateBookSchema).entries,
+  ...v.pick(privateBookSchema, ['id', 'title', 'updatedAt']).entries,
+});
+export type PrivateBookChange = v.InferOutput<typeof privateBookChangeSchema>;
 
 /** One read of one book. */
 export const entrySchema = v.object({
@@ -105,15 +123,17 @@ export const SESSION_DEFAULTS = {
 
 /** Every kind of synced row, by its field name in a sync request and response. */
 export interface RowByKind {
+  privateBooks: PrivateBook;
   entries: LogEntry;
   sessions: ReadingSession;
 }
 export type RowKind = keyof RowByKind;
 
 /** In the order in which rows are sent and applied: each kind after those that it refers to. */
-export const ROW_KINDS = ['entries', 'sessions'] as const satisfies RowKind[];
+export const ROW_KINDS = ['privateBooks', 'entries', 'sessions'] as const satisfies RowKind[];
 
 export const CHANGE_SCHEMAS = {
+  privateBooks: privateBookChangeSchema,
   entries: entryChangeSchema,
   sessions: sessionChangeSchema,
 } satisfies Record<RowKind, v.GenericSchema>;

@@ -1,8 +1,11 @@
-import type { LogEntry, ReadingSession } from '@reading-habit/core/log/rows';
+import { ApiError } from '@reading-habit/core/errors';
+import type { LogEntry, PrivateBook, ReadingSession } from '@reading-habit/core/log/rows';
 import { getCountedPercent } from '@reading-habit/core/log/rules';
+import { MAX_PRIVATE_BOOKS_PER_READER } from '@reading-habit/core/privateBooks/rules';
 import type { UserRow } from '../accounts/tables';
 import { createInvalidTokenError } from '../auth/sessions';
 import { prepareQuery } from '../db/preparedQuery';
+import { countPrivateBooks, upsertPrivateBooks } from '../privateBooks/queries';
 import type { Transaction } from '../transaction';
 import {
   incrementReadingStats,
@@ -56,6 +59,7 @@ export async function updateReadingStats(
 export class LogWriter {
   private readonly initialEntries = new Map<string, LogEntry[]>();
   private readonly currentEntries = new Map<string, LogEntry[]>();
+  private privateBookCount?: number;
   private usedVersion: number;
   /** The owner's `logVersion` once the transaction commits. */
   reservedVersion: number;
@@ -88,6 +92,21 @@ export class LogWriter {
     return entries;
   }
 
+  /** Throws `limit_exceeded` before any write. */
+  async addPrivateBooks(books: PrivateBook[]): Promise<void> {
+    this.privateBookCount ??= await countPrivateBooks(this.tx.db, this.owner.id);
+    if (this.privateBookCount + books.length > MAX_PRIVATE_BOOKS_PER_READER) {
+      const message = `An account can have at most ${MAX_PRIVATE_BOOKS_PER_READER} private books`;
+      throw new ApiError('limit_exceeded', message);
+    }
+    this.privateBookCount += books.length;
+    await this.writePrivateBooks(books);
+  }
+
+  updatePrivateBook(book: PrivateBook): Promise<void> {
+    return this.writePrivateBooks([book]);
+  }
+
   async writeEntry(entry: LogEntry): Promise<void> {
     const bookEntries = await this.listBookEntries(entry.bookId);
     const otherEntries = bookEntries.filter(({ id }) => id !== entry.id);
@@ -116,6 +135,13 @@ export class LogWriter {
     if (this.usedVersion === this.initialVersion) return;
     await updateReadingStats(this.tx, this.initialEntries, this.currentEntries);
     this.tx.publish(`user:${this.owner.id}`, { type: 'log.changed', version: this.usedVersion });
+  }
+
+  private async writePrivateBooks(books: PrivateBook[]): Promise<void> {
+    const versionedBooks = [];
+    for (const book of books)
+      versionedBooks.push({ ...book, version: await this.allocateVersion() });
+    await upsertPrivateBooks(this.tx.db, this.owner.id, versionedBooks);
   }
 
   private async allocateVersion(): Promise<number> {

@@ -11,6 +11,7 @@ import { createInvalidTokenError } from '../auth/sessions';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Handlers } from '../http/handler';
+import { applyPrivateBook } from '../privateBooks/writes';
 import type { Transaction } from '../transaction';
 import { applyEntry } from './applyEntry';
 import { applySession } from './applySession';
@@ -23,6 +24,7 @@ type SyncResult = Omit<SyncResponse, 'serverTime'>;
 
 /** Each validates and applies one row. To reject it, it throws an `ApiError` before any write. */
 const ROW_APPLIERS: Record<RowKind, (push: Push, row: unknown) => Promise<void>> = {
+  privateBooks: applyPrivateBook,
   entries: applyEntry,
   sessions: applySession,
 };
@@ -68,7 +70,7 @@ async function pushAndPull(
   const push: Push = {
     writer,
     cursor,
-    applied: { entries: [], sessions: [] },
+    applied: { privateBooks: [], entries: [], sessions: [] },
     inferredStartIds: new Map(),
   };
   const rejected = await applyRows(push, request);

@@ -2,6 +2,7 @@ import { SYNC_LIMITS, type SyncResponse } from '@reading-habit/core/log/contract
 import { BOOK_SUMMARY_COLUMNS, toBookSummary } from '../books/queries';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
+import { PRIVATE_BOOK_COLUMNS, toPrivateBook } from '../privateBooks/queries';
 import { ENTRY_COLUMNS, SESSION_COLUMNS, toEntry, toSession } from './queries';
 
 /** A user's rows with `cursor < version <= lastVersion`. */
@@ -15,6 +16,18 @@ export type LogPage = Omit<SyncResponse, 'serverTime' | 'rejected'>;
 
 // One row more than a page shows whether another page follows.
 const QUERY_LIMIT = SYNC_LIMITS.maxResponseRows + 1;
+
+const selectPrivateBooks = prepareQuery((db, range: VersionRange) =>
+  db
+    .selectFrom('privateBooks')
+    .innerJoin('books', 'books.id', 'privateBooks.bookId')
+    .select([...PRIVATE_BOOK_COLUMNS, 'version'])
+    .where('userId', '=', range.userId)
+    .where('version', '>', range.cursor)
+    .where('version', '<=', range.lastVersion)
+    .orderBy('version')
+    .limit((eb) => eb.lit(QUERY_LIMIT)),
+);
 
 const selectEntries = prepareQuery((db, range: VersionRange) =>
   db
@@ -58,12 +71,22 @@ const selectEntryBooks = prepareQuery((db, range: VersionRange) =>
  */
 export async function pullPage(db: Db, range: VersionRange): Promise<LogPage> {
   if (range.cursor === range.lastVersion) {
-    return { cursor: range.cursor, hasMore: false, entries: [], sessions: [], books: [] };
+    return {
+      cursor: range.cursor,
+      hasMore: false,
+      privateBooks: [],
+      entries: [],
+      sessions: [],
+      books: [],
+    };
   }
+  const privateBookRows = await selectPrivateBooks(db, range);
   const entryRows = await selectEntries(db, range);
   const sessionRows = await selectSessions(db, range);
 
-  const versions = [...entryRows, ...sessionRows].map((row) => row.version).sort((a, b) => a - b);
+  const versions = [...privateBookRows, ...entryRows, ...sessionRows]
+    .map((row) => row.version)
+    .sort((a, b) => a - b);
   const nextPageVersion = versions[SYNC_LIMITS.maxResponseRows];
   const hasMore = nextPageVersion !== undefined;
   const lastVersion = hasMore ? nextPageVersion - 1 : range.lastVersion;
@@ -75,6 +98,7 @@ export async function pullPage(db: Db, range: VersionRange): Promise<LogPage> {
   return {
     cursor: lastVersion,
     hasMore,
+    privateBooks: slicePage(privateBookRows).map(toPrivateBook),
     entries,
     sessions: slicePage(sessionRows).map(toSession),
     books: bookRows.map(toBookSummary),

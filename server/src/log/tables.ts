@@ -8,6 +8,8 @@ type StoredRow<Row> = { [Field in keyof Row]: Row[Field] extends boolean ? numbe
 };
 
 export interface LogTables {
+  /** The sync state of a private book. Its fields are in `books`, which other tables refer to. */
+  privateBooks: StoredRow<{ bookId: string; updatedAt: number; deleted: boolean }>;
   logEntries: StoredRow<LogEntry>;
   readingSessions: StoredRow<ReadingSession>;
   /** Running totals of `getCountedPercent` over a book's readers. */

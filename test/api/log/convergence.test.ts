@@ -2,11 +2,13 @@ import type { LogStore } from '@reading-habit/app/src/features/log/LogStore';
 import type { RevisionedRecord } from '@reading-habit/app/src/features/log/sync/RevisionedRecords';
 import type { RecordStorage } from '@reading-habit/app/src/services/device';
 import type { BookSummary } from '@reading-habit/core/books/contract';
+import { BOOK_FIELD_DEFAULTS } from '@reading-habit/core/books/fields';
 import { HOUR_MS } from '@reading-habit/core/dates';
 import type { SyncResponse } from '@reading-habit/core/log/contract';
 import {
   ENTRY_STATUSES,
   type LogEntry,
+  type PrivateBook,
   type ReadingSession,
   type SyncedRow,
 } from '@reading-habit/core/log/rows';
@@ -33,6 +35,7 @@ interface Step {
   device: SimulatedDevice;
   store: LogStore;
   book: BookSummary;
+  privateBook?: BookSummary;
   entry?: LogEntry;
   session?: ReadingSession;
   value: number;
@@ -67,6 +70,14 @@ const ACTIONS = {
   updateSession: ({ store, session, value }) =>
     session && store.updateSession(session.id, { minutes: value }),
   deleteSession: ({ store, session }) => session && store.deleteSession(session.id),
+  addPrivateBook: ({ store, value }) =>
+    store.privateBookEditor.saveBook({ ...BOOK_FIELD_DEFAULTS, title: `Book ${value}` }),
+  renamePrivateBook: ({ store, privateBook, value }) =>
+    privateBook &&
+    store.privateBookEditor.saveBook({ ...privateBook, title: `Title ${value}` }, privateBook.id),
+  deletePrivateBook: ({ store, privateBook }) =>
+    privateBook && store.privateBookEditor.deleteBook(privateBook.id),
+  startPrivateBook: ({ store, privateBook }) => privateBook && store.startReading(privateBook),
   deliverRequest: ({ device }) => device.deliverRequest(),
   deliverResponse: ({ device }) => device.deliverResponse(),
   syncUntilIdle: ({ device }) => device.syncUntilIdle(),
@@ -109,6 +120,7 @@ const EXAMPLE_SCHEDULES = [
 
 /** Every version of a row that any device has queued. */
 interface EditHistory {
+  privateBooks: PrivateBook[];
   entries: LogEntry[];
   sessions: ReadingSession[];
 }
@@ -119,6 +131,8 @@ function createRecordingStorage(history: EditHistory): RecordStorage {
     ...storage,
     writeRecords(changes) {
       for (const { collection, value } of changes.filter((change) => change.value)) {
+        if (collection === 'log.privateBooks.pending')
+          history.privateBooks.push((value as RevisionedRecord<PrivateBook>).value);
         if (collection === 'log.entries.pending')
           history.entries.push((value as RevisionedRecord<LogEntry>).value);
         if (collection === 'log.sessions.pending')
@@ -135,7 +149,7 @@ function listNewest<Row extends SyncedRow>(rows: Row[]) {
   return rows.filter((row) => row.updatedAt === newestStamp);
 }
 
-const sortById = <Row extends SyncedRow>(rows: Row[]) =>
+const sortById = <Row extends { id: string }>(rows: Row[]) =>
   [...rows].sort((a, b) => a.id.localeCompare(b.id));
 
 function assertDeviceMatchesServer({ store }: SimulatedDevice, stored: SyncResponse) {
@@ -143,9 +157,26 @@ function assertDeviceMatchesServer({ store }: SimulatedDevice, stored: SyncRespo
   const sessions = stored.sessions.filter(
     ({ deleted, entryId }) => !deleted && entries.some(({ id }) => id === entryId),
   );
+  const privateBooks = stored.privateBooks
+    .filter((book) => !book.deleted)
+    .map(({ id, title }) => ({ id, title }));
   expect([store.pendingCount, store.rejectedCount]).toEqual([0, 0]);
+  expect(sortById(store.privateBooks)).toMatchObject(sortById(privateBooks));
+  for (const { bookId } of entries) {
+    expect(store.getBook(bookId)).toEqual(stored.books.find(({ id }) => id === bookId));
+  }
   expect(sortById(store.entries)).toEqual(sortById(entries));
   expect(sortById(store.sessions)).toEqual(sortById(sessions));
+}
+
+function assertPrivateBooksSurvive(history: EditHistory, stored: SyncResponse) {
+  const expectedIds = [...new Set(history.privateBooks.map(({ id }) => id))].sort();
+  expect(stored.privateBooks.map(({ id }) => id).sort()).toEqual(expectedIds);
+  for (const book of stored.privateBooks) {
+    expect(listNewest(history.privateBooks.filter(({ id }) => id === book.id))).toContainEqual(
+      book,
+    );
+  }
 }
 
 function assertSessionsSurvive(history: EditHistory, stored: SyncResponse) {
@@ -170,16 +201,16 @@ function assertFinishedReadsSurvive(history: EditHistory, stored: SyncResponse) 
 }
 
 test(
-  'devices converge, and no session or finished read is lost or doubled',
+  'devices converge, and no private book, session or finished read is lost or doubled',
   async () => {
     const book = await getVisibleBook(server.context.db, LOG_BOOK_ID, null);
     const property = fc.asyncProperty(scheduleArbitrary, async (schedule) => {
       const reader = await server.createReader();
-      const history: EditHistory = { entries: [], sessions: [] };
+      const history: EditHistory = { privateBooks: [], entries: [], sessions: [] };
       // A phone, and two tabs of one browser.
       const browserStorage = createRecordingStorage(history);
       const storages = [createRecordingStorage(history), browserStorage, browserStorage];
-      const devices = storages.map((storage) => new SimulatedDevice(reader.api, storage, clock));
+      const devices = storages.map((storage) => new SimulatedDevice(reader, storage, clock));
       for (const device of devices) await device.restartApp();
 
       try {
@@ -187,13 +218,24 @@ test(
           clock.time += 1000;
           const device = devices[deviceIndex];
           const { store } = device;
-          const entry = sortById(store.entries)[value % store.entries.length];
+          const entry = store.entries[value % store.entries.length];
           const session = store.sessions[value % store.sessions.length];
-          await ACTIONS[action]({ reader, device, store, book, entry, session, value });
+          const privateBook = store.privateBooks[value % store.privateBooks.length];
+          await ACTIONS[action]({
+            reader,
+            device,
+            store,
+            book,
+            privateBook,
+            entry,
+            session,
+            value,
+          });
         }
         for (const device of [...devices, ...devices]) await device.syncUntilIdle();
         const stored = await reader.api.syncLog({ cursor: 0 });
 
+        assertPrivateBooksSurvive(history, stored);
         assertSessionsSurvive(history, stored);
         assertFinishedReadsSurvive(history, stored);
         for (const device of devices) {
@@ -202,7 +244,8 @@ test(
           assertDeviceMatchesServer(device, stored);
         }
         const { averageProgress } = await getReadingStats(server.context.db, book.id);
-        expect(averageProgress).toBe(getCountedPercent(stored.entries));
+        const bookEntries = stored.entries.filter(({ bookId }) => bookId === book.id);
+        expect(averageProgress).toBe(getCountedPercent(bookEntries));
       } finally {
         for (const device of devices) device.store.dispose();
         await server.context.transaction((tx) => eraseLog(tx, reader.id));

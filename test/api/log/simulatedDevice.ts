@@ -21,7 +21,7 @@ export class SimulatedDevice {
   private readonly sentInputs: ApiInput<'syncLog'>[] = [];
 
   constructor(
-    private readonly api: ApiClient,
+    private readonly reader: { id: string; api: ApiClient },
     private readonly storage: RecordStorage,
     private readonly clock: { now(): number },
   ) {}
@@ -47,14 +47,14 @@ export class SimulatedDevice {
         live: { subscribe: () => () => undefined },
         userTopic: 'user:simulated',
       },
-      0,
+      { id: this.reader.id, createdAt: 0 },
     );
   }
 
   /** The server handles the request, and the response is delayed. */
   async deliverRequest() {
     const request = this.getOrSendRequest();
-    return (request.response ??= await this.api.syncLog(request.input));
+    return (request.response ??= await this.reader.api.syncLog(request.input));
   }
 
   async deliverResponse() {
@@ -74,7 +74,7 @@ export class SimulatedDevice {
   /** Delivers any earlier request again, or late. */
   async replayRequest(index: number) {
     const input = this.sentInputs[index % this.sentInputs.length];
-    if (input) await this.api.syncLog(input);
+    if (input) await this.reader.api.syncLog(input);
   }
 
   async syncUntilIdle() {

@@ -1,3 +1,4 @@
+import type { Account } from '@reading-habit/core/accounts/contract';
 import { bookSummarySchema, type BookSummary } from '@reading-habit/core/books/contract';
 import { toLocalDate, type LocalDate } from '@reading-habit/core/dates';
 import {
@@ -25,6 +26,7 @@ import {
 import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import type { StoreDependencies } from '../../services/readerServices';
+import { PrivateBookEditor } from '../privateBooks/PrivateBookEditor';
 import { LogView } from './LogView';
 import { LogReplica } from './sync/LogReplica';
 import type { Mutation } from './sync/RevisionedRecords';
@@ -36,6 +38,7 @@ export interface SessionFields extends Pick<ReadingSession, 'date' | 'minutes' |
   note?: string | null;
 }
 
+type LogAccount = Pick<Account, 'id' | 'createdAt'>;
 type UnstampedEntry = Omit<LogEntry, 'updatedAt'>;
 
 /**
@@ -43,23 +46,25 @@ type UnstampedEntry = Omit<LogEntry, 'updatedAt'>;
  * changing nothing, if the device cannot store it.
  */
 export class LogStore extends LogView {
+  readonly privateBookEditor: PrivateBookEditor;
   private readonly scheduler: SyncScheduler;
 
   private constructor(
     replica: LogReplica,
     private readonly dependencies: LogDependencies,
-    private readonly accountCreatedAt: number,
+    private readonly account: LogAccount,
   ) {
     super(replica);
     this.scheduler = new SyncScheduler(replica, dependencies);
+    this.privateBookEditor = new PrivateBookEditor(replica, this.scheduler, account.id);
     void this.syncNow();
   }
 
   /** Waits for the device's storage, never for the network. */
-  static async open(dependencies: LogDependencies, accountCreatedAt: number): Promise<LogStore> {
+  static async open(dependencies: LogDependencies, account: LogAccount): Promise<LogStore> {
     const replica = new LogReplica(dependencies.storage, dependencies.clock);
     await replica.loadAll();
-    return new LogStore(replica, dependencies, accountCreatedAt);
+    return new LogStore(replica, dependencies, account);
   }
 
   /** The last request failed, and a retry is scheduled. */
@@ -210,7 +215,7 @@ export class LogStore extends LogView {
   ): Pick<ReadingSession, 'createdAt' | 'timeZone' | 'isEligible'> {
     const createdAt = this.replica.getTime();
     const timeZone = this.dependencies.clock.getTimeZone();
-    const isEligible = isSessionEligible({ date, createdAt, timeZone }, this.accountCreatedAt);
+    const isEligible = isSessionEligible({ date, createdAt, timeZone }, this.account.createdAt);
     return { createdAt, timeZone, isEligible };
   }
 

@@ -3,6 +3,7 @@ import {
   ROW_KINDS,
   type EntryStatus,
   type LogEntry,
+  type PrivateBook,
   type ReadingSession,
   type RowByKind,
   type RowKind,
@@ -18,6 +19,10 @@ function compareDatesDescending(a: string | null, b: string | null): number {
   return (a ?? '') < (b ?? '') ? 1 : -1;
 }
 
+function toBookSummary({ updatedAt, deleted, ...fields }: PrivateBook): BookSummary {
+  return { ...fields, coverUrl: null };
+}
+
 /** The read side of `LogStore`. Everything here is observable and omits deleted rows. */
 export class LogView {
   private readonly wantList = this.createStatusList('want');
@@ -26,6 +31,7 @@ export class LogView {
 
   constructor(protected readonly replica: LogReplica) {
     makeObservable(this, {
+      privateBooks: computed,
       entries: computed,
       sessions: computed,
       entriesByStatus: computed,
@@ -46,6 +52,11 @@ export class LogView {
   /** Changes whenever the server's copy of the log is known to have changed. */
   get syncedVersion(): number {
     return this.replica.checkpoint.cursor;
+  }
+
+  get privateBooks(): BookSummary[] {
+    const books = this.replica.tables.privateBooks.listAll();
+    return books.filter((book) => !book.deleted).map(toBookSummary);
   }
 
   get entries(): LogEntry[] {
@@ -84,7 +95,13 @@ export class LogView {
   }
 
   getBook(bookId: string): BookSummary | undefined {
-    return this.replica.books.get(bookId);
+    return this.getPrivateBook(bookId) ?? this.replica.books.get(bookId);
+  }
+
+  /** Finds a deleted book too, since a roadmap or another device's entry may refer to it. */
+  getPrivateBook(bookId: string): BookSummary | undefined {
+    const [book] = this.replica.tables.privateBooks.listByParent(bookId);
+    return book && toBookSummary(book);
   }
 
   /** The book's entries, latest first. */

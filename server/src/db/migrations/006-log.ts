@@ -5,6 +5,20 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema.alterTable('users').addColumn('logVersion', 'bigint', zeroByDefault).execute();
 
   await db.schema
+    .createTable('privateBooks')
+    .addColumn('bookId', 'text', (column) => referenceParent('books.id')(column).primaryKey())
+    .addColumn('userId', 'text', referenceParent('users.id'))
+    .addColumn('updatedAt', 'bigint', notNull)
+    .addColumn('deleted', 'integer', zeroByDefault)
+    .addColumn('version', 'bigint', notNull)
+    .execute();
+  await db.schema
+    .createIndex('privateBooksByVersion')
+    .on('privateBooks')
+    .columns(['userId', 'version'])
+    .execute();
+
+  await db.schema
     .createTable('logEntries')
     // No cascade: it would leave the user counted in bookReadingStats. `eraseLog` deletes entries.
     .addColumn('userId', 'text', (column) => column.notNull().references('users.id'))

@@ -1,6 +1,7 @@
 import type { AccessCases } from '../accessCase';
 import { accountCases } from './accounts';
 import { bookCases } from './books';
+import { catalogueEditingCases } from './catalogueEditing';
 import { challengeCases } from './challenges';
 import { curationCases } from './curations';
 import { logCases } from './log';
@@ -13,6 +14,7 @@ export const accessCases: AccessCases = {
   getOpenApiDocument: { expectedStatus: 200 },
   ...accountCases,
   ...bookCases,
+  ...catalogueEditingCases,
   ...challengeCases,
   ...curationCases,
   ...logCases,

@@ -1,4 +1,8 @@
-import { createEntryChange, createSessionChange } from '../../../support/logRows';
+import {
+  createEntryChange,
+  createPrivateBookChange,
+  createSessionChange,
+} from '../../../support/logRows';
 import { PRIVATE_TEXT, type AccessCases } from '../accessCase';
 
 export const logCases: AccessCases = {
@@ -6,11 +10,21 @@ export const logCases: AccessCases = {
     // Newer rows with the owner's ids, which would win if ids were not scoped to the account.
     async createInput(owner, server) {
       const session = createSessionChange(server.clock.now(), { note: PRIVATE_TEXT });
-      await owner.api.syncLog({ cursor: 0, entries: [createEntryChange()], sessions: [session] });
+      const book = createPrivateBookChange(owner.id, { title: PRIVATE_TEXT });
+      await owner.api.syncLog({
+        cursor: 0,
+        privateBooks: [book],
+        entries: [createEntryChange()],
+        sessions: [session],
+      });
       const updatedAt = session.updatedAt + 1;
       return {
         cursor: 0,
-        entries: [createEntryChange({ status: 'dropped', updatedAt })],
+        privateBooks: [{ ...book, title: 'Overwritten', updatedAt }],
+        entries: [
+          createEntryChange({ status: 'dropped', updatedAt }),
+          createEntryChange({ bookId: book.id }),
+        ],
         sessions: [{ ...session, note: 'Overwritten', updatedAt }],
       };
     },

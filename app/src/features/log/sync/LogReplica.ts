@@ -26,6 +26,7 @@ interface Checkpoint {
 /** The device's copy of one account's log. Memory never holds a change that is not on disk. */
 export class LogReplica {
   readonly tables: { [Kind in RowKind]: SyncedTable<RowByKind[Kind]> } = {
+    privateBooks: new SyncedTable('privateBooks', (book) => book.id),
     entries: new SyncedTable('entries', (entry) => entry.bookId),
     sessions: new SyncedTable('sessions', (session) => session.entryId),
   };
