@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { messages } from '../../navigation/messages';
-import { Screen } from '../../ui/Screen';
-
-export default function CommunityRoute(): ReactElement {
-  return <Screen header="tab" title={messages.tabs.community} />;
-}
+export { CommunityScreen as default } from '../../features/posts/CommunityScreen';

@@ -5,9 +5,10 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
 import { WantToReadButton } from '../log/WantToReadButton';
-import { ReviewList } from '../reviews/ReviewList';
+import { WritePostButton } from '../posts/WritePostButton';
 import { BookAbout } from './BookAbout';
 import { BookActions } from './BookActions';
+import { BookDiscussion } from './BookDiscussion';
 import { BookHero } from './BookHero';
 import { BookStats } from './BookStats';
 import { BookUnavailable } from './BookUnavailable';
@@ -41,6 +42,7 @@ export const BookScreen = observer(function BookScreen({
       )}
       <BookActions book={book} />
       <BookAbout book={book} description={detail?.description} />
+      {detail?.isPrivate && <WritePostButton bookId={bookId} />}
     </>
   );
 
@@ -59,7 +61,7 @@ export const BookScreen = observer(function BookScreen({
       {isPrivate ? (
         overview
       ) : (
-        <ReviewList
+        <BookDiscussion
           bookId={bookId}
           reviewCount={detail?.reviewCount}
           header={overview}

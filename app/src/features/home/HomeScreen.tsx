@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
 import { Screen } from '../../ui/Screen';
 import { AccountButton } from '../accounts/AccountButton';
+import { AdSlot } from '../ads/AdSlot';
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { ChallengeSection } from '../challenges/ChallengeSection';
 import { CurrentBookSection } from './CurrentBookSection';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
       <CurrentBookSection />
       <ChallengeSection />
       <OtherBooksSection />
+      <AdSlot placement="home" />
     </Screen>
   );
 }

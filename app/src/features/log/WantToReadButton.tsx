@@ -4,10 +4,9 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
-import type { ReaderServices } from '../../services/readerServices';
 import { IconButton } from '../../ui/IconButton';
-import { showToast } from '../../ui/toast';
 import { useRequireReader } from '../auth/useRequireReader';
+import { addToWantList } from './addToWantList';
 import { messages } from './messages';
 import { openEntry } from './navigation';
 import { saveEdit } from './saveEdit';
@@ -22,19 +21,12 @@ export const WantToReadButton = observer(function WantToReadButton({
   const logStore = useReader()?.logStore;
   const entry = logStore?.getLatestEntry(book.id);
 
-  async function addToWantList(reader: ReaderServices): Promise<void> {
-    // A guest who signs in may have the book already.
-    if (reader.logStore.getLatestEntry(book.id)) return;
-    const isSaved = await saveEdit(() => reader.logStore.addBook(book, 'want'));
-    if (isSaved) showToast(messages.addedToWantToRead);
-  }
-
   if (!logStore || !entry) {
     return (
       <IconButton
         icon={Bookmark}
         label={messages.wantToRead}
-        onPress={() => requireReader(addToWantList)}
+        onPress={() => requireReader((reader) => addToWantList(reader.logStore, book))}
       />
     );
   }

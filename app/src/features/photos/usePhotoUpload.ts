@@ -29,12 +29,14 @@ export interface PhotoUpload {
   replacePhotos(source: PhotoSource): Promise<void>;
   removePhoto(uri: string): void;
   retryFailedUploads(): void;
+  /** For uploads that the server no longer holds. */
+  reuploadPhotos(): void;
 }
 
 /** Picks up to `maxCount` photos and uploads each at once, while the reader fills in the form. */
-export function usePhotoUpload(maxCount: number): PhotoUpload {
+export function usePhotoUpload(maxCount: number, initialPhotos: PickedPhoto[] = []): PhotoUpload {
   const { api } = useBackend();
-  const [photos, setPhotos] = useState<PickedPhoto[]>([]);
+  const [photos, setPhotos] = useState(initialPhotos);
   const [isPicking, setIsPicking] = useState(false);
   const [pickFailure, setPickFailure] = useState<PhotoUpload['pickFailure']>(null);
 
@@ -82,6 +84,9 @@ export function usePhotoUpload(maxCount: number): PhotoUpload {
     addPhotos: (source) => pickAndUpload(source, 'add'),
     replacePhotos: (source) => pickAndUpload(source, 'replace'),
     removePhoto: (uri) => setPhotos((current) => current.filter((photo) => photo.uri !== uri)),
+    reuploadPhotos() {
+      for (const { uri } of photos) void uploadPhoto(uri);
+    },
     retryFailedUploads() {
       for (const { uri, status } of photos) if (status === 'failed') void uploadPhoto(uri);
     },

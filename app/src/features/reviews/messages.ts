@@ -1,7 +1,7 @@
 import { formatCount } from '../../ui/format';
 
 export const messages = {
-  sectionTitle: 'One-line reviews',
+  sectionTitle: 'Reviews',
   reviewCount: (count: number): string => formatCount(count, 'review'),
   live: 'live',
   noReviews: {

@@ -3,8 +3,8 @@ import type { Page } from '@reading-habit/core/paging';
 import type { Review } from '@reading-habit/core/reviews/contract';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { getListCache } from '../../services/listCache';
+import { upsertInOrder } from '../../services/orderedPages';
 import { createQueryFilter } from '../../services/queryKeys';
-import { upsertInOrder } from './reviewPages';
 
 type OwnReviewResponse = ApiOutput<'getOwnReview'>;
 

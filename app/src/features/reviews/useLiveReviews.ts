@@ -4,6 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '../../services/hooks';
 import { createQueryFilter } from '../../services/queryKeys';
 import { useLiveTopic } from '../../services/useLiveTopic';
+import { waitForPendingFetches } from '../../services/waitForPendingFetches';
 import { cacheListedReview, cacheOwnReview, removeCachedReview } from './reviewCache';
 
 const LIVE_ENDPOINT_NAMES = ['getBook', 'getOwnReview', 'listReviews'] as const;
@@ -14,20 +15,8 @@ export function useLiveReviews(bookId: string): boolean {
   const accountId = useAccount()?.id;
   const filters = LIVE_ENDPOINT_NAMES.map((name) => createQueryFilter(name, { bookId }));
 
-  /** A response in flight may predate a change, and would overwrite it in the cache. */
-  function waitForPendingFetches(): Promise<unknown> {
-    return Promise.all(
-      filters.map((filter) =>
-        queryClient.refetchQueries(
-          { ...filter, fetchStatus: 'fetching' },
-          { cancelRefetch: false },
-        ),
-      ),
-    );
-  }
-
   async function applyEvent(event: ReviewEvent): Promise<void> {
-    await waitForPendingFetches();
+    await waitForPendingFetches(queryClient, filters);
     if (event.type === 'review.removed') {
       removeCachedReview(queryClient, { id: event.reviewId, bookId });
     } else if (event.review.author.id === accountId) {
@@ -46,7 +35,7 @@ export function useLiveReviews(bookId: string): boolean {
       if (event.type === 'review.saved' || event.type === 'review.removed') void applyEvent(event);
     },
     async onSubscribed() {
-      await waitForPendingFetches();
+      await waitForPendingFetches(queryClient, filters);
       await Promise.all(filters.map((filter) => queryClient.invalidateQueries(filter)));
     },
   });

@@ -1,4 +1,4 @@
-import { upsertInOrder } from './reviewPages';
+import { upsertInOrder } from './orderedPages';
 
 const createReview = (createdAt: number, text = '') => ({ id: `id${createdAt}`, createdAt, text });
 

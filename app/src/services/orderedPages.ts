@@ -1,7 +1,9 @@
 import type { Page } from '@reading-habit/core/paging';
-import type { Review } from '@reading-habit/core/reviews/contract';
 
-type SortKey = Pick<Review, 'id' | 'createdAt'>;
+interface SortKey {
+  id: string;
+  createdAt: number;
+}
 
 /** The server's order: `createdAt desc, id desc`. */
 function compareNewestFirst(left: SortKey, right: SortKey): number {
@@ -9,20 +11,20 @@ function compareNewestFirst(left: SortKey, right: SortKey): number {
 }
 
 /**
- * Puts `review` at its sorted position in `pages`, replacing any earlier version. A review that
+ * Puts `newItem` at its sorted position in `pages`, replacing any earlier version. An item that
  * sorts after the loaded pages is left out, because a later page will bring it.
  */
 export function upsertInOrder<Item extends SortKey>(
   pages: Page<Item>[],
-  review: Item,
+  newItem: Item,
 ): Page<Item>[] {
   const targetIndex = pages.findIndex(
     ({ items, nextCursor }) =>
-      nextCursor === null || items.some((item) => compareNewestFirst(review, item) <= 0),
+      nextCursor === null || items.some((item) => compareNewestFirst(newItem, item) <= 0),
   );
   return pages.map((page, index) => {
-    const items = page.items.filter(({ id }) => id !== review.id);
+    const items = page.items.filter(({ id }) => id !== newItem.id);
     if (index !== targetIndex) return { ...page, items };
-    return { ...page, items: [...items, review].sort(compareNewestFirst) };
+    return { ...page, items: [...items, newItem].sort(compareNewestFirst) };
   });
 }

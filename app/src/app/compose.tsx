@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ComposeScreen } from '../features/posts/compose/ComposeScreen';
+
+export default function ComposeRoute(): ReactElement {
+  const { bookId } = useLocalSearchParams<{ bookId?: string }>();
+  return <ComposeScreen bookId={bookId} />;
+}

@@ -1,0 +1,51 @@
+import type { FeedName, Post } from '@reading-habit/core/posts/contract';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useApiList } from '../../services/useApiList';
+import { Column } from '../../ui/Column';
+import type { EmptyStateProps } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { AdSlot } from '../ads/AdSlot';
+import { hasAdAfterPost } from '../ads/placement';
+import { openSearch } from '../books/navigation';
+import { messages } from './messages';
+import { openCompose } from './navigation';
+import { PostCard } from './PostCard';
+import { PostSkeleton } from './PostSkeleton';
+
+const EMPTY_STATES: Record<FeedName, EmptyStateProps> = {
+  all: {
+    ...messages.emptyFeed,
+    icon: MessagesSquare,
+    action: { label: messages.write, onPress: openCompose },
+  },
+  friends: {
+    ...messages.emptyFriendsFeed,
+    icon: Users,
+    action: { label: messages.findBook, onPress: openSearch },
+  },
+};
+
+function renderFeedItem(post: Post, index: number): ReactElement {
+  return (
+    <Column gap="md">
+      <PostCard post={post} />
+      {hasAdAfterPost(index) && <AdSlot placement="feed" />}
+    </Column>
+  );
+}
+
+export function Feed({ feed }: { feed: FeedName }): ReactElement {
+  const posts = useApiList('listPosts', { feed });
+  return (
+    <List
+      {...posts}
+      renderItem={renderFeedItem}
+      getKey={(post) => post.id}
+      skeleton={<PostSkeleton count={3} />}
+      empty={EMPTY_STATES[feed]}
+      offlineMessage={messages.offline}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import type { Post, PostComment } from '@reading-habit/core/posts/contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Radio from 'lucide-react-native/icons/radio';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { goBack } from '../../../navigation/goBack';
+import { useApiList } from '../../../services/useApiList';
+import { Button } from '../../../ui/Button';
+import { List } from '../../../ui/List';
+import { Row } from '../../../ui/Row';
+import { Screen } from '../../../ui/Screen';
+import { Skeleton, SkeletonGroup } from '../../../ui/Skeleton';
+import { Tag } from '../../../ui/Tag';
+import { Text } from '../../../ui/Text';
+import { messages } from '../messages';
+import { PostCard } from '../PostCard';
+import { CommentComposer } from './CommentComposer';
+import { CommentRow } from './CommentRow';
+
+interface CommentThreadProps {
+  post: Post;
+  isLive: boolean;
+}
+
+/** A post above its latest comments, which read oldest first. Earlier pages load at the top. */
+export function CommentThread({ post, isLive }: CommentThreadProps): ReactElement {
+  const listRef = useRef<FlashListRef<PostComment>>(null);
+  const inputRef = useRef<TextInput>(null);
+  const [sentCommentId, setSentCommentId] = useState<string>();
+  const { items, hasMore, isLoadingMore, onLoadMore, ...listState } = useApiList('listComments', {
+    postId: post.id,
+  });
+  const comments = useMemo(() => [...items].reverse(), [items]);
+
+  const listedSentCommentId = items.find(({ id }) => id === sentCommentId)?.id;
+  useEffect(() => {
+    if (listedSentCommentId) listRef.current?.scrollToEnd();
+  }, [listedSentCommentId]);
+
+  const header = (
+    <>
+      <PostCard
+        isExpanded
+        post={post}
+        onPressComments={() => inputRef.current?.focus()}
+        onDeleted={goBack}
+      />
+      <Row>
+        <Text variant="heading" headingLevel={2}>
+          {messages.comments.title}
+        </Text>
+        {isLive && <Tag icon={Radio} label={messages.comments.live} />}
+      </Row>
+      {hasMore && (
+        <Button
+          variant="text"
+          label={messages.comments.showEarlier}
+          loading={isLoadingMore}
+          onPress={onLoadMore}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={messages.post}
+      scroll={false}
+      footer={<CommentComposer postId={post.id} inputRef={inputRef} onSent={setSentCommentId} />}
+    >
+      <List
+        {...listState}
+        ref={listRef}
+        items={comments}
+        renderItem={(comment) => <CommentRow comment={comment} />}
+        getKey={(comment) => comment.id}
+        gap="lg"
+        header={header}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton width="30%" />
+            <Skeleton width="80%" height={20} />
+          </SkeletonGroup>
+        }
+        empty={{ icon: MessageCircle, ...messages.comments.empty }}
+        offlineMessage={messages.offline}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Page } from '@reading-habit/core/paging';
+import type { PostComment } from '@reading-habit/core/posts/contract';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { getListCache } from '../../../services/listCache';
+import { upsertInOrder } from '../../../services/orderedPages';
+import { createQueryFilter } from '../../../services/queryKeys';
+import { updateCachedPost } from '../postCache';
+
+type CommentPages = InfiniteData<Page<PostComment>>;
+
+function countCachedComments(queryClient: QueryClient, postId: string): number {
+  return queryClient
+    .getQueriesData<CommentPages>(createQueryFilter('listComments', { postId }))
+    .flatMap(([, data]) => data?.pages ?? [])
+    .reduce((count, page) => count + page.items.length, 0);
+}
+
+/**
+ * Runs `editCache` and moves the post's count by the change in cached comments. So a comment that
+ * arrives both as a response and as a live event is counted once.
+ */
+function editComments(queryClient: QueryClient, postId: string, editCache: () => void): void {
+  const previousCount = countCachedComments(queryClient, postId);
+  editCache();
+  const delta = countCachedComments(queryClient, postId) - previousCount;
+  updateCachedPost(queryClient, postId, (post) => ({
+    ...post,
+    commentCount: post.commentCount + delta,
+  }));
+}
+
+export function cacheComment(queryClient: QueryClient, comment: PostComment): void {
+  const { postId } = comment;
+  editComments(queryClient, postId, () =>
+    queryClient.setQueriesData<CommentPages>(
+      createQueryFilter('listComments', { postId }),
+      (data) => data && { ...data, pages: upsertInOrder(data.pages, comment) },
+    ),
+  );
+}
+
+export function removeCachedComment(
+  queryClient: QueryClient,
+  { id, postId }: Pick<PostComment, 'id' | 'postId'>,
+): void {
+  editComments(queryClient, postId, () =>
+    getListCache(queryClient, 'listComments', { postId }).removeItem(id),
+  );
+}

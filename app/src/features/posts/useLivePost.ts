@@ -1,0 +1,37 @@
+import type { LiveEvent } from '@reading-habit/core/live/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { createQueryFilter } from '../../services/queryKeys';
+import { useLiveTopic } from '../../services/useLiveTopic';
+import { waitForPendingFetches } from '../../services/waitForPendingFetches';
+import { cacheComment, removeCachedComment } from './comments/commentCache';
+
+/** Keeps a cached post and its comments current. Returns true while events are arriving. */
+export function useLivePost(postId: string): boolean {
+  const queryClient = useQueryClient();
+  const filters = [
+    createQueryFilter('getPost', { postId }),
+    createQueryFilter('listComments', { postId }),
+  ];
+
+  async function refetchPost(): Promise<void> {
+    await waitForPendingFetches(queryClient, filters);
+    await Promise.all(filters.map((filter) => queryClient.invalidateQueries(filter)));
+  }
+
+  async function applyEvent(event: LiveEvent): Promise<void> {
+    await waitForPendingFetches(queryClient, filters);
+    if (event.type === 'comment.saved') {
+      cacheComment(queryClient, event.comment);
+    } else if (event.type === 'comment.removed') {
+      removeCachedComment(queryClient, { id: event.commentId, postId });
+    } else if (event.type === 'post.removed' || event.type === 'post.restored') {
+      // The server decides what remains: a hidden post is still returned to its author.
+      await refetchPost();
+    }
+  }
+
+  return useLiveTopic(`post:${postId}`, {
+    onEvent: (event) => void applyEvent(event),
+    onSubscribed: () => void refetchPost(),
+  });
+}
