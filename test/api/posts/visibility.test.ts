@@ -1,0 +1,141 @@
+import { readdir } from 'node:fs/promises';
+import { getPhotoDirectory } from '@reading-habit/production/diskPhotoStore';
+import { setPostHidden } from '@reading-habit/server/posts/postWrites';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { createPostScene, fetchStatus, listIds, NOT_FOUND, subscribeToPost } from './postFixtures';
+
+type Scene = Awaited<ReturnType<typeof createPostScene>>;
+
+const server = setUpTestServer();
+
+const setHidden = (postId: string, isHidden: boolean) =>
+  server.context.transaction((tx) => setPostHidden(tx, postId, isHidden));
+
+const insertBlock = (userId: string, blockedUserId: string) =>
+  server.context.transaction((tx) =>
+    tx.db.insertInto('blocks').values({ userId, blockedUserId, createdAt: tx.now }).execute(),
+  );
+
+const REMOVALS = {
+  hidden: ({ postId }: Scene) => setHidden(postId, true),
+  deleted: ({ author, postId }: Scene) => author.api.deletePost({ postId }),
+  blocked: ({ author, viewer }: Scene) => insertBlock(author.id, viewer.id),
+};
+
+describe.each(['hidden', 'deleted', 'blocked'] as const)('a %s post', (state) => {
+  let scene: Scene;
+  beforeAll(async () => {
+    scene = await createPostScene(server);
+    await scene.viewer.api.createComment({ postId: scene.postId, text: 'So did I' });
+    await REMOVALS[state](scene);
+  });
+
+  test('is in no list', async () => {
+    const { viewer, bookId, postId } = scene;
+
+    const pages = [
+      await viewer.api.listPosts({ feed: 'all' }),
+      await viewer.api.listPosts({ feed: 'friends' }),
+      await viewer.api.listBookPosts({ bookId }),
+    ];
+
+    expect(pages.flatMap(listIds)).not.toContain(postId);
+  });
+
+  test.each(['getPost', 'listComments', 'setPostLike'] as const)(
+    'is not found by %s',
+    async (endpointName) => {
+      const request = scene.viewer.api[endpointName]({ postId: scene.postId });
+
+      await expect(request).rejects.toMatchObject(NOT_FOUND);
+    },
+  );
+
+  test('accepts no comment', async () => {
+    const request = scene.viewer.api.createComment({ postId: scene.postId, text: 'Hello?' });
+
+    await expect(request).rejects.toMatchObject(NOT_FOUND);
+  });
+});
+
+test.each(['hidden', 'deleted'] as const)("a %s post's photo stops being served", async (state) => {
+  const scene = await createPostScene(server);
+  expect(await fetchStatus(server, scene.photo.url)).toBe(200);
+
+  await REMOVALS[state](scene);
+
+  expect(await fetchStatus(server, scene.photo.url)).toBe(404);
+  expect(await fetchStatus(server, scene.photo.smallUrl)).toBe(404);
+});
+
+test.each(['hidden', 'deleted'] as const)('a %s post is published as removed', async (state) => {
+  const scene = await createPostScene(server);
+  const listEvents = await subscribeToPost(server, scene.viewer, scene.postId);
+
+  await REMOVALS[state](scene);
+
+  expect(await listEvents()).toMatchObject([{ type: 'post.removed', postId: scene.postId }]);
+});
+
+test("a deleted post's comments and photo files are erased", async () => {
+  const { author, viewer, postId, photo } = await createPostScene(server);
+  await viewer.api.createComment({ postId, text: 'So did I' });
+
+  await author.api.deletePost({ postId });
+  await server.runJobs();
+
+  const { db, config } = server.context;
+  const comments = db.selectFrom('comments').select('id').where('postId', '=', postId);
+  expect(await comments.execute()).toEqual([]);
+  expect((await readdir(getPhotoDirectory(config.dataDirectory))).join()).not.toContain(photo.id);
+});
+
+test('a hidden post is marked for its author', async () => {
+  const { author, postId } = await createPostScene(server);
+
+  await setHidden(postId, true);
+
+  expect(await author.api.getPost({ postId })).toMatchObject({ hidden: true, photos: [] });
+});
+
+test("an author's comment on their hidden post reaches no socket", async () => {
+  const { author, viewer, postId } = await createPostScene(server);
+  await setHidden(postId, true);
+  const listEvents = await subscribeToPost(server, viewer, postId);
+
+  await author.api.createComment({ postId, text: 'Still here' });
+
+  expect(await listEvents()).toEqual([]);
+});
+
+test('a restored post is published, and returns with its photos', async () => {
+  const { viewer, post, postId } = await createPostScene(server);
+  await setHidden(postId, true);
+  const listEvents = await subscribeToPost(server, viewer, postId);
+
+  await setHidden(postId, false);
+
+  expect(await listEvents()).toMatchObject([{ type: 'post.restored', postId }]);
+  expect(await viewer.api.getPost({ postId })).toEqual(post);
+});
+
+test("a third reader's comment does not reach a socket that the post's author blocked", async () => {
+  const { author, viewer, postId } = await createPostScene(server);
+  const listEvents = await subscribeToPost(server, viewer, postId);
+  await insertBlock(author.id, viewer.id);
+
+  await (await server.createReader()).api.createComment({ postId, text: 'Which train?' });
+
+  expect(await listEvents()).toEqual([]);
+});
+
+test("a blocked reader's comment is left out of the blocker's count alone", async () => {
+  const { author, viewer, postId } = await createPostScene(server);
+  const commenter = await server.createReader();
+  await commenter.api.createComment({ postId, text: 'Which train?' });
+
+  await insertBlock(viewer.id, commenter.id);
+
+  expect(await viewer.api.getPost({ postId })).toMatchObject({ commentCount: 0 });
+  expect(await author.api.getPost({ postId })).toMatchObject({ commentCount: 1 });
+});
