@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+import { DAY_MS } from '@reading-habit/core/dates';
+import { createChallenger, getDayTime, getLatestRun, listRunStatuses } from '../support/challenges';
+import { LOG_BOOK_ID } from '../support/logRows';
+import { expect, test } from './fixtures';
+
+const ENTRY_PATH = `/entry/${LOG_BOOK_ID}:1`;
+
+const pressButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).click();
+const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+const getImage = (page: Page, name: string) => page.getByRole('img', { name, exact: true });
+
+async function addSession(page: Page, minutes: number) {
+  await pressButton(page, 'Add session');
+  await page.getByRole('textbox', { name: 'Minutes' }).fill(String(minutes));
+  await pressButton(page, 'Save session');
+}
+
+test('15 minutes on the 30th date complete the run, with points, badge and level', async ({
+  server,
+  openApp,
+}) => {
+  const reader = await createChallenger(server, { currentDay: 30, lastLoggedDay: 29 });
+  const page = await openApp({ reader, path: ENTRY_PATH });
+
+  await addSession(page, 15);
+  await expect(page.getByText('+305 points')).toBeVisible();
+
+  await page.goto('/challenges');
+  await expect(getHeading(page, '30-day challenge completed')).toBeVisible();
+  await pressButton(page, 'See all rewards');
+  await expect(page.getByText('450 points', { exact: true })).toBeVisible();
+  await expect(getHeading(page, 'Level 4')).toBeVisible();
+  await expect(getImage(page, '30-day challenge badge, earned')).toBeVisible();
+  await getHeading(page, 'Points history').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Completed the 30-day challenge')).toBeVisible();
+});
+
+test('a 5-minute session does not count the day, and the screen says why', async ({
+  server,
+  openApp,
+}) => {
+  const reader = await createChallenger(server);
+  const page = await openApp({ reader, path: ENTRY_PATH });
+
+  await addSession(page, 5);
+  await expect(page.getByText('+5 points')).toBeVisible();
+
+  await page.goto('/challenges');
+  await expect(getImage(page, '1 March, today, not counted yet')).toBeVisible();
+  await expect(page.getByText('Today needs one session of 10 minutes')).toBeVisible();
+  expect((await getLatestRun(reader)).loggedDates).toEqual([]);
+});
+
+test('a reader joins, abandons after confirming, and finds the run in the history', async ({
+  server,
+  openApp,
+}) => {
+  const reader = await server.createReader();
+  const page = await openApp({ reader, path: '/challenges' });
+
+  await pressButton(page, 'Join the 90-day challenge');
+  await pressButton(page, 'Start challenge');
+  await expect(getImage(page, '0 of 90 days logged')).toBeVisible();
+
+  await pressButton(page, 'Abandon challenge');
+  await pressButton(page, 'Keep going');
+  expect(await listRunStatuses(reader)).toEqual(['active']);
+
+  await pressButton(page, 'Abandon challenge');
+  await pressButton(page, 'Abandon');
+  await pressButton(page, 'History');
+  await expect(page.getByText('Abandoned')).toBeVisible();
+});
+
+test('Home follows the date, and an unreachable run offers a fresh start', async ({
+  server,
+  openApp,
+}) => {
+  const reader = await createChallenger(server, { currentDay: 2, lastLoggedDay: 2 });
+  const page = await openApp({ reader });
+  await page.clock.install({ time: getDayTime(2) });
+  await page.reload();
+  const card = page.getByRole('button', { name: /^Day \d+ of 30/ });
+  await expect(card).toContainText(/Day 2 of 30.*2-day streak.*Today counts. 3 spare days left./);
+
+  async function advanceDays(dayCount: number) {
+    server.clock.advanceBy(dayCount * DAY_MS);
+    await page.clock.fastForward(dayCount * DAY_MS);
+  }
+  await advanceDays(1);
+  await expect(card).toContainText(/Day 3 of 30.*2-day streak.*Read 10 minutes today/);
+  await advanceDays(5);
+  await expect(card).toContainText("This challenge can't be completed");
+
+  await card.click();
+  await pressButton(page, 'Start fresh');
+  await pressButton(page, 'Start challenge');
+  await expect(getImage(page, '0 of 30 days logged')).toBeVisible();
+  expect(await listRunStatuses(reader)).toEqual(['active', 'abandoned']);
+});
