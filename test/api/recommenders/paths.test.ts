@@ -42,6 +42,20 @@ describe('series', () => {
   });
 });
 
+describe('editions', () => {
+  const { getPathIds } = setUpLocalRecommender([
+    createRecord('source', { title: 'Salt Roads', authors: ['Holt'] }),
+    createRecord('reissue', { title: 'Salt Roads: Anniversary Edition', authors: ['Holt'] }),
+    createRecord('box-set', { title: 'Harbour Tales Boxed Set' }),
+    createRecord('omnibus', { title: 'The Tides', authors: ['tides'] }),
+    ...createSeries('tides', [1]),
+  ]);
+
+  test('skips box sets, an omnibus and another edition of the source', async () => {
+    expect(await getPathIds('source')).toEqual(['source', 'tides-1']);
+  });
+});
+
 describe('difficulty', () => {
   const { getPathIds, getAlternativeIds } = setUpLocalRecommender([
     createRecord('source', { pageCount: 400 }),
