@@ -79,7 +79,9 @@ export async function rankBooks(db: Db, models: Models, sourceBook: Book): Promi
   const coFinishingScores = scoreCoFinishedBooks(coFinishing, sourceRank);
 
   const scores = new Float32Array(catalogue.books.length);
-  catalogue.books.forEach((book, rank) => {
+  for (const rank of catalogue.eligibleRanks) {
+    const book = catalogue.books[rank];
+    if (!book) continue;
     scores[rank] =
       WEIGHTS.subjects * (similarities.subjects[rank] ?? 0) +
       WEIGHTS.words * (similarities.words[rank] ?? 0) +
@@ -89,16 +91,17 @@ export async function rankBooks(db: Db, models: Models, sourceBook: Book): Promi
       // A source outside the model is matched with well-known books.
       WEIGHTS.popularityGap * getPopularityGap(sourceRank ?? 0, rank) +
       scoreDifferences(source, book);
-  });
+  }
 
   return {
     source,
     findBestMatch(accepts, minScore = -Infinity) {
       let bestMatch: Match | undefined;
       for (const rank of catalogue.eligibleRanks) {
-        const book = catalogue.books[rank];
         const score = scores[rank] ?? -Infinity;
-        if (book && score > (bestMatch?.score ?? minScore) && accepts(book)) {
+        if (score <= (bestMatch?.score ?? minScore)) continue;
+        const book = catalogue.books[rank];
+        if (book && accepts(book)) {
           bestMatch = { book, score, isCoFinished: coFinishingScores.has(rank) };
         }
       }

@@ -84,9 +84,11 @@ export class TermIndex {
       squareSum += weight ** 2;
     }
     const queryLength = Math.max(Math.sqrt(squareSum), this.options.minVectorLength);
-    return new Float32Array(this.documentCount).map(
-      (_score, document) => this.computeDotProduct(document, queryWeights) / queryLength,
-    );
+    const scores = new Float32Array(this.documentCount);
+    for (let document = 0; document < scores.length; document++) {
+      scores[document] = this.computeDotProduct(document, queryWeights) / queryLength;
+    }
+    return scores;
   }
 
   private computeDotProduct(document: number, queryWeights: Float32Array): number {
