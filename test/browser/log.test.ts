@@ -3,14 +3,10 @@ import { DAY_MS } from '@reading-habit/core/dates';
 import { createEntryChange, LOG_BOOK_ID } from '../support/logRows';
 import type { TestServer } from '../support/testServer';
 import { expect, test } from './fixtures';
+import { getVisibleText, pressButton } from './locators';
 
 const ENTRY_PATH = `/entry/${LOG_BOOK_ID}:1`;
 const SYNC_ROUTE = '**/log/sync';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-const getVisibleText = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function savePage(page: Page, pageNumber: string) {
   await page.getByLabel('Current page').fill(pageNumber);
@@ -81,6 +77,8 @@ test('logging past the last page from Home offers to finish the book', async ({
   await savePage(page, '350');
   await expect(page.getByRole('heading', { name: 'Mark as finished?' })).toBeVisible();
   await pressButton(page, 'Mark as finished');
+  await expect(page.getByRole('button', { name: 'Find what to read next' })).toBeVisible();
+  await pressButton(page, 'Close');
   await expect(getVisibleText(page, 'What will you read next?')).toBeVisible();
 
   await page.goto('/log');

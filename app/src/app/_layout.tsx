@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ProfileSetUpRedirect } from '../features/accounts/ProfileSetUpRedirect';
+import { FinishedBookProvider } from '../features/log/FinishedBookProvider';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
 import { CelebrationHost } from '../features/rewards/CelebrationHost';
 import { ThemedUiProvider } from '../features/settings/ThemedUiProvider';
@@ -14,7 +15,9 @@ export default function RootLayout(): ReactElement {
     <ServicesProvider>
       <ThemedUiProvider>
         <NotificationProvider>
-          <RootStack />
+          <FinishedBookProvider>
+            <RootStack />
+          </FinishedBookProvider>
           <CelebrationHost />
           <ProfileSetUpRedirect />
           <ReminderScheduler />

@@ -39,9 +39,10 @@ function showNotification({ title, body, route }: NotificationContent): void {
   }
 
   toast(title, {
-    description: body,
     duration: MINUTE_MS,
     closeButton: true,
+    // ToastHost lets clicks pass through a toast by default.
+    style: { pointerEvents: 'auto' },
     action: { label: messages.openNotification, onClick: handleTap },
   });
   if (!document.hidden) return;

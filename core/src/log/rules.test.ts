@@ -1,6 +1,7 @@
 import { ENTRY_DEFAULTS, type LogEntry } from './rows';
 import {
   calculatePercent,
+  countPagesRead,
   getCountedPercent,
   getNextEntryId,
   getPageCount,
@@ -118,4 +119,13 @@ test.each([
 test('a date stops being in the future when it begins in UTC+14', () => {
   expect(isFutureEverywhere('2027-03-11', Date.parse('2027-03-10T09:59Z'))).toBe(true);
   expect(isFutureEverywhere('2027-03-11', Date.parse('2027-03-10T10:00Z'))).toBe(false);
+});
+
+test.each([
+  [100, 125, 25],
+  [100, 90, 0],
+  [280, 350, 20],
+  [350, 360, 0],
+])('from page %d to page %d of 300, %d pages are read', (fromPage, toPage, expected) => {
+  expect(countPagesRead(fromPage, toPage, 300)).toBe(expected);
 });

@@ -40,6 +40,11 @@ export function calculatePercent(page: number, pageCount: number): number {
   return Math.min(100, Math.floor((page * 100) / pageCount));
 }
 
+/** Going back counts as no pages, and so does going past the last page. */
+export function countPagesRead(fromPage: number, toPage: number, pageCount: number): number {
+  return Math.max(0, Math.min(toPage, pageCount) - fromPage);
+}
+
 /** The whole percent that screens show and averages count. */
 export function getProgressPercent(entry: LogEntry): number {
   return entry.status === 'finished' ? 100 : Math.floor(entry.percent);

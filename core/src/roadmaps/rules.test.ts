@@ -1,6 +1,7 @@
 import {
   calculateCompletionPercent,
   findCurrentStep,
+  findNextStep,
   getStepStatus,
   type StepStatus,
 } from './rules';
@@ -35,4 +36,18 @@ test.each([
   [createSteps('done', 'done'), undefined],
 ])('the current step of %j has index %s', (steps, expectedIndex) => {
   expect(findCurrentStep(steps)?.index).toBe(expectedIndex);
+});
+
+test.each([
+  ['b', 'd'],
+  ['d', 'a'],
+  ['absent', undefined],
+])('the next step after book %s is %s', (bookId, expectedBookId) => {
+  const steps = [
+    { bookId: 'a', status: 'planned' },
+    { bookId: 'b', status: 'done' },
+    { bookId: 'c', status: 'done' },
+    { bookId: 'd', status: 'reading' },
+  ] as const;
+  expect(findNextStep(steps, bookId)?.bookId).toBe(expectedBookId);
 });

@@ -37,3 +37,14 @@ export function findCurrentStep<Step extends { status: StepStatus }>(
     steps.find(({ status }) => status === 'planned')
   );
 }
+
+/** Returns the first unfinished step after that of `bookId`, or else the first one before it. */
+export function findNextStep<Step extends { bookId: string; status: StepStatus }>(
+  steps: readonly Step[],
+  bookId: string,
+): Step | undefined {
+  const index = steps.findIndex((step) => step.bookId === bookId);
+  if (index === -1) return undefined;
+  const otherSteps = [...steps.slice(index + 1), ...steps.slice(0, index)];
+  return otherSteps.find(({ status }) => status !== 'done');
+}

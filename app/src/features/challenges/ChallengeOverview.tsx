@@ -6,6 +6,7 @@ import type { ReaderServices } from '../../services/readerServices';
 import { ErrorState } from '../../ui/ErrorState';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
+import { RemindersOffer } from '../reminders/RemindersOffer';
 import { RewardsCard } from '../rewards/RewardsCard';
 import { AbandonButton } from './AbandonButton';
 import { ActiveRunCard } from './ActiveRunCard';
@@ -46,6 +47,7 @@ export const ChallengeOverview = observer(function ChallengeOverview({
         </>
       )}
       <RewardsCard account={accountStore.account} />
+      <RemindersOffer />
       <Text variant="caption" color="muted" align="center">
         {messages.rules}
       </Text>

@@ -10,14 +10,16 @@ import { openSignIn } from '../auth/openSignIn';
 import { messages as logMessages } from '../log/messages';
 import { openSearch } from '../log/navigation';
 import { SyncStatus } from '../log/SyncStatus';
-import { CurrentBookCard } from './CurrentBookCard';
 import { messages } from './messages';
+import { ReadingCard } from './ReadingCard';
+import { useFeaturedEntry } from './useFeaturedEntry';
 
 const SEARCH_ACTION = { label: logMessages.searchBooks, icon: Search, onPress: openSearch };
 
 /** The current book, or else the way to one. */
 export const CurrentBookSection = observer(function CurrentBookSection(): ReactElement {
   const logStore = useReader()?.logStore;
+  const entry = useFeaturedEntry();
   if (!logStore) {
     return (
       <Card>
@@ -32,10 +34,9 @@ export const CurrentBookSection = observer(function CurrentBookSection(): ReactE
     );
   }
 
-  const entry = logStore.currentEntry;
   const book = entry && logStore.getBook(entry.bookId);
   if (entry && book)
-    return <CurrentBookCard key={entry.id} logStore={logStore} entry={entry} book={book} />;
+    return <ReadingCard key={entry.id} logStore={logStore} entry={entry} book={book} />;
   if (logStore.isLoading) return <SkeletonRows count={1} />;
 
   const isLogEmpty = logStore.entries.length === 0;

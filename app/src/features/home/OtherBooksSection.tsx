@@ -1,21 +1,28 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
+import { Button } from '../../ui/Button';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { EntryCard } from '../log/EntryCard';
 import { openLog } from '../log/navigation';
 import { messages } from './messages';
+import { ReadingCard } from './ReadingCard';
+import { useFeaturedEntry } from './useFeaturedEntry';
 
-const MAX_ENTRY_COUNT = 2;
+const INITIAL_ENTRY_COUNT = 2;
+const ENTRY_COUNT_INCREMENT = 5;
 
 /** The other books in progress or, without any, the books that the reader wants to read. */
 export const OtherBooksSection = observer(function OtherBooksSection(): ReactElement | null {
   const logStore = useReader()?.logStore;
+  const featuredEntryId = useFeaturedEntry()?.id;
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT);
   if (!logStore) return null;
 
   const { reading, want } = logStore.entriesByStatus;
-  const isReadingSeveral = reading.length > 1;
-  const entries = (isReadingSeveral ? reading.slice(1) : want).slice(0, MAX_ENTRY_COUNT);
+  const otherReading = reading.filter(({ id }) => id !== featuredEntryId);
+  const isReadingSeveral = otherReading.length > 0;
+  const entries = (isReadingSeveral ? otherReading : want).slice(0, visibleCount);
   if (entries.length === 0) return null;
   return (
     <>
@@ -25,8 +32,19 @@ export const OtherBooksSection = observer(function OtherBooksSection(): ReactEle
       />
       {entries.map((entry) => {
         const book = logStore.getBook(entry.bookId);
-        return book && <EntryCard key={entry.id} entry={entry} book={book} />;
+        if (!book) return null;
+        if (!isReadingSeveral) return <EntryCard key={entry.id} entry={entry} book={book} />;
+        return (
+          <ReadingCard key={entry.id} isSecondary logStore={logStore} entry={entry} book={book} />
+        );
       })}
+      {otherReading.length > visibleCount && (
+        <Button
+          variant="text"
+          label={messages.showMore}
+          onPress={() => setVisibleCount(visibleCount + ENTRY_COUNT_INCREMENT)}
+        />
+      )}
     </>
   );
 });

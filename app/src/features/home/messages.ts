@@ -5,6 +5,8 @@ export const messages = {
   upNext: 'On your list',
   seeAll: 'See all',
   logProgress: 'Log progress',
+  logProgressIn: (title: string): string => `Log progress in ${title}`,
+  showMore: 'Show more books',
   firstBookTitle: 'Search for your first book',
   firstBookMessage: 'Find it by title, author or ISBN, then log a few pages a day.',
   nextBookTitle: 'What will you read next?',

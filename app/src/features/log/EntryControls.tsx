@@ -4,13 +4,15 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { TimerButton } from '../timer/TimerButton';
 import { EntryProgress } from './EntryProgress';
 import type { EntryEditorProps } from './entryProps';
-import { finishEntry } from './finishEntry';
 import { messages } from './messages';
 import { PageCountSheet } from './PageCountSheet';
 import { ProgressForm } from './ProgressForm';
 import { saveEdit } from './saveEdit';
+import { useFinishActions } from './useFinishActions';
 
 /** The main actions of an entry, which depend on its status. */
 export function EntryControls(props: EntryEditorProps): ReactElement {
@@ -41,6 +43,7 @@ export function EntryControls(props: EntryEditorProps): ReactElement {
 
 function ReadingControls(props: EntryEditorProps): ReactElement {
   const { logStore, entry, book } = props;
+  const { finishEntry } = useFinishActions(props);
   const [isPageCountOpen, setIsPageCountOpen] = useState(false);
   return (
     <>
@@ -57,12 +60,16 @@ function ReadingControls(props: EntryEditorProps): ReactElement {
           }
         />
       </Card>
-      <Button
-        variant="quiet"
-        icon={Check}
-        label={messages.finishBook}
-        onPress={() => finishEntry(logStore, entry.id)}
-      />
+      <Row align="stretch">
+        <TimerButton grow variant="quiet" entryId={entry.id} />
+        <Button
+          grow
+          variant="quiet"
+          icon={Check}
+          label={messages.finishBook}
+          onPress={finishEntry}
+        />
+      </Row>
       {isPageCountOpen && <PageCountSheet {...props} onClose={() => setIsPageCountOpen(false)} />}
     </>
   );

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { Column } from '../../ui/Column';
-import { formatDuration } from '../../ui/format';
 import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
@@ -13,6 +12,7 @@ import { EntryControls } from './EntryControls';
 import type { EntryEditorProps } from './entryProps';
 import { EntrySummary } from './EntrySummary';
 import type { SessionFields } from './LogStore';
+import { formatSessionTotals } from './logText';
 import { messages } from './messages';
 import { OtherReads } from './OtherReads';
 import { RejectedRows } from './RejectedRows';
@@ -24,7 +24,6 @@ export const EntryDetails = observer(function EntryDetails(props: EntryEditorPro
   const { logStore, entry, book } = props;
   const [sessionSheet, setSessionSheet] = useState<{ session?: ReadingSession } | null>(null);
   const sessions = logStore.listSessions(entry.id);
-  const totalMinutes = sessions.reduce((total, session) => total + session.minutes, 0);
 
   function saveSession(fields: SessionFields): Promise<unknown> {
     const session = sessionSheet?.session;
@@ -46,7 +45,7 @@ export const EntryDetails = observer(function EntryDetails(props: EntryEditorPro
         />
         {sessions.length > 0 && (
           <Text variant="caption" color="muted">
-            {messages.sessionTotals(sessions.length, formatDuration(totalMinutes))}
+            {formatSessionTotals(sessions)}
           </Text>
         )}
       </Column>

@@ -10,9 +10,9 @@ import { goBack } from '../../navigation/goBack';
 import { ActionMenu } from '../../ui/ActionMenu';
 import { useConfirm } from '../../ui/confirm';
 import type { EntryEditorProps } from './entryProps';
-import { finishEntry } from './finishEntry';
 import { messages } from './messages';
 import { saveEdit } from './saveEdit';
+import { useFinishActions } from './useFinishActions';
 
 const STATUS_ICONS: Record<EntryStatus, LucideIcon> = {
   reading: BookOpen,
@@ -23,9 +23,10 @@ const STATUS_ICONS: Record<EntryStatus, LucideIcon> = {
 
 export function EntryMenu({ logStore, entry, book }: EntryEditorProps): ReactElement {
   const confirm = useConfirm();
+  const { finishEntry } = useFinishActions({ logStore, entry, book });
 
   async function changeStatus(status: EntryStatus): Promise<void> {
-    if (status === 'finished') await finishEntry(logStore, entry.id);
+    if (status === 'finished') await finishEntry();
     else await saveEdit(() => logStore.setStatus(entry.id, status));
   }
 

@@ -1,16 +1,23 @@
 import { getPageCount, getProgressPercent } from '@reading-habit/core/log/rules';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Column } from '../../ui/Column';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { joinDetails } from '../books/bookText';
+import { useDaysLeftText } from '../pace/useDaysLeftText';
 import type { EntryViewProps } from './entryProps';
 import { messages } from './messages';
 
-/** The progress bar, over "Page 151 of 280" and "53%". */
-export function EntryProgress({ entry, book }: EntryViewProps): ReactElement {
+/** The progress bar, over "Page 151 of 280 · 6 days left" and "53%". */
+export const EntryProgress = observer(function EntryProgress({
+  entry,
+  book,
+}: EntryViewProps): ReactElement {
   const pageCount = getPageCount(entry, book);
   const percent = getProgressPercent(entry);
+  const daysLeftText = useDaysLeftText({ entry, book });
   return (
     <Column gap="xs">
       <ProgressBar percent={percent} label={messages.progressOf(book.title)} />
@@ -18,7 +25,7 @@ export function EntryProgress({ entry, book }: EntryViewProps): ReactElement {
         <Column grow>
           {pageCount !== null && (
             <Text variant="caption" color="muted">
-              {messages.pageOf(entry.currentPage, pageCount)}
+              {joinDetails([messages.pageOf(entry.currentPage, pageCount), daysLeftText])}
             </Text>
           )}
         </Column>
@@ -26,4 +33,4 @@ export function EntryProgress({ entry, book }: EntryViewProps): ReactElement {
       </Row>
     </Column>
   );
-}
+});

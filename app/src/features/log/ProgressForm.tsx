@@ -4,20 +4,16 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
-import { useConfirm } from '../../ui/confirm';
 import { FormField } from '../../ui/FormField';
 import { Row } from '../../ui/Row';
-import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 import type { EntryEditorProps } from './entryProps';
-import { finishEntry } from './finishEntry';
-import { PROGRESS_FORM_SCHEMAS, type ProgressUnit } from './forms';
+import { PROGRESS_FORM_SCHEMAS, toProgress, type ProgressUnit } from './forms';
 import { messages } from './messages';
 import { saveEdit } from './saveEdit';
+import { useFinishActions } from './useFinishActions';
 
 interface ProgressFormProps extends EntryEditorProps {
-  autoFocus?: boolean;
-  onSaved?: () => void;
   /** A text button beside the one that switches the unit. */
   secondaryAction?: ReactNode;
 }
@@ -47,11 +43,10 @@ export function ProgressForm({ secondaryAction, ...props }: ProgressFormProps): 
 function ProgressInput({
   logStore,
   entry,
+  book,
   unit,
-  autoFocus,
-  onSaved,
 }: ProgressFormProps & { unit: ProgressUnit }): ReactElement {
-  const confirm = useConfirm();
+  const { acknowledgeProgress } = useFinishActions({ logStore, entry, book });
   const savedValue = unit === 'page' ? entry.currentPage : getProgressPercent(entry);
   const { control, handleSubmit, reset } = useForm({
     resolver: valibotResolver(PROGRESS_FORM_SCHEMAS[unit]),
@@ -61,14 +56,10 @@ function ProgressInput({
   });
 
   const submitProgress = handleSubmit(async ({ value }) => {
-    const progress = unit === 'page' ? { page: value } : { percent: value };
-    if (!(await saveEdit(() => logStore.setProgress(entry.id, progress)))) return;
+    if (!(await saveEdit(() => logStore.setProgress(entry.id, toProgress(unit, value))))) return;
     reset({ value: String(value) }, { keepDirtyValues: false });
     Keyboard.dismiss();
-    onSaved?.();
-
-    if (logStore.getEntry(entry.id)?.percent !== 100) showToast(messages.progressSaved);
-    else if (await confirm(messages.finishConfirmation)) await finishEntry(logStore, entry.id);
+    await acknowledgeProgress();
   });
 
   return (
@@ -80,7 +71,6 @@ function ProgressInput({
         placeholder="0"
         inputMode="numeric"
         enterKeyHint="done"
-        autoFocus={autoFocus}
         selectTextOnFocus
         onSubmitEditing={() => submitProgress()}
       />

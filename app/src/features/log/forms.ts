@@ -1,5 +1,6 @@
 import { isLocalDate, type LocalDate } from '@reading-habit/core/dates';
 import { entrySchema, sessionSchema } from '@reading-habit/core/log/rows';
+import type { Progress } from '@reading-habit/core/log/transitions';
 import { createIntegerSchema } from '@reading-habit/core/schemas';
 import * as v from 'valibot';
 import type { SessionFields } from './LogStore';
@@ -14,12 +15,51 @@ function createNumberFieldSchema<Value extends number | null>(
   return v.pipe(v.string(), v.trim(), v.transform(parseNumber), schema);
 }
 
+const pageSchema = entrySchema.entries.currentPage;
+const percentSchema = createIntegerSchema(0, 100);
+
 export const PROGRESS_FORM_SCHEMAS = {
-  page: v.object({ value: createNumberFieldSchema(entrySchema.entries.currentPage) }),
-  percent: v.object({ value: createNumberFieldSchema(createIntegerSchema(0, 100)) }),
+  page: v.object({ value: createNumberFieldSchema(pageSchema) }),
+  percent: v.object({ value: createNumberFieldSchema(percentSchema) }),
 };
 
 export type ProgressUnit = keyof typeof PROGRESS_FORM_SCHEMAS;
+
+export function toProgress(unit: ProgressUnit, value: number): Progress {
+  return unit === 'page' ? { page: value } : { percent: value };
+}
+
+export interface QuickLog {
+  minutes: number | null;
+  /** A page or a percent. */
+  position: number | null;
+}
+
+function createQuickLogFormSchema(
+  positionSchema: v.GenericSchema<number>,
+): v.GenericSchema<Record<keyof QuickLog, string>, QuickLog> {
+  return v.pipe(
+    v.object({
+      minutes: createNumberFieldSchema<number | null>(
+        v.nullable(sessionSchema.entries.minutes),
+        null,
+      ),
+      position: createNumberFieldSchema<number | null>(v.nullable(positionSchema), null),
+    }),
+    v.forward(
+      v.check(
+        ({ minutes, position }) => minutes !== null || position !== null,
+        messages.emptyQuickLog,
+      ),
+      ['minutes'],
+    ),
+  );
+}
+
+export const QUICK_LOG_FORM_SCHEMAS = {
+  page: createQuickLogFormSchema(pageSchema),
+  percent: createQuickLogFormSchema(percentSchema),
+};
 
 export const pageCountFormSchema = v.object({
   pageCount: createNumberFieldSchema<number | null>(entrySchema.entries.pageCount, null),

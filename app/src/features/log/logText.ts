@@ -15,3 +15,9 @@ export function formatEntryDates({ startedAt, finishedAt }: LogEntry): string {
 export function formatSessionAmount({ minutes, pagesRead }: ReadingSession): string {
   return joinDetails([formatDuration(minutes), pagesRead > 0 ? messages.pages(pagesRead) : null]);
 }
+
+/** Formats "3 sessions · 1 h 10 min". */
+export function formatSessionTotals(sessions: readonly ReadingSession[]): string {
+  const totalMinutes = sessions.reduce((total, session) => total + session.minutes, 0);
+  return messages.sessionTotals(sessions.length, formatDuration(totalMinutes));
+}

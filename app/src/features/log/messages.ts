@@ -1,3 +1,4 @@
+import { MIN_COUNTING_MINUTES } from '@reading-habit/core/challenges/streaks';
 import type { EntryStatus } from '@reading-habit/core/log/rows';
 import { formatCount, formatNumber } from '../../ui/format';
 
@@ -77,6 +78,11 @@ export const messages = {
       ? `Leave it empty to use ${formatNumber(catalogueCount)}, or enter 0 to track a percent.`
       : 'Leave it empty to track a percent.',
   save: 'Save',
+
+  emptyQuickLog: 'Enter minutes, progress or both',
+  pagesReadCount: (count: number): string => `${formatCount(count, 'page')} read`,
+  loggedFor: (date: string): string => `Logged for ${date}, the day you started.`,
+  countingRule: `Fill in either or both. One session of ${MIN_COUNTING_MINUTES} minutes makes the day count.`,
 
   sessions: 'Reading sessions',
   sessionTotals: (count: number, duration: string): string =>

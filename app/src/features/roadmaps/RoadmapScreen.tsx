@@ -9,13 +9,14 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { openBook } from '../books/navigation';
+import { useRoadmapForecast } from '../pace/useRoadmapForecast';
 import { CompletionBar } from './CompletionBar';
 import { DeleteRoadmapButton } from './DeleteRoadmapButton';
-import { formatTotals } from './formatTotals';
 import { messages } from './messages';
 import { openRoadmapEditor } from './navigation';
 import { NextStepButton } from './NextStepButton';
 import { useTrackedRoadmap } from './progress';
+import { RoadmapTotals } from './RoadmapTotals';
 import { StepCard } from './StepCard';
 import { StepRail, StepRailItem } from './StepRail';
 
@@ -24,6 +25,7 @@ export const RoadmapScreen = observer(function RoadmapScreen(props: {
 }): ReactElement {
   const roadmap = useTrackedRoadmap(props.roadmap);
   const { id, title, steps } = roadmap;
+  const { arrivalTextByBookId } = useRoadmapForecast(steps);
   return (
     <Screen
       title={title}
@@ -44,9 +46,7 @@ export const RoadmapScreen = observer(function RoadmapScreen(props: {
         <Text variant="display" headingLevel={1}>
           {title}
         </Text>
-        <Text variant="caption" color="muted">
-          {formatTotals(steps)}
-        </Text>
+        <RoadmapTotals steps={steps} />
       </Column>
       <CompletionBar roadmap={roadmap} />
       {roadmap.completionPercent === 100 && (
@@ -55,7 +55,12 @@ export const RoadmapScreen = observer(function RoadmapScreen(props: {
       <StepRail>
         {steps.map((step, index) => (
           <StepRailItem key={step.bookId} step={step} index={index}>
-            <StepCard step={step} status={step.status} onPress={() => openBook(step.bookId)} />
+            <StepCard
+              step={step}
+              status={step.status}
+              detail={arrivalTextByBookId.get(step.bookId)}
+              onPress={() => openBook(step.bookId)}
+            />
           </StepRailItem>
         ))}
       </StepRail>

@@ -24,7 +24,7 @@ interface StepCardProps {
   onPress: () => void;
   /** Shown as a tag. */
   status?: StepStatus;
-  /** Ends the line of author and page count, for example with an arrival date. */
+  /** Follows the page count, for example with an arrival date. */
   detail?: string;
   /** Controls at the card's end, outside the pressable area. */
   trailing?: ReactNode;
@@ -55,10 +55,13 @@ export function StepCard({
             </Text>
             {isRelated && <Tag label={messages.step.related} />}
           </Row>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.author}>
+            {book.authors[0]}
+          </Text>
           {reason ? <Text variant="caption">{reason}</Text> : null}
           <Row wrap style={styles.taggedRow}>
             <Text variant="caption" color="muted" style={styles.details}>
-              {joinDetails([book.authors[0], pageCountText, detail])}
+              {joinDetails([pageCountText, detail])}
             </Text>
             {status && <Tag tone={STATUS_TONES[status]} label={messages.step.status[status]} />}
           </Row>
@@ -82,6 +85,7 @@ const styles = StyleSheet.create({
   },
   bodyBeforeControls: { paddingRight: 0 },
   taggedRow: { rowGap: spacing.xs },
+  author: { marginTop: -spacing.xs },
   details: { flexShrink: 1 },
   title: { flexShrink: 1, fontSize: 16, lineHeight: 22 },
 });

@@ -95,6 +95,11 @@ export const messages = {
     add: (title: string): string => `Add ${title}`,
   },
 
+  nextBook: {
+    nextIn: (roadmapTitle: string): string => `Next in ${roadmapTitle}`,
+    build: 'Find what to read next',
+  },
+
   detail: {
     notFound: { title: 'Roadmap not found', message: 'It may have been deleted.' },
     openLog: 'Open your reading log',

@@ -13,6 +13,7 @@ import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { layout, spacing } from '../../../ui/tokens';
 import { openBook } from '../../books/navigation';
+import { useRoadmapForecast } from '../../pace/useRoadmapForecast';
 import { messages } from '../messages';
 import { useTrackedSteps } from '../progress';
 import { StepCard } from '../StepCard';
@@ -36,6 +37,7 @@ export const DraftStepList = observer(function DraftStepList({
   onOpenMenu,
 }: DraftStepListProps): ReactElement {
   const trackedSteps = useTrackedSteps(steps);
+  const { arrivalTextByBookId } = useRoadmapForecast(steps);
 
   function renderStep({
     item: step,
@@ -46,6 +48,7 @@ export const DraftStepList = observer(function DraftStepList({
         <StepCard
           step={step}
           status={step.status === 'planned' ? undefined : step.status}
+          detail={arrivalTextByBookId.get(step.bookId)}
           onPress={() => openBook(step.bookId)}
           trailing={
             <View>

@@ -14,13 +14,12 @@ import { Column } from '../../../ui/Column';
 import { useDiscardGuard } from '../../../ui/discardGuard';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
-import { Text } from '../../../ui/Text';
 import { showErrorToast, showToast } from '../../../ui/toast';
 import { spacing } from '../../../ui/tokens';
 import { BookPickerSheet } from '../../search/BookPickerSheet';
-import { formatTotals } from '../formatTotals';
 import { messages } from '../messages';
 import { replaceWithRoadmap } from '../navigation';
+import { RoadmapTotals } from '../RoadmapTotals';
 import { BuilderFooter } from './BuilderFooter';
 import { hasSameBooksInOrder, reduceDraft, type RoadmapContent } from './draft';
 import { DraftStepList } from './DraftStepList';
@@ -94,9 +93,7 @@ export function RoadmapBuilder(props: RoadmapBuilderProps): ReactElement {
       >
         <Column>
           <TitleField control={form.control} />
-          <Text variant="caption" color="muted" aria-live="polite">
-            {formatTotals(steps)}
-          </Text>
+          <RoadmapTotals steps={steps} />
         </Column>
         {notice && !areStepsEdited ? <Banner message={notice} /> : null}
         {steps.length === 0 ? (

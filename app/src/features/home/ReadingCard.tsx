@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { BookCover } from '../../ui/BookCover';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Column } from '../../ui/Column';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { BookHeading } from '../log/BookHeading';
+import { EntryProgress } from '../log/EntryProgress';
+import type { EntryEditorProps } from '../log/entryProps';
+import { openEntry } from '../log/navigation';
+import { QuickLogSheet } from '../log/QuickLogSheet';
+import { TimerButton } from '../timer/TimerButton';
+import { messages } from './messages';
+
+interface ReadingCardProps extends EntryEditorProps {
+  /** Draws the smaller card of a book that is listed under the featured one. */
+  isSecondary?: boolean;
+}
+
+/** A book in progress, with its timer and quick log. */
+export function ReadingCard({ isSecondary, ...editorProps }: ReadingCardProps): ReactElement {
+  const { entry, book } = editorProps;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <Card>
+      <Touchable onPress={() => openEntry(entry.id)}>
+        <Row gap="lg" align="stretch">
+          <BookCover book={book} width={isSecondary ? 56 : 88} />
+          <Column grow gap="md" style={{ justifyContent: 'space-between' }}>
+            {isSecondary ? (
+              <BookHeading book={book} variant="heading" numberOfLines={2} />
+            ) : (
+              <Column gap="xs">
+                <Text variant="overline" color="muted">
+                  {messages.readingNow}
+                </Text>
+                <BookHeading book={book} variant="title" numberOfLines={3} />
+              </Column>
+            )}
+            <EntryProgress entry={entry} book={book} />
+          </Column>
+        </Row>
+      </Touchable>
+      <Row align="stretch">
+        <TimerButton grow variant={isSecondary ? 'quiet' : 'primary'} entryId={entry.id} />
+        <Button
+          grow
+          variant="quiet"
+          label={messages.logProgress}
+          aria-label={isSecondary ? messages.logProgressIn(book.title) : undefined}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Row>
+      {isSheetOpen && <QuickLogSheet {...editorProps} onClose={() => setIsSheetOpen(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,116 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { LocalDate } from '@reading-habit/core/dates';
+import { countPagesRead, getPageCount, getProgressPercent } from '@reading-habit/core/log/rules';
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Banner } from '../../ui/Banner';
+import { Column } from '../../ui/Column';
+import { formatLocalDate } from '../../ui/format';
+import { FormField } from '../../ui/FormField';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { EntryProgress } from './EntryProgress';
+import type { EntryEditorProps } from './entryProps';
+import { QUICK_LOG_FORM_SCHEMAS, toProgress, type QuickLog } from './forms';
+import { FormSheet } from './FormSheet';
+import { messages } from './messages';
+import { saveEdit } from './saveEdit';
+import { useFinishActions } from './useFinishActions';
+
+interface QuickLogSheetProps extends EntryEditorProps {
+  /** The session's date. Defaults to the day on which it is saved. */
+  date?: LocalDate;
+  initialMinutes?: number;
+  /** Shown above the fields. */
+  notice?: string;
+  onSaved?: () => void;
+  onClose: () => void;
+}
+
+/** Logs minutes as a session, a page or percent as progress, or both in one edit. */
+export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
+  const { logStore, entry, book, date, initialMinutes, notice, onSaved, onClose } = props;
+  const { acknowledgeProgress } = useFinishActions(props);
+  const pageCount = getPageCount(entry, book);
+  const unit = pageCount === null ? 'percent' : 'page';
+  const { control, handleSubmit, formState } = useForm({
+    resolver: valibotResolver(QUICK_LOG_FORM_SCHEMAS[unit]),
+    defaultValues: { minutes: String(initialMinutes ?? ''), position: '' },
+  });
+
+  const getPagesRead = (page: number | null): number =>
+    page && pageCount ? countPagesRead(entry.currentPage, page, pageCount) : 0;
+  const typedPagesRead = getPagesRead(Number(useWatch({ control, name: 'position' })));
+
+  async function saveQuickLog({ minutes, position }: QuickLog): Promise<void> {
+    const progress = position === null ? undefined : toProgress(unit, position);
+    if (minutes !== null) {
+      const session = {
+        date: date ?? logStore.getToday(),
+        minutes,
+        pagesRead: getPagesRead(position),
+      };
+      await logStore.addSession(entry.id, session, progress);
+    } else if (progress) {
+      await logStore.setProgress(entry.id, progress);
+    }
+  }
+
+  const submitQuickLog = handleSubmit(async (quickLog) => {
+    if (!(await saveEdit(() => saveQuickLog(quickLog)))) return;
+    onClose();
+    onSaved?.();
+    await acknowledgeProgress();
+  });
+  const fieldProps = {
+    control,
+    inputMode: 'numeric',
+    enterKeyHint: 'done',
+    onSubmitEditing: () => formState.isSubmitting || submitQuickLog(),
+  } as const;
+
+  return (
+    <FormSheet
+      title={book.title}
+      submitLabel={messages.saveProgress}
+      isDirty={formState.isDirty}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitQuickLog}
+      onClose={onClose}
+    >
+      {notice ? <Banner tone="accent" message={notice} /> : null}
+      <EntryProgress entry={entry} book={book} />
+      <Row gap="md" align="flex-start">
+        <Column grow>
+          <FormField
+            {...fieldProps}
+            name="minutes"
+            label={messages.minutes}
+            autoFocus={!initialMinutes}
+          />
+        </Column>
+        <Column grow>
+          <FormField
+            {...fieldProps}
+            name="position"
+            label={unit === 'page' ? messages.currentPage : messages.percentRead}
+            placeholder={String(unit === 'page' ? entry.currentPage : getProgressPercent(entry))}
+            hint={typedPagesRead > 0 ? messages.pagesReadCount(typedPagesRead) : undefined}
+            autoFocus={Boolean(initialMinutes)}
+          />
+        </Column>
+      </Row>
+      {date && date !== logStore.getToday() ? (
+        <Text variant="caption" color="muted">
+          {messages.loggedFor(formatLocalDate(date, 'dayMonth'))}
+        </Text>
+      ) : null}
+      {date && !logStore.isDateEligible(date) ? (
+        <Banner message={messages.ineligibleDate} />
+      ) : (
+        <Banner tone="action" icon={Flame} message={messages.countingRule} />
+      )}
+    </FormSheet>
+  );
+}

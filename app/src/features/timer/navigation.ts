@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openTimer(): void {
+  router.navigate('/timer');
+}
