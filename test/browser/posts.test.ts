@@ -56,6 +56,11 @@ test('a post with photos is written, liked, discussed live and deleted', async (
   await expect(getButton(visitor, '1 comment')).toBeVisible();
   await expect(getLike(visitor, '1 like')).toBeChecked();
 
+  await getButton(visitor, 'Comment options').click();
+  await getButton(visitor, 'Delete comment').click();
+  await getButton(visitor, 'Delete').click();
+  await expect(author.getByText('No comments yet')).toBeVisible();
+
   await getButton(author, 'Post options').click();
   await getButton(author, 'Delete post').click();
   await getButton(author, 'Delete').click();
@@ -65,6 +70,8 @@ test('a post with photos is written, liked, discussed live and deleted', async (
   await expect(visitor.getByRole('heading', { name: 'No posts yet' })).toBeVisible();
   await visitor.getByRole('tab', { name: 'Friends' }).click();
   await expect(visitor.getByText('Follow readers from book pages')).toBeVisible();
+  await getButton(visitor, 'Find a book').click();
+  await expect(visitor).toHaveURL(/\/search$/);
 });
 
 test('a draft survives a lost response and a restart, and posts once', async ({

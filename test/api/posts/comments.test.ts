@@ -1,22 +1,22 @@
 import { setCommentHidden } from '@reading-habit/server/posts/commentWrites';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { openTestSocket } from '../../support/testSocket';
-import { createPostScene, listIds, subscribeToPost } from './postFixtures';
+import { createPostFixture, listIds, subscribeToPost } from './postFixtures';
 
 const server = setUpTestServer();
 
 const setHidden = (commentId: string, isHidden: boolean) =>
   server.context.transaction((tx) => setCommentHidden(tx, commentId, isHidden));
 
-async function createCommentScene() {
-  const { author: viewer, viewer: commenter, postId } = await createPostScene(server);
+async function createCommentFixture() {
+  const { author: viewer, viewer: commenter, postId } = await createPostFixture(server);
   const comment = await commenter.api.createComment({ postId, text: 'So did I' });
   const listEvents = await subscribeToPost(server, viewer, postId);
   return { viewer, commenter, postId, comment, commentId: comment.id, listEvents };
 }
 
 test('a new comment is published with its content', async () => {
-  const { commenter, postId, listEvents } = await createCommentScene();
+  const { commenter, postId, listEvents } = await createCommentFixture();
 
   const comment = await commenter.api.createComment({ postId, text: 'Twice' });
 
@@ -24,7 +24,7 @@ test('a new comment is published with its content', async () => {
 });
 
 test('comments page newest first', async () => {
-  const { viewer, postId, commentId } = await createCommentScene();
+  const { viewer, postId, commentId } = await createCommentFixture();
   const newerComment = await viewer.api.createComment({ postId, text: 'Which train?' });
 
   const firstPage = await viewer.api.listComments({ postId, limit: 1 });
@@ -35,7 +35,7 @@ test('comments page newest first', async () => {
 });
 
 test('a comment of 501 characters is refused', async () => {
-  const { viewer, postId } = await createPostScene(server);
+  const { viewer, postId } = await createPostFixture(server);
 
   await expect(viewer.api.createComment({ postId, text: 'a'.repeat(501) })).rejects.toMatchObject({
     code: 'invalid_input',
@@ -43,7 +43,7 @@ test('a comment of 501 characters is refused', async () => {
 });
 
 test('concurrent requests with one idempotency key comment once', async () => {
-  const { viewer, postId } = await createPostScene(server);
+  const { viewer, postId } = await createPostFixture(server);
   const input = { postId, text: 'Once', idempotencyKey: 'key' };
 
   await Promise.all([1, 2, 3, 4].map(() => viewer.api.createComment(input)));
@@ -52,7 +52,7 @@ test('concurrent requests with one idempotency key comment once', async () => {
 });
 
 test('the stored count stays right under racing comments, hiding and deletion', async () => {
-  const { viewer, commenter, postId, commentId } = await createCommentScene();
+  const { viewer, commenter, postId, commentId } = await createCommentFixture();
 
   await Promise.all([
     ...['a', 'b', 'c'].flatMap((text) =>
@@ -74,31 +74,31 @@ test("a guest cannot subscribe to a post's topic", async () => {
 });
 
 describe.each(['hidden', 'deleted'])('a %s comment', (state) => {
-  let scene: Awaited<ReturnType<typeof createCommentScene>>;
+  let fixture: Awaited<ReturnType<typeof createCommentFixture>>;
   beforeAll(async () => {
-    scene = await createCommentScene();
-    const { commenter, commentId } = scene;
+    fixture = await createCommentFixture();
+    const { commenter, commentId } = fixture;
     if (state === 'hidden') await setHidden(commentId, true);
     else await commenter.api.deleteComment({ commentId });
   });
 
   test('is not listed', async () => {
-    expect(listIds(await scene.viewer.api.listComments({ postId: scene.postId }))).toEqual([]);
+    expect(listIds(await fixture.viewer.api.listComments({ postId: fixture.postId }))).toEqual([]);
   });
 
   test('is not counted', async () => {
-    expect((await scene.viewer.api.getPost({ postId: scene.postId })).commentCount).toBe(0);
+    expect((await fixture.viewer.api.getPost({ postId: fixture.postId })).commentCount).toBe(0);
   });
 
   test('is published as removed', async () => {
-    const { commentId, listEvents } = scene;
+    const { commentId, listEvents } = fixture;
 
     expect(await listEvents()).toMatchObject([{ type: 'comment.removed', commentId }]);
   });
 });
 
 test('a hidden comment is marked for its author', async () => {
-  const { commenter, postId, commentId } = await createCommentScene();
+  const { commenter, postId, commentId } = await createCommentFixture();
 
   await setHidden(commentId, true);
 
@@ -106,7 +106,7 @@ test('a hidden comment is marked for its author', async () => {
 });
 
 test('a restored comment is published again', async () => {
-  const { comment, listEvents } = await createCommentScene();
+  const { comment, listEvents } = await createCommentFixture();
   await setHidden(comment.id, true);
 
   await setHidden(comment.id, false);

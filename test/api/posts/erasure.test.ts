@@ -1,14 +1,14 @@
 import { erasePosts } from '@reading-habit/server/posts/erasePosts';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { createPostScene, DRAFT, fetchStatus, NOT_FOUND } from './postFixtures';
+import { createPostFixture, DRAFT, fetchStatus, NOT_FOUND } from './postFixtures';
 
 const DELETED_READER = { id: null, nickname: 'deleted reader', avatarUrl: null };
 
 const server = setUpTestServer();
 
 /** Erases an author who also liked and commented on the viewer's post. */
-async function createErasedScene(mode: 'anonymise' | 'delete') {
-  const { author, viewer, postId, photo } = await createPostScene(server);
+async function createErasedFixture(mode: 'anonymise' | 'delete') {
+  const { author, viewer, postId, photo } = await createPostFixture(server);
   const { id: viewerPostId } = await viewer.api.createPost(DRAFT);
   await author.api.setPostLike({ postId: viewerPostId });
   await author.api.createComment({ postId: viewerPostId, text: 'So did I' });
@@ -18,20 +18,20 @@ async function createErasedScene(mode: 'anonymise' | 'delete') {
 
 describe.each(['anonymise', 'delete'] as const)('mode "%s"', (mode) => {
   test("withdraws the reader's likes", async () => {
-    const { api, viewerPostId } = await createErasedScene(mode);
+    const { api, viewerPostId } = await createErasedFixture(mode);
 
     expect(await api.getPost({ postId: viewerPostId })).toMatchObject({ likeCount: 0 });
   });
 
   test("stops serving the reader's photos", async () => {
-    const { photo } = await createErasedScene(mode);
+    const { photo } = await createErasedFixture(mode);
 
     expect(await fetchStatus(server, photo.url)).toBe(404);
   });
 });
 
 test('an anonymised post stays as "deleted reader", without photos', async () => {
-  const { api, erasedPostId } = await createErasedScene('anonymise');
+  const { api, erasedPostId } = await createErasedFixture('anonymise');
 
   const post = await api.getPost({ postId: erasedPostId });
 
@@ -39,7 +39,7 @@ test('an anonymised post stays as "deleted reader", without photos', async () =>
 });
 
 test('an anonymised comment stays as "deleted reader"', async () => {
-  const { api, viewerPostId } = await createErasedScene('anonymise');
+  const { api, viewerPostId } = await createErasedFixture('anonymise');
 
   const { items } = await api.listComments({ postId: viewerPostId });
 
@@ -47,13 +47,13 @@ test('an anonymised comment stays as "deleted reader"', async () => {
 });
 
 test('mode "delete" removes the posts', async () => {
-  const { api, erasedPostId } = await createErasedScene('delete');
+  const { api, erasedPostId } = await createErasedFixture('delete');
 
   await expect(api.getPost({ postId: erasedPostId })).rejects.toMatchObject(NOT_FOUND);
 });
 
 test('mode "delete" removes the comments from other readers\' posts', async () => {
-  const { api, viewerPostId } = await createErasedScene('delete');
+  const { api, viewerPostId } = await createErasedFixture('delete');
 
   expect(await api.getPost({ postId: viewerPostId })).toMatchObject({ commentCount: 0 });
 });

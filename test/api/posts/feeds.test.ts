@@ -3,7 +3,7 @@ import { createId } from '@reading-habit/server/db/ids';
 import fc from 'fast-check';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import type { TestReader } from '../../support/testServer';
-import { createPostScene, DRAFT, insertFriendship, listIds, NOT_FOUND } from './postFixtures';
+import { createPostFixture, DRAFT, insertFriendship, listIds, NOT_FOUND } from './postFixtures';
 
 const server = setUpTestServer();
 
@@ -19,7 +19,7 @@ async function listWholeFeed(reader: TestReader, feed: FeedName, limit: number) 
 }
 
 test('the Friends feed omits a reader who does not follow back', async () => {
-  const { author } = await createPostScene(server);
+  const { author } = await createPostFixture(server);
   const follower = await server.createReader();
   const follow = { userId: follower.id, followeeId: author.id, createdAt: 0 };
   await server.context.transaction((tx) => tx.db.insertInto('follows').values(follow).execute());
@@ -28,8 +28,8 @@ test('the Friends feed omits a reader who does not follow back', async () => {
 });
 
 test("a book's list holds its own posts alone", async () => {
-  const { viewer, bookId, postId } = await createPostScene(server);
-  await createPostScene(server);
+  const { viewer, bookId, postId } = await createPostFixture(server);
+  await createPostFixture(server);
 
   expect(listIds(await viewer.api.listBookPosts({ bookId }))).toEqual([postId]);
 });

@@ -26,7 +26,7 @@ export function insertFriendship(server: TestServer, userId: string, friendId: s
 }
 
 /** A post with a book and a photo, its author, and a viewer who is the author's friend. */
-export async function createPostScene(server: TestServer) {
+export async function createPostFixture(server: TestServer) {
   const author = await server.createReader();
   const viewer = await server.createReader();
   await insertFriendship(server, author.id, viewer.id);

@@ -1,12 +1,12 @@
 import { insertBook } from '../../support/insertBook';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { createPostScene, DRAFT, listIds, NOT_FOUND, uploadPhoto } from './postFixtures';
+import { createPostFixture, DRAFT, listIds, NOT_FOUND, uploadPhoto } from './postFixtures';
 
 const server = setUpTestServer();
 
 describe('creating a post', () => {
   test('shows others its author, book and photos', async () => {
-    const { author, viewer, postId, bookId, photo } = await createPostScene(server);
+    const { author, viewer, postId, bookId, photo } = await createPostFixture(server);
 
     expect(await viewer.api.getPost({ postId })).toMatchObject({
       ...DRAFT,
@@ -110,7 +110,7 @@ describe('a private book in a post', () => {
 
 describe('a like', () => {
   test('is marked for its reader alone', async () => {
-    const { author, viewer, postId } = await createPostScene(server);
+    const { author, viewer, postId } = await createPostFixture(server);
 
     await viewer.api.setPostLike({ postId, isLiked: true });
 
@@ -119,7 +119,7 @@ describe('a like', () => {
   });
 
   test('is withdrawn once, however often that is requested', async () => {
-    const { viewer, postId } = await createPostScene(server);
+    const { viewer, postId } = await createPostFixture(server);
     await viewer.api.setPostLike({ postId, isLiked: true });
     await viewer.api.setPostLike({ postId, isLiked: false });
 
@@ -129,7 +129,7 @@ describe('a like', () => {
   });
 
   test('counts each reader once under concurrent repeats', async () => {
-    const { viewer, postId } = await createPostScene(server);
+    const { viewer, postId } = await createPostFixture(server);
     const readers = await Promise.all(Array.from({ length: 8 }, () => server.createReader()));
 
     await Promise.all(
@@ -140,7 +140,7 @@ describe('a like', () => {
   });
 
   test('leaves the count equal to the likes after racing withdrawals', async () => {
-    const { postId } = await createPostScene(server);
+    const { postId } = await createPostFixture(server);
     const readers = await Promise.all(Array.from({ length: 8 }, () => server.createReader()));
 
     await Promise.all(

@@ -2,9 +2,15 @@ import { readdir } from 'node:fs/promises';
 import { getPhotoDirectory } from '@reading-habit/production/diskPhotoStore';
 import { setPostHidden } from '@reading-habit/server/posts/postWrites';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { createPostScene, fetchStatus, listIds, NOT_FOUND, subscribeToPost } from './postFixtures';
+import {
+  createPostFixture,
+  fetchStatus,
+  listIds,
+  NOT_FOUND,
+  subscribeToPost,
+} from './postFixtures';
 
-type Scene = Awaited<ReturnType<typeof createPostScene>>;
+type Fixture = Awaited<ReturnType<typeof createPostFixture>>;
 
 const server = setUpTestServer();
 
@@ -17,21 +23,21 @@ const insertBlock = (userId: string, blockedUserId: string) =>
   );
 
 const REMOVALS = {
-  hidden: ({ postId }: Scene) => setHidden(postId, true),
-  deleted: ({ author, postId }: Scene) => author.api.deletePost({ postId }),
-  blocked: ({ author, viewer }: Scene) => insertBlock(author.id, viewer.id),
+  hidden: ({ postId }: Fixture) => setHidden(postId, true),
+  deleted: ({ author, postId }: Fixture) => author.api.deletePost({ postId }),
+  blocked: ({ author, viewer }: Fixture) => insertBlock(author.id, viewer.id),
 };
 
 describe.each(['hidden', 'deleted', 'blocked'] as const)('a %s post', (state) => {
-  let scene: Scene;
+  let fixture: Fixture;
   beforeAll(async () => {
-    scene = await createPostScene(server);
-    await scene.viewer.api.createComment({ postId: scene.postId, text: 'So did I' });
-    await REMOVALS[state](scene);
+    fixture = await createPostFixture(server);
+    await fixture.viewer.api.createComment({ postId: fixture.postId, text: 'So did I' });
+    await REMOVALS[state](fixture);
   });
 
   test('is in no list', async () => {
-    const { viewer, bookId, postId } = scene;
+    const { viewer, bookId, postId } = fixture;
 
     const pages = [
       await viewer.api.listPosts({ feed: 'all' }),
@@ -45,40 +51,40 @@ describe.each(['hidden', 'deleted', 'blocked'] as const)('a %s post', (state) =>
   test.each(['getPost', 'listComments', 'setPostLike'] as const)(
     'is not found by %s',
     async (endpointName) => {
-      const request = scene.viewer.api[endpointName]({ postId: scene.postId });
+      const request = fixture.viewer.api[endpointName]({ postId: fixture.postId });
 
       await expect(request).rejects.toMatchObject(NOT_FOUND);
     },
   );
 
   test('accepts no comment', async () => {
-    const request = scene.viewer.api.createComment({ postId: scene.postId, text: 'Hello?' });
+    const request = fixture.viewer.api.createComment({ postId: fixture.postId, text: 'Hello?' });
 
     await expect(request).rejects.toMatchObject(NOT_FOUND);
   });
 });
 
 test.each(['hidden', 'deleted'] as const)("a %s post's photo stops being served", async (state) => {
-  const scene = await createPostScene(server);
-  expect(await fetchStatus(server, scene.photo.url)).toBe(200);
+  const fixture = await createPostFixture(server);
+  expect(await fetchStatus(server, fixture.photo.url)).toBe(200);
 
-  await REMOVALS[state](scene);
+  await REMOVALS[state](fixture);
 
-  expect(await fetchStatus(server, scene.photo.url)).toBe(404);
-  expect(await fetchStatus(server, scene.photo.smallUrl)).toBe(404);
+  expect(await fetchStatus(server, fixture.photo.url)).toBe(404);
+  expect(await fetchStatus(server, fixture.photo.smallUrl)).toBe(404);
 });
 
 test.each(['hidden', 'deleted'] as const)('a %s post is published as removed', async (state) => {
-  const scene = await createPostScene(server);
-  const listEvents = await subscribeToPost(server, scene.viewer, scene.postId);
+  const fixture = await createPostFixture(server);
+  const listEvents = await subscribeToPost(server, fixture.viewer, fixture.postId);
 
-  await REMOVALS[state](scene);
+  await REMOVALS[state](fixture);
 
-  expect(await listEvents()).toMatchObject([{ type: 'post.removed', postId: scene.postId }]);
+  expect(await listEvents()).toMatchObject([{ type: 'post.removed', postId: fixture.postId }]);
 });
 
 test("a deleted post's comments and photo files are erased", async () => {
-  const { author, viewer, postId, photo } = await createPostScene(server);
+  const { author, viewer, postId, photo } = await createPostFixture(server);
   await viewer.api.createComment({ postId, text: 'So did I' });
 
   await author.api.deletePost({ postId });
@@ -91,7 +97,7 @@ test("a deleted post's comments and photo files are erased", async () => {
 });
 
 test('a hidden post is marked for its author', async () => {
-  const { author, postId } = await createPostScene(server);
+  const { author, postId } = await createPostFixture(server);
 
   await setHidden(postId, true);
 
@@ -99,7 +105,7 @@ test('a hidden post is marked for its author', async () => {
 });
 
 test("an author's comment on their hidden post reaches no socket", async () => {
-  const { author, viewer, postId } = await createPostScene(server);
+  const { author, viewer, postId } = await createPostFixture(server);
   await setHidden(postId, true);
   const listEvents = await subscribeToPost(server, viewer, postId);
 
@@ -109,7 +115,7 @@ test("an author's comment on their hidden post reaches no socket", async () => {
 });
 
 test('a restored post is published, and returns with its photos', async () => {
-  const { viewer, post, postId } = await createPostScene(server);
+  const { viewer, post, postId } = await createPostFixture(server);
   await setHidden(postId, true);
   const listEvents = await subscribeToPost(server, viewer, postId);
 
@@ -120,7 +126,7 @@ test('a restored post is published, and returns with its photos', async () => {
 });
 
 test("a third reader's comment does not reach a socket that the post's author blocked", async () => {
-  const { author, viewer, postId } = await createPostScene(server);
+  const { author, viewer, postId } = await createPostFixture(server);
   const listEvents = await subscribeToPost(server, viewer, postId);
   await insertBlock(author.id, viewer.id);
 
@@ -130,7 +136,7 @@ test("a third reader's comment does not reach a socket that the post's author bl
 });
 
 test("a blocked reader's comment is left out of the blocker's count alone", async () => {
-  const { author, viewer, postId } = await createPostScene(server);
+  const { author, viewer, postId } = await createPostFixture(server);
   const commenter = await server.createReader();
   await commenter.api.createComment({ postId, text: 'Which train?' });
 

@@ -8,7 +8,7 @@ import type { EmptyStateProps } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { AdSlot } from '../ads/AdSlot';
 import { hasAdAfterPost } from '../ads/placement';
-import { openSearch } from '../books/navigation';
+import { openSearch } from '../log/navigation';
 import { messages } from './messages';
 import { openCompose } from './navigation';
 import { PostCard } from './PostCard';

@@ -8,11 +8,11 @@ import { updateCachedPost } from '../postCache';
 
 type CommentPages = InfiniteData<Page<PostComment>>;
 
-function countCachedComments(queryClient: QueryClient, postId: string): number {
+export function listCachedComments(queryClient: QueryClient, postId: string): PostComment[] {
   return queryClient
     .getQueriesData<CommentPages>(createQueryFilter('listComments', { postId }))
     .flatMap(([, data]) => data?.pages ?? [])
-    .reduce((count, page) => count + page.items.length, 0);
+    .flatMap((page) => page.items);
 }
 
 /**
@@ -20,9 +20,9 @@ function countCachedComments(queryClient: QueryClient, postId: string): number {
  * arrives both as a response and as a live event is counted once.
  */
 function editComments(queryClient: QueryClient, postId: string, editCache: () => void): void {
-  const previousCount = countCachedComments(queryClient, postId);
+  const previousCount = listCachedComments(queryClient, postId).length;
   editCache();
-  const delta = countCachedComments(queryClient, postId) - previousCount;
+  const delta = listCachedComments(queryClient, postId).length - previousCount;
   updateCachedPost(queryClient, postId, (post) => ({
     ...post,
     commentCount: post.commentCount + delta,
