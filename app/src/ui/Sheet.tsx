@@ -12,6 +12,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { messages } from './messages';
+import { registerOpenSheet } from './openSheets';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -58,6 +59,7 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
+  useEffect(() => registerOpenSheet(), []);
 
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, ENTER_TIMING)), [progress]);

@@ -3,7 +3,7 @@ import { getRunProgress } from '@reading-habit/core/challenges/rules';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { formatLocalDate } from '../../ui/format';
@@ -46,12 +46,15 @@ export const ActiveRunCard = observer(function ActiveRunCard({
         </Column>
       </Row>
       {!isReachable && (
-        <Banner
-          tone="action"
-          icon={Sunrise}
-          message={formatTodayNeed(challengeStore)}
-          action={{ label: messages.freshStart.action, onPress: onStartFresh }}
-        />
+        <>
+          <Text>{formatTodayNeed(challengeStore)}</Text>
+          <Button
+            variant="quiet"
+            icon={Sunrise}
+            label={messages.freshStart.action}
+            onPress={onStartFresh}
+          />
+        </>
       )}
       <RunCalendar run={run} today={today} />
       {isReachable && (

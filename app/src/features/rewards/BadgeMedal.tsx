@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../ui/theme';
-import { medalColors } from '../../ui/tokens';
+import { medalColors, radius, spacing } from '../../ui/tokens';
 
 const GLYPHS: Record<BadgeCode, LucideIcon> = {
   firstBook: BookOpen,
@@ -35,7 +35,7 @@ export interface BadgeMedalProps {
 /** A badge's picture. It is decorative: `Badge` adds the visible and accessible name. */
 export function BadgeMedal({ code, isLocked, size = 60 }: BadgeMedalProps): ReactElement {
   const { colors } = useTheme();
-  const Glyph = isLocked ? Lock : GLYPHS[code];
+  const Glyph = GLYPHS[code];
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-32 -32 64 64" fill="none">
@@ -55,10 +55,22 @@ export function BadgeMedal({ code, isLocked, size = 60 }: BadgeMedalProps): Reac
       <View style={[StyleSheet.absoluteFill, styles.glyph]}>
         <Glyph size={size * GLYPH_SCALE} color={isLocked ? colors.muted : medalColors.glyph} />
       </View>
+      {isLocked && (
+        <View style={[styles.lock, { backgroundColor: colors.card }]}>
+          <Lock size={14} color={colors.muted} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   glyph: { alignItems: 'center', justifyContent: 'center' },
+  lock: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    padding: spacing.xs,
+    borderRadius: radius.full,
+  },
 });

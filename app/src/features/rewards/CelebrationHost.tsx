@@ -1,35 +1,52 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { playSuccessHaptic } from '../../device/haptics';
 import { useAppServices, useReader } from '../../services/hooks';
+import { isAnySheetOpen } from '../../ui/openSheets';
 import { spacing } from '../../ui/tokens';
 import { CelebrationCard } from './CelebrationCard';
 
+/** Longer than the gap between a sheet and another that replaces it. */
+const START_DELAY_MS = 250;
 const DISPLAY_DURATION_MS = 4000;
 /** Clears a screen's header and a toast. */
 const TOP_OFFSET = 80;
 /** `announceForAccessibility` does nothing in a browser, which needs a live region instead. */
 const LIVE_REGION_MODE = Platform.OS === 'web' ? 'polite' : undefined;
 
-/** Shows each celebration over the current screen and under any sheet. Touches pass through it. */
+/** Shows each celebration over the current screen, once no sheet is open. Touches pass through it. */
 export const CelebrationHost = observer(function CelebrationHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const rewardStore = useReader()?.rewardStore;
   const { isForeground } = useAppServices().connectivity;
-  const celebration = isForeground ? rewardStore?.celebration : null;
+  const [isVisible, setIsVisible] = useState(false);
+  const celebration = rewardStore?.celebration;
+  const shouldStart = Boolean(celebration) && !isVisible && isForeground && !isAnySheetOpen();
 
   useEffect(() => {
-    if (!celebration) return;
-    playSuccessHaptic();
-    const timeout = setTimeout(() => rewardStore?.dismissCelebration(), DISPLAY_DURATION_MS);
+    if (!shouldStart) return;
+    const timeout = setTimeout(() => {
+      playSuccessHaptic();
+      setIsVisible(true);
+    }, START_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [celebration, rewardStore]);
+  }, [shouldStart]);
+
+  // A further award changes `celebration`, which restarts the timeout.
+  useEffect(() => {
+    if (!isVisible) return;
+    const timeout = setTimeout(() => {
+      rewardStore?.dismissCelebration();
+      setIsVisible(false);
+    }, DISPLAY_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isVisible, celebration, rewardStore]);
 
   return (
     <View aria-live={LIVE_REGION_MODE} style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
-      {celebration && <CelebrationCard celebration={celebration} />}
+      {isVisible && celebration && <CelebrationCard celebration={celebration} />}
     </View>
   );
 });

@@ -11,7 +11,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../ui/theme';
 import { medalColors } from '../../ui/tokens';
 
-const SIZE = 160;
+const SIZE = 120;
 const SPARK_COUNT = 18;
 const TIMING = { duration: 1100, easing: Easing.out(Easing.cubic) };
 
