@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { toUtcDate } from '@reading-habit/core/dates';
-import type { EntryChange, PrivateBookChange, SessionChange } from '@reading-habit/core/log/rows';
+import type {
+  EntryChange,
+  NoteChange,
+  PrivateBookChange,
+  SessionChange,
+} from '@reading-habit/core/log/rows';
 import { createPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 
 /** A book of the bundled catalogue that has 300 pages. */
@@ -33,6 +38,19 @@ export function createSessionChange(
     pagesRead: 10,
     createdAt: time,
     updatedAt: time,
+    ...fields,
+  };
+}
+
+/** Returns a new note for `syncLog`. */
+export function createNoteChange(fields: Partial<NoteChange> = {}): NoteChange {
+  return {
+    id: randomUUID(),
+    bookId: LOG_BOOK_ID,
+    type: 'note',
+    text: 'Mind the gap',
+    createdAt: 1,
+    updatedAt: 1,
     ...fields,
   };
 }

@@ -5,6 +5,8 @@ import { createIntegerSchema, timestampSchema } from '../schemas';
 import {
   CHANGE_SCHEMAS,
   entrySchema,
+  goalSchema,
+  noteSchema,
   privateBookSchema,
   ROW_KINDS,
   sessionSchema,
@@ -17,6 +19,8 @@ export const SYNC_LIMITS = {
   maxRequestBytes: 1024 * 1024,
   /** Of all kinds together. */
   maxResponseRows: 1000,
+  /** Lower, because a note can be long. */
+  maxResponseNotes: 200,
 } as const;
 
 /** Admits a malformed row, so that the handler can reject it alone and apply the others. */
@@ -42,6 +46,8 @@ const syncRequestSchema = v.object({
   privateBooks: createChangeListSchema('privateBooks'),
   entries: createChangeListSchema('entries'),
   sessions: createChangeListSchema('sessions'),
+  notes: createChangeListSchema('notes'),
+  goals: createChangeListSchema('goals'),
 });
 export type SyncRequest = v.InferOutput<typeof syncRequestSchema>;
 
@@ -52,6 +58,8 @@ const syncResponseSchema = v.object({
   privateBooks: v.array(privateBookSchema),
   entries: v.array(entrySchema),
   sessions: v.array(sessionSchema),
+  notes: v.array(noteSchema),
+  goals: v.array(goalSchema),
   /** The books of `entries`. */
   books: v.array(bookSummarySchema),
   rejected: v.array(rejectionSchema),

@@ -2,6 +2,15 @@ import * as v from 'valibot';
 import { bookFieldsSchema } from '../books/fields';
 import { MAX_ID_LENGTH } from '../limits';
 import {
+  BOOK_FORMATS,
+  goalBookCountSchema,
+  MAX_AUDIO_MINUTES,
+  NOTE_TYPES,
+  noteTextSchema,
+  ratingSchema,
+  tagsSchema,
+} from '../records/fields';
+import {
   createIntegerSchema,
   createTextSchema,
   idSchema,
@@ -60,6 +69,12 @@ export const entrySchema = v.object({
   pageCount: v.nullable(createIntegerSchema(0, MAX_PAGE_COUNT)),
   startedAt: v.nullable(localDateSchema),
   finishedAt: v.nullable(localDateSchema),
+  /** Private, in half stars. */
+  rating: v.nullable(ratingSchema),
+  tags: tagsSchema,
+  format: v.nullable(v.picklist(BOOK_FORMATS)),
+  audioLengthMinutes: v.nullable(createIntegerSchema(1, MAX_AUDIO_MINUTES)),
+  audioPositionMinutes: createIntegerSchema(0, MAX_AUDIO_MINUTES),
   updatedAt: timestampSchema,
   deleted: v.boolean(),
 });
@@ -78,6 +93,11 @@ export const ENTRY_DEFAULTS = {
   pageCount: null,
   startedAt: null,
   finishedAt: null,
+  rating: null,
+  tags: [] as string[],
+  format: null,
+  audioLengthMinutes: null,
+  audioPositionMinutes: 0,
   deleted: false,
 } satisfies Partial<LogEntry>;
 
@@ -121,19 +141,59 @@ export const SESSION_DEFAULTS = {
   deleted: false,
 } satisfies Partial<ReadingSession>;
 
+/** A private note, quote or long review. It belongs to the book, so every read shows it. */
+export const noteSchema = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  bookId: idSchema,
+  type: v.picklist(NOTE_TYPES),
+  text: noteTextSchema,
+  page: v.nullable(createIntegerSchema(1, MAX_PAGE_COUNT)),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  deleted: v.boolean(),
+});
+export type Note = v.InferOutput<typeof noteSchema>;
+
+export const noteChangeSchema = v.partial(noteSchema, ['page', 'deleted']);
+export type NoteChange = v.InferOutput<typeof noteChangeSchema>;
+
+export const NOTE_DEFAULTS = { page: null, deleted: false } satisfies Partial<Note>;
+
+/** The number of books to finish in one year. */
+export const goalSchema = v.object({
+  /** The year, so that two offline devices create the same row. */
+  id: v.pipe(v.string(), v.regex(/^\d{4}$/, 'Expected a year of four digits')),
+  bookCount: goalBookCountSchema,
+  updatedAt: timestampSchema,
+  deleted: v.boolean(),
+});
+export type Goal = v.InferOutput<typeof goalSchema>;
+
+export const goalChangeSchema = v.partial(goalSchema, ['deleted']);
+
 /** Every kind of synced row, by its field name in a sync request and response. */
 export interface RowByKind {
   privateBooks: PrivateBook;
   entries: LogEntry;
   sessions: ReadingSession;
+  notes: Note;
+  goals: Goal;
 }
 export type RowKind = keyof RowByKind;
 
 /** In the order in which rows are sent and applied: each kind after those that it refers to. */
-export const ROW_KINDS = ['privateBooks', 'entries', 'sessions'] as const satisfies RowKind[];
+export const ROW_KINDS = [
+  'privateBooks',
+  'entries',
+  'sessions',
+  'notes',
+  'goals',
+] as const satisfies RowKind[];
 
 export const CHANGE_SCHEMAS = {
   privateBooks: privateBookChangeSchema,
   entries: entryChangeSchema,
   sessions: sessionChangeSchema,
+  notes: noteChangeSchema,
+  goals: goalChangeSchema,
 } satisfies Record<RowKind, v.GenericSchema>;

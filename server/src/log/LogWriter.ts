@@ -1,11 +1,18 @@
 import { ApiError } from '@reading-habit/core/errors';
-import type { LogEntry, PrivateBook, ReadingSession } from '@reading-habit/core/log/rows';
+import type {
+  Goal,
+  LogEntry,
+  Note,
+  PrivateBook,
+  ReadingSession,
+} from '@reading-habit/core/log/rows';
 import { getCountedPercent } from '@reading-habit/core/log/rules';
 import { MAX_PRIVATE_BOOKS_PER_READER } from '@reading-habit/core/privateBooks/rules';
 import type { UserRow } from '../accounts/tables';
 import { createInvalidTokenError } from '../auth/sessions';
 import { prepareQuery } from '../db/preparedQuery';
 import { countPrivateBooks, upsertPrivateBooks } from '../privateBooks/queries';
+import { upsertGoal, upsertNote } from '../records/queries';
 import type { Transaction } from '../transaction';
 import {
   incrementReadingStats,
@@ -113,6 +120,7 @@ export class LogWriter {
     this.currentEntries.set(entry.bookId, [...otherEntries, entry]);
     await upsertEntry(this.tx.db, {
       ...entry,
+      tags: JSON.stringify(entry.deleted ? [] : entry.tags),
       deleted: Number(entry.deleted),
       userId: this.owner.id,
       version: await this.allocateVersion(),
@@ -125,6 +133,25 @@ export class LogWriter {
       note: session.deleted ? null : session.note || null,
       isEligible: Number(session.isEligible),
       deleted: Number(session.deleted),
+      userId: this.owner.id,
+      version: await this.allocateVersion(),
+    });
+  }
+
+  async writeNote(note: Note): Promise<void> {
+    await upsertNote(this.tx.db, {
+      ...note,
+      text: note.deleted ? '' : note.text,
+      deleted: Number(note.deleted),
+      userId: this.owner.id,
+      version: await this.allocateVersion(),
+    });
+  }
+
+  async writeGoal(goal: Goal): Promise<void> {
+    await upsertGoal(this.tx.db, {
+      ...goal,
+      deleted: Number(goal.deleted),
       userId: this.owner.id,
       version: await this.allocateVersion(),
     });

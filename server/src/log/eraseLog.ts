@@ -5,7 +5,9 @@ import { ENTRY_COLUMNS, toEntry } from './queries';
 
 /** Deletes an account's log and subtracts it from the books' statistics. Idempotent. */
 export async function eraseLog(tx: Transaction, userId: string): Promise<void> {
-  await tx.db.deleteFrom('readingSessions').where('userId', '=', userId).execute();
+  for (const table of ['readingSessions', 'logNotes', 'readingGoals'] as const) {
+    await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
+  }
   const rows = await tx.db
     .deleteFrom('logEntries')
     .where('userId', '=', userId)

@@ -12,6 +12,7 @@ import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Handlers } from '../http/handler';
 import { applyPrivateBook } from '../privateBooks/writes';
+import { applyGoal, applyNote } from '../records/writes';
 import type { Transaction } from '../transaction';
 import { applyEntry } from './applyEntry';
 import { applySession } from './applySession';
@@ -27,6 +28,8 @@ const ROW_APPLIERS: Record<RowKind, (push: Push, row: unknown) => Promise<void>>
   privateBooks: applyPrivateBook,
   entries: applyEntry,
   sessions: applySession,
+  notes: applyNote,
+  goals: applyGoal,
 };
 
 const identifiedRowSchema = v.object({ id: v.pipe(v.string(), v.maxLength(MAX_ROW_ID_LENGTH)) });
@@ -70,7 +73,7 @@ async function pushAndPull(
   const push: Push = {
     writer,
     cursor,
-    applied: { privateBooks: [], entries: [], sessions: [] },
+    applied: { privateBooks: [], entries: [], sessions: [], notes: [], goals: [] },
     inferredStartIds: new Map(),
   };
   const rejected = await applyRows(push, request);

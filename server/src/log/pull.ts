@@ -1,8 +1,10 @@
 import { SYNC_LIMITS, type SyncResponse } from '@reading-habit/core/log/contract';
+import { sql, type RawBuilder } from 'kysely';
 import { BOOK_SUMMARY_COLUMNS, toBookSummary } from '../books/queries';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import { PRIVATE_BOOK_COLUMNS, toPrivateBook } from '../privateBooks/queries';
+import { GOAL_COLUMNS, NOTE_COLUMNS, toGoal, toNote } from '../records/queries';
 import { ENTRY_COLUMNS, SESSION_COLUMNS, toEntry, toSession } from './queries';
 
 /** A user's rows with `cursor < version <= lastVersion`. */
@@ -16,15 +18,18 @@ export type LogPage = Omit<SyncResponse, 'serverTime' | 'rejected'>;
 
 // One row more than a page shows whether another page follows.
 const QUERY_LIMIT = SYNC_LIMITS.maxResponseRows + 1;
+const NOTE_QUERY_LIMIT = SYNC_LIMITS.maxResponseNotes + 1;
+
+function isInRange({ userId, cursor, lastVersion }: VersionRange): RawBuilder<boolean> {
+  return sql`"userId" = ${userId} and "version" > ${cursor} and "version" <= ${lastVersion}`;
+}
 
 const selectPrivateBooks = prepareQuery((db, range: VersionRange) =>
   db
     .selectFrom('privateBooks')
     .innerJoin('books', 'books.id', 'privateBooks.bookId')
     .select([...PRIVATE_BOOK_COLUMNS, 'version'])
-    .where('userId', '=', range.userId)
-    .where('version', '>', range.cursor)
-    .where('version', '<=', range.lastVersion)
+    .where(isInRange(range))
     .orderBy('version')
     .limit((eb) => eb.lit(QUERY_LIMIT)),
 );
@@ -33,9 +38,7 @@ const selectEntries = prepareQuery((db, range: VersionRange) =>
   db
     .selectFrom('logEntries')
     .select([...ENTRY_COLUMNS, 'version'])
-    .where('userId', '=', range.userId)
-    .where('version', '>', range.cursor)
-    .where('version', '<=', range.lastVersion)
+    .where(isInRange(range))
     .orderBy('version')
     .limit((eb) => eb.lit(QUERY_LIMIT)),
 );
@@ -44,9 +47,25 @@ const selectSessions = prepareQuery((db, range: VersionRange) =>
   db
     .selectFrom('readingSessions')
     .select([...SESSION_COLUMNS, 'version'])
-    .where('userId', '=', range.userId)
-    .where('version', '>', range.cursor)
-    .where('version', '<=', range.lastVersion)
+    .where(isInRange(range))
+    .orderBy('version')
+    .limit((eb) => eb.lit(QUERY_LIMIT)),
+);
+
+const selectNotes = prepareQuery((db, range: VersionRange) =>
+  db
+    .selectFrom('logNotes')
+    .select([...NOTE_COLUMNS, 'version'])
+    .where(isInRange(range))
+    .orderBy('version')
+    .limit((eb) => eb.lit(NOTE_QUERY_LIMIT)),
+);
+
+const selectGoals = prepareQuery((db, range: VersionRange) =>
+  db
+    .selectFrom('readingGoals')
+    .select([...GOAL_COLUMNS, 'version'])
+    .where(isInRange(range))
     .orderBy('version')
     .limit((eb) => eb.lit(QUERY_LIMIT)),
 );
@@ -77,18 +96,25 @@ export async function pullPage(db: Db, range: VersionRange): Promise<LogPage> {
       privateBooks: [],
       entries: [],
       sessions: [],
+      notes: [],
+      goals: [],
       books: [],
     };
   }
   const privateBookRows = await selectPrivateBooks(db, range);
   const entryRows = await selectEntries(db, range);
   const sessionRows = await selectSessions(db, range);
+  const noteRows = await selectNotes(db, range);
+  const goalRows = await selectGoals(db, range);
 
-  const versions = [...privateBookRows, ...entryRows, ...sessionRows]
+  const versions = [...privateBookRows, ...entryRows, ...sessionRows, ...noteRows, ...goalRows]
     .map((row) => row.version)
     .sort((a, b) => a - b);
-  const nextPageVersion = versions[SYNC_LIMITS.maxResponseRows];
-  const hasMore = nextPageVersion !== undefined;
+  const nextPageVersion = Math.min(
+    versions[SYNC_LIMITS.maxResponseRows] ?? Infinity,
+    noteRows[SYNC_LIMITS.maxResponseNotes]?.version ?? Infinity,
+  );
+  const hasMore = nextPageVersion !== Infinity;
   const lastVersion = hasMore ? nextPageVersion - 1 : range.lastVersion;
   const slicePage = <Row extends { version: number }>(rows: Row[]): Omit<Row, 'version'>[] =>
     rows.filter((row) => row.version <= lastVersion).map(({ version, ...fields }) => fields);
@@ -101,6 +127,8 @@ export async function pullPage(db: Db, range: VersionRange): Promise<LogPage> {
     privateBooks: slicePage(privateBookRows).map(toPrivateBook),
     entries,
     sessions: slicePage(sessionRows).map(toSession),
+    notes: slicePage(noteRows).map(toNote),
+    goals: slicePage(goalRows).map(toGoal),
     books: bookRows.map(toBookSummary),
   };
 }

@@ -12,7 +12,7 @@ export const ENTRY_COLUMNS = Object.keys(entrySchema.entries) as (keyof LogEntry
 export const SESSION_COLUMNS = Object.keys(sessionSchema.entries) as (keyof ReadingSession)[];
 
 export function toEntry(row: Pick<LogTables['logEntries'], keyof LogEntry>): LogEntry {
-  return { ...row, deleted: row.deleted === 1 };
+  return { ...row, tags: JSON.parse(row.tags) as string[], deleted: row.deleted === 1 };
 }
 
 export function toSession(
@@ -21,7 +21,7 @@ export function toSession(
   return { ...row, isEligible: row.isEligible === 1, deleted: row.deleted === 1 };
 }
 
-function pickColumns<Row, Column extends keyof Row>(
+export function pickColumns<Row, Column extends keyof Row>(
   row: Row,
   columns: Column[],
 ): Pick<Row, Column> {
@@ -29,7 +29,7 @@ function pickColumns<Row, Column extends keyof Row>(
 }
 
 // SQLite rewrites the index entry of every assigned column, even when its value is unchanged.
-const isMutableColumn = (column: string): boolean => column !== 'id' && column !== 'bookId';
+export const isMutableColumn = (column: string): boolean => column !== 'id' && column !== 'bookId';
 
 export const upsertEntry = prepareQuery((db, row: LogTables['logEntries']) =>
   db

@@ -1,4 +1,4 @@
-import type { LogEntry, ReadingSession } from '@reading-habit/core/log/rows';
+import type { Goal, LogEntry, Note, ReadingSession } from '@reading-habit/core/log/rows';
 
 /** A synced row as a table stores it: with its owner and version, and booleans as 0 or 1. */
 type StoredRow<Row> = { [Field in keyof Row]: Row[Field] extends boolean ? number : Row[Field] } & {
@@ -10,8 +10,11 @@ type StoredRow<Row> = { [Field in keyof Row]: Row[Field] extends boolean ? numbe
 export interface LogTables {
   /** The sync state of a private book. Its fields are in `books`, which other tables refer to. */
   privateBooks: StoredRow<{ bookId: string; updatedAt: number; deleted: boolean }>;
-  logEntries: StoredRow<LogEntry>;
+  /** `tags` is a JSON array. */
+  logEntries: StoredRow<Omit<LogEntry, 'tags'> & { tags: string }>;
   readingSessions: StoredRow<ReadingSession>;
+  logNotes: StoredRow<Note>;
+  readingGoals: StoredRow<Goal>;
   /** Running totals of `getCountedPercent` over a book's readers. */
   bookReadingStats: { bookId: string; readerCount: number; percentSum: number };
 }

@@ -1,16 +1,12 @@
 import type { LogStore } from '@reading-habit/app/src/features/log/LogStore';
-import type { RevisionedRecord } from '@reading-habit/app/src/features/log/sync/RevisionedRecords';
-import type { RecordStorage } from '@reading-habit/app/src/services/device';
 import type { BookSummary } from '@reading-habit/core/books/contract';
 import { BOOK_FIELD_DEFAULTS } from '@reading-habit/core/books/fields';
 import { HOUR_MS } from '@reading-habit/core/dates';
-import type { SyncResponse } from '@reading-habit/core/log/contract';
 import {
   ENTRY_STATUSES,
   type LogEntry,
-  type PrivateBook,
+  type Note,
   type ReadingSession,
-  type SyncedRow,
 } from '@reading-habit/core/log/rows';
 import { getCountedPercent, isFinishedRead } from '@reading-habit/core/log/rules';
 import { getVisibleBook } from '@reading-habit/server/books/queries';
@@ -18,9 +14,16 @@ import { eraseLog } from '@reading-habit/server/log/eraseLog';
 import { getReadingStats } from '@reading-habit/server/log/queries';
 import fc from 'fast-check';
 import { LOG_BOOK_ID } from '../../support/logRows';
-import { createMemoryStorage } from '../../support/memoryStorage';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import type { TestReader } from '../../support/testServer';
+import {
+  assertDeviceMatchesServer,
+  assertFinishedReadsSurvive,
+  assertNewestEditsSurvive,
+  assertSessionsSurvive,
+  createRecordingStorage,
+  type EditHistory,
+} from './convergenceInvariants';
 import { SimulatedDevice } from './simulatedDevice';
 
 const SEED = 20270310;
@@ -38,17 +41,21 @@ interface Step {
   privateBook?: BookSummary;
   entry?: LogEntry;
   session?: ReadingSession;
+  note?: Note;
   value: number;
 }
 
-/** An app that predates `pageCount` and `startId` rewrites an entry, which must keep both. */
+/** An app that predates some fields rewrites an entry, which must keep them. */
 async function rewriteFromOlderApp({ reader, value }: Step) {
   const { cursor, entries } = await reader.api.syncLog({ cursor: 0 });
   const entry = entries[value % entries.length];
   if (!entry || !isFinishedRead(entry)) return;
-  const { pageCount, startId, ...knownFields } = { ...entry, updatedAt: entry.updatedAt + 1 };
+  const { pageCount, startId, rating, tags, ...knownFields } = {
+    ...entry,
+    updatedAt: entry.updatedAt + 1,
+  };
   const response = await reader.api.syncLog({ cursor, entries: [knownFields] });
-  expect(response.entries).toEqual([{ ...knownFields, pageCount, startId }]);
+  expect(response.entries).toEqual([{ ...knownFields, pageCount, startId, rating, tags }]);
 }
 
 const ACTIONS = {
@@ -70,6 +77,21 @@ const ACTIONS = {
   updateSession: ({ store, session, value }) =>
     session && store.updateSession(session.id, { minutes: value }),
   deleteSession: ({ store, session }) => session && store.deleteSession(session.id),
+  setRatingAndTags: ({ store, entry, value }) =>
+    entry &&
+    store.updateEntry(entry.id, () => ({ rating: ((value % 10) + 1) / 2, tags: [`Tag ${value}`] })),
+  addNote: ({ store, entry, value }) =>
+    entry &&
+    store.recordEditor.addNote(entry.bookId, {
+      type: 'quote',
+      text: `Quote ${value}`,
+      page: value,
+    }),
+  updateNote: ({ store, note, value }) =>
+    note &&
+    store.recordEditor.updateNote(note, { type: 'note', text: `Note ${value}`, page: null }),
+  deleteNote: ({ store, note }) => note && store.recordEditor.deleteNote(note),
+  setGoal: ({ store, value }) => store.recordEditor.setGoal(2026 + (value % 2), value % 5 || null),
   addPrivateBook: ({ store, value }) =>
     store.privateBookEditor.saveBook({ ...BOOK_FIELD_DEFAULTS, title: `Book ${value}` }),
   renamePrivateBook: ({ store, privateBook, value }) =>
@@ -118,95 +140,19 @@ const EXAMPLE_SCHEDULES = [
   ],
 ];
 
-/** Every version of a row that any device has queued. */
-interface EditHistory {
-  privateBooks: PrivateBook[];
-  entries: LogEntry[];
-  sessions: ReadingSession[];
-}
-
-function createRecordingStorage(history: EditHistory): RecordStorage {
-  const storage = createMemoryStorage();
-  return {
-    ...storage,
-    writeRecords(changes) {
-      for (const { collection, value } of changes.filter((change) => change.value)) {
-        if (collection === 'log.privateBooks.pending')
-          history.privateBooks.push((value as RevisionedRecord<PrivateBook>).value);
-        if (collection === 'log.entries.pending')
-          history.entries.push((value as RevisionedRecord<LogEntry>).value);
-        if (collection === 'log.sessions.pending')
-          history.sessions.push((value as RevisionedRecord<ReadingSession>).value);
-      }
-      return storage.writeRecords(changes);
-    },
-  };
-}
-
-/** Several rows tie when devices with slow clocks edit the same version. */
-function listNewest<Row extends SyncedRow>(rows: Row[]) {
-  const newestStamp = Math.max(...rows.map((row) => row.updatedAt));
-  return rows.filter((row) => row.updatedAt === newestStamp);
-}
-
-const sortById = <Row extends { id: string }>(rows: Row[]) =>
-  [...rows].sort((a, b) => a.id.localeCompare(b.id));
-
-function assertDeviceMatchesServer({ store }: SimulatedDevice, stored: SyncResponse) {
-  const entries = stored.entries.filter((entry) => !entry.deleted);
-  const sessions = stored.sessions.filter(
-    ({ deleted, entryId }) => !deleted && entries.some(({ id }) => id === entryId),
-  );
-  const privateBooks = stored.privateBooks
-    .filter((book) => !book.deleted)
-    .map(({ id, title }) => ({ id, title }));
-  expect([store.pendingCount, store.rejectedCount]).toEqual([0, 0]);
-  expect(sortById(store.privateBooks)).toMatchObject(sortById(privateBooks));
-  for (const { bookId } of entries) {
-    expect(store.getBook(bookId)).toEqual(stored.books.find(({ id }) => id === bookId));
-  }
-  expect(sortById(store.entries)).toEqual(sortById(entries));
-  expect(sortById(store.sessions)).toEqual(sortById(sessions));
-}
-
-function assertPrivateBooksSurvive(history: EditHistory, stored: SyncResponse) {
-  const expectedIds = [...new Set(history.privateBooks.map(({ id }) => id))].sort();
-  expect(stored.privateBooks.map(({ id }) => id).sort()).toEqual(expectedIds);
-  for (const book of stored.privateBooks) {
-    expect(listNewest(history.privateBooks.filter(({ id }) => id === book.id))).toContainEqual(
-      book,
-    );
-  }
-}
-
-function assertSessionsSurvive(history: EditHistory, stored: SyncResponse) {
-  const expectedIds = [...new Set(history.sessions.map(({ id }) => id))].sort();
-  expect(stored.sessions.map(({ id }) => id).sort()).toEqual(expectedIds);
-  for (const { id, minutes, note, deleted, startId, entryId } of stored.sessions) {
-    const newestEdits = listNewest(history.sessions.filter((edit) => edit.id === id));
-    expect(newestEdits).toContainEqual(expect.objectContaining({ minutes, note, deleted }));
-    const ownRead = stored.entries.find((entry) => entry.startId === startId);
-    if (ownRead && !deleted) expect(entryId).toBe(ownRead.id);
-  }
-}
-
-function assertFinishedReadsSurvive(history: EditHistory, stored: SyncResponse) {
-  for (const startId of new Set(history.entries.map((edit) => edit.startId))) {
-    const isSameRead = (entry: LogEntry) => entry.startId === startId;
-    if (!listNewest(history.entries.filter(isSameRead)).every(isFinishedRead)) continue;
-    expect(stored.entries.filter(isSameRead)).toMatchObject([
-      { status: 'finished', deleted: false },
-    ]);
-  }
-}
-
 test(
-  'devices converge, and no private book, session or finished read is lost or doubled',
+  'devices converge, and no row or finished read is lost or doubled',
   async () => {
     const book = await getVisibleBook(server.context.db, LOG_BOOK_ID, null);
     const property = fc.asyncProperty(scheduleArbitrary, async (schedule) => {
       const reader = await server.createReader();
-      const history: EditHistory = { privateBooks: [], entries: [], sessions: [] };
+      const history: EditHistory = {
+        privateBooks: [],
+        entries: [],
+        sessions: [],
+        notes: [],
+        goals: [],
+      };
       // A phone, and two tabs of one browser.
       const browserStorage = createRecordingStorage(history);
       const storages = [createRecordingStorage(history), browserStorage, browserStorage];
@@ -221,6 +167,7 @@ test(
           const entry = store.entries[value % store.entries.length];
           const session = store.sessions[value % store.sessions.length];
           const privateBook = store.privateBooks[value % store.privateBooks.length];
+          const notes = store.entries.flatMap(({ bookId }) => store.listNotes(bookId));
           await ACTIONS[action]({
             reader,
             device,
@@ -229,13 +176,16 @@ test(
             privateBook,
             entry,
             session,
+            note: notes[value % notes.length],
             value,
           });
         }
         for (const device of [...devices, ...devices]) await device.syncUntilIdle();
         const stored = await reader.api.syncLog({ cursor: 0 });
 
-        assertPrivateBooksSurvive(history, stored);
+        for (const kind of ['privateBooks', 'notes', 'goals'] as const) {
+          assertNewestEditsSurvive(history[kind], stored[kind]);
+        }
         assertSessionsSurvive(history, stored);
         assertFinishedReadsSurvive(history, stored);
         for (const device of devices) {

@@ -27,6 +27,7 @@ import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import type { StoreDependencies } from '../../services/readerServices';
 import { PrivateBookEditor } from '../privateBooks/PrivateBookEditor';
+import { RecordEditor } from '../records/RecordEditor';
 import { LogView } from './LogView';
 import { LogReplica } from './sync/LogReplica';
 import type { Mutation } from './sync/RevisionedRecords';
@@ -47,6 +48,7 @@ type UnstampedEntry = Omit<LogEntry, 'updatedAt'>;
  */
 export class LogStore extends LogView {
   readonly privateBookEditor: PrivateBookEditor;
+  readonly recordEditor: RecordEditor;
   private readonly scheduler: SyncScheduler;
 
   private constructor(
@@ -57,6 +59,7 @@ export class LogStore extends LogView {
     super(replica);
     this.scheduler = new SyncScheduler(replica, dependencies);
     this.privateBookEditor = new PrivateBookEditor(replica, this.scheduler, account.id);
+    this.recordEditor = new RecordEditor(replica, (prepare) => this.commitEdit(prepare));
     void this.syncNow();
   }
 
@@ -136,12 +139,17 @@ export class LogStore extends LogView {
     });
   }
 
-  /** Deletes the entry together with its sessions. */
+  /** Deletes the entry with its sessions and, if it is the book's only read, the book's notes. */
   removeEntry(entryId: string): Promise<void> {
-    return this.commitEdit(() => [
-      ...this.prepareEntry({ ...this.requireEntry(entryId), deleted: true }),
-      ...this.listSessions(entryId).flatMap((session) => this.prepareSessionDeletion(session)),
-    ]);
+    return this.commitEdit(() => {
+      const entry = this.requireEntry(entryId);
+      const notes = this.listReads(entry.bookId).length === 1 ? this.listNotes(entry.bookId) : [];
+      return [
+        ...this.prepareEntry({ ...entry, tags: [], deleted: true }),
+        ...this.listSessions(entryId).flatMap((session) => this.prepareSessionDeletion(session)),
+        ...notes.flatMap((note) => this.recordEditor.prepareNoteDeletion(note)),
+      ];
+    });
   }
 
   /** Saves the session and, if given, the entry's new `progress` atomically. Returns its id. */
@@ -220,6 +228,9 @@ export class LogStore extends LogView {
   }
 
   private createEntry(bookId: string): UnstampedEntry {
+    // A re-read is most likely of the same copy.
+    const { pageCount, format, audioLengthMinutes, tags } =
+      this.getLatestEntry(bookId) ?? ENTRY_DEFAULTS;
     return {
       ...ENTRY_DEFAULTS,
       id: getNextEntryId(bookId, this.replica.tables.entries.listByParent(bookId)),
@@ -228,8 +239,10 @@ export class LogStore extends LogView {
       status: 'want',
       currentPage: 0,
       percent: 0,
-      // A re-read is most likely of the same copy.
-      pageCount: this.getLatestEntry(bookId)?.pageCount ?? null,
+      pageCount,
+      format,
+      audioLengthMinutes,
+      tags,
     };
   }
 

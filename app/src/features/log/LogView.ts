@@ -3,6 +3,7 @@ import {
   ROW_KINDS,
   type EntryStatus,
   type LogEntry,
+  type Note,
   type PrivateBook,
   type ReadingSession,
   type RowByKind,
@@ -124,6 +125,20 @@ export class LogView {
       .listByParent(entryId)
       .filter((session) => !session.deleted)
       .sort((a, b) => compareDatesDescending(a.date, b.date) || b.createdAt - a.createdAt);
+  }
+
+  /** Newest first. */
+  listNotes(bookId: string): Note[] {
+    return this.replica.tables.notes
+      .listByParent(bookId)
+      .filter((note) => !note.deleted)
+      .sort((a, b) => b.createdAt - a.createdAt);
+  }
+
+  /** The number of books to finish in `year`, or null without a goal. */
+  getGoal(year: number): number | null {
+    const [goal] = this.replica.tables.goals.listByParent(String(year));
+    return goal && !goal.deleted ? goal.bookCount : null;
   }
 
   listRejectedRows<Kind extends RowKind>(kind: Kind): RejectedRow<RowByKind[Kind]>[] {

@@ -31,6 +31,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('pageCount', 'integer')
     .addColumn('startedAt', 'text')
     .addColumn('finishedAt', 'text')
+    .addColumn('rating', 'double precision')
+    .addColumn('tags', 'text', (column) => column.notNull().defaultTo('[]'))
+    .addColumn('format', 'text')
+    .addColumn('audioLengthMinutes', 'integer')
+    .addColumn('audioPositionMinutes', 'integer', zeroByDefault)
     .addColumn('updatedAt', 'bigint', notNull)
     .addColumn('deleted', 'integer', zeroByDefault)
     .addColumn('version', 'bigint', notNull)
@@ -68,6 +73,42 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createIndex('readingSessionsByVersion')
     .on('readingSessions')
+    .columns(['userId', 'version'])
+    .execute();
+
+  await db.schema
+    .createTable('logNotes')
+    .addColumn('userId', 'text', referenceParent('users.id'))
+    .addColumn('id', 'text', notNull)
+    .addColumn('bookId', 'text', notNull)
+    .addColumn('type', 'text', notNull)
+    .addColumn('text', 'text', notNull)
+    .addColumn('page', 'integer')
+    .addColumn('createdAt', 'bigint', notNull)
+    .addColumn('updatedAt', 'bigint', notNull)
+    .addColumn('deleted', 'integer', zeroByDefault)
+    .addColumn('version', 'bigint', notNull)
+    .addPrimaryKeyConstraint('logNotesKey', ['userId', 'id'])
+    .execute();
+  await db.schema
+    .createIndex('logNotesByVersion')
+    .on('logNotes')
+    .columns(['userId', 'version'])
+    .execute();
+
+  await db.schema
+    .createTable('readingGoals')
+    .addColumn('userId', 'text', referenceParent('users.id'))
+    .addColumn('id', 'text', notNull)
+    .addColumn('bookCount', 'integer', notNull)
+    .addColumn('updatedAt', 'bigint', notNull)
+    .addColumn('deleted', 'integer', zeroByDefault)
+    .addColumn('version', 'bigint', notNull)
+    .addPrimaryKeyConstraint('readingGoalsKey', ['userId', 'id'])
+    .execute();
+  await db.schema
+    .createIndex('readingGoalsByVersion')
+    .on('readingGoals')
     .columns(['userId', 'version'])
     .execute();
 

@@ -29,6 +29,8 @@ export class LogReplica {
     privateBooks: new SyncedTable('privateBooks', (book) => book.id),
     entries: new SyncedTable('entries', (entry) => entry.bookId),
     sessions: new SyncedTable('sessions', (session) => session.entryId),
+    notes: new SyncedTable('notes', (note) => note.bookId),
+    goals: new SyncedTable('goals', (goal) => goal.id),
   };
   readonly books = createShallowMap<BookSummary>();
   checkpoint: Checkpoint = { cursor: 0, clockOffsetMs: 0, hasMore: true };

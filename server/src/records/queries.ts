@@ -1,0 +1,58 @@
+import { goalSchema, noteSchema, type Goal, type Note } from '@reading-habit/core/log/rows';
+import { prepareQuery } from '../db/preparedQuery';
+import { isMutableColumn, pickColumns } from '../log/queries';
+import type { LogTables } from '../log/tables';
+
+export const NOTE_COLUMNS = Object.keys(noteSchema.entries) as (keyof Note)[];
+export const GOAL_COLUMNS = Object.keys(goalSchema.entries) as (keyof Goal)[];
+
+interface RowKey {
+  userId: string;
+  id: string;
+}
+
+export function toNote(row: Pick<LogTables['logNotes'], keyof Note>): Note {
+  return { ...row, deleted: row.deleted === 1 };
+}
+
+export function toGoal(row: Pick<LogTables['readingGoals'], keyof Goal>): Goal {
+  return { ...row, deleted: row.deleted === 1 };
+}
+
+export const selectNote = prepareQuery((db, key: RowKey) =>
+  db
+    .selectFrom('logNotes')
+    .select(NOTE_COLUMNS)
+    .where('userId', '=', key.userId)
+    .where('id', '=', key.id),
+);
+
+export const selectGoal = prepareQuery((db, key: RowKey) =>
+  db
+    .selectFrom('readingGoals')
+    .select(GOAL_COLUMNS)
+    .where('userId', '=', key.userId)
+    .where('id', '=', key.id),
+);
+
+export const upsertNote = prepareQuery((db, row: LogTables['logNotes']) =>
+  db
+    .insertInto('logNotes')
+    .values(pickColumns(row, [...NOTE_COLUMNS, 'userId', 'version']))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'id'])
+        .doUpdateSet(pickColumns(row, [...NOTE_COLUMNS.filter(isMutableColumn), 'version'])),
+    ),
+);
+
+export const upsertGoal = prepareQuery((db, row: LogTables['readingGoals']) =>
+  db
+    .insertInto('readingGoals')
+    .values(pickColumns(row, [...GOAL_COLUMNS, 'userId', 'version']))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'id'])
+        .doUpdateSet(pickColumns(row, [...GOAL_COLUMNS.filter(isMutableColumn), 'version'])),
+    ),
+);
