@@ -7,3 +7,8 @@ export async function requestCameraPermission(): Promise<boolean> {
   const { granted } = await Camera.requestCameraPermissionsAsync();
   return granted;
 }
+
+/** Never prompts. */
+export function getCameraPermission(): Promise<{ granted: boolean; canAskAgain: boolean }> {
+  return Camera.getCameraPermissionsAsync();
+}

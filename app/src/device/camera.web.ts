@@ -4,3 +4,7 @@ export const IS_CAMERA_SUPPORTED: boolean = false;
 export async function requestCameraPermission(): Promise<boolean> {
   return false;
 }
+
+export async function getCameraPermission(): Promise<{ granted: boolean; canAskAgain: boolean }> {
+  return { granted: false, canAskAgain: false };
+}

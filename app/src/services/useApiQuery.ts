@@ -1,9 +1,10 @@
-import { callEndpoint, type ApiInput, type ApiOutput } from '@reading-habit/core/client';
+import type { ApiInput, ApiOutput } from '@reading-habit/core/client';
 import type { EndpointName } from '@reading-habit/core/contract';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useBackend } from './hooks';
 import { keepGuestData } from './placeholderData';
 import type { ApiQueryKey } from './queryKeys';
+import { useCallEndpoint } from './useCallEndpoint';
 
 export interface ApiQueryOptions {
   enabled?: boolean;
@@ -18,11 +19,12 @@ export function useApiQuery<Name extends EndpointName>(
   input: ApiInput<Name>,
   { enabled, persist, keepPrevious }: ApiQueryOptions = {},
 ): UseQueryResult<ApiOutput<Name>> {
-  const { api, namespace, queryPersister } = useBackend();
+  const callEndpoint = useCallEndpoint(name);
+  const { namespace, queryPersister } = useBackend();
   const queryKey: ApiQueryKey = [name, input, { namespace, isPaged: false }];
   return useQuery<ApiOutput<Name>>({
     queryKey,
-    queryFn: () => callEndpoint(api, name, input),
+    queryFn: () => callEndpoint(input),
     enabled,
     persister: persist ? queryPersister.persisterFn : undefined,
     placeholderData: keepPrevious ? keepPreviousData : keepGuestData(queryKey),

@@ -1,4 +1,5 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
+import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BookCover } from '../../ui/BookCover';
@@ -7,6 +8,7 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { messages as privateBookMessages } from '../privateBooks/messages';
 import { formatYear, joinDetails } from './bookText';
 import { openBook } from './navigation';
 
@@ -30,14 +32,18 @@ export function BookRow({
   overline,
   trailing,
 }: BookRowProps): ReactElement {
+  const overlineText = joinDetails([
+    isPrivateBookId(book.id) ? privateBookMessages.addedByYou : null,
+    overline,
+  ]);
   return (
     <Row>
       <Touchable disabled={disabled} onPress={() => onPress()} style={styles.content}>
         <BookCover book={book} width={COVER_WIDTH} />
         <Column grow gap="xs">
-          {overline ? (
+          {overlineText ? (
             <Text variant="overline" color="muted" numberOfLines={1}>
-              {overline}
+              {overlineText}
             </Text>
           ) : null}
           <Text variant="heading" numberOfLines={3}>

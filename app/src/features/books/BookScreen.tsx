@@ -1,11 +1,14 @@
-import { hasErrorCode } from '@reading-habit/core/errors';
+import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
+import { CorrectBookButton } from '../catalogueEditing/CorrectBookButton';
 import { WantToReadButton } from '../log/WantToReadButton';
 import { WritePostButton } from '../posts/WritePostButton';
+import { PrivateBookActions } from '../privateBooks/PrivateBookActions';
+import { ReviewList } from '../reviews/ReviewList';
 import { BookAbout } from './BookAbout';
 import { BookActions } from './BookActions';
 import { BookDiscussion } from './BookDiscussion';
@@ -30,8 +33,7 @@ export const BookScreen = observer(function BookScreen({
     );
   }
 
-  // A book that only the device knows was added by hand and has not synced yet.
-  const isPrivate = detail?.isPrivate ?? hasErrorCode(error, 'not_found');
+  const isPrivate = detail?.isPrivate ?? isPrivateBookId(bookId);
   const overview = (
     <>
       <BookHero book={book} />
@@ -54,7 +56,8 @@ export const BookScreen = observer(function BookScreen({
       actions={
         <>
           <WantToReadButton book={book} />
-          {!isPrivate && <ShareBookButton book={book} />}
+          {!isPrivate && detail && <CorrectBookButton book={detail} />}
+          {isPrivate ? <PrivateBookActions bookId={bookId} /> : <ShareBookButton book={book} />}
         </>
       }
     >

@@ -8,7 +8,7 @@ import { useReader } from '../../services/hooks';
 import { createQueryFilter } from '../../services/queryKeys';
 import { useApiQuery } from '../../services/useApiQuery';
 
-const BOOK_LIST_NAMES = [
+export const BOOK_LIST_NAMES = [
   'searchBooks',
   'listAuthorBooks',
   'listSeriesBooks',
@@ -36,11 +36,14 @@ function findListedBook(queryClient: QueryClient, bookId: string): BookSummary |
 export function useBook(bookId: string): BookState {
   const queryClient = useQueryClient();
   const logStore = useReader()?.logStore;
+  // The device's copy of a private book is the newest, and the server may not have it yet.
+  const privateBook = logStore?.getPrivateBook(bookId);
+  const isFetched = !privateBook;
   // Sign-in changes the query's key. `keepPrevious` keeps the page, and a guest's draft, mounted.
   const { data, error, refetch } = useApiQuery(
     'getBook',
     { bookId },
-    { persist: true, keepPrevious: true },
+    { enabled: isFetched, persist: true, keepPrevious: true },
   );
 
   // The reader's own progress joins the average once it has synced.
@@ -48,14 +51,14 @@ export function useBook(bookId: string): BookState {
     () =>
       reaction(
         () => logStore?.syncedVersion,
-        () => refetch(),
+        () => isFetched && refetch(),
       ),
-    [logStore, refetch],
+    [isFetched, logStore, refetch],
   );
 
   return {
-    book: data ?? logStore?.getBook(bookId) ?? findListedBook(queryClient, bookId),
-    detail: data,
+    book: privateBook ?? data ?? logStore?.getBook(bookId) ?? findListedBook(queryClient, bookId),
+    detail: isFetched ? data : undefined,
     error,
     refetchBook: () => void refetch(),
   };

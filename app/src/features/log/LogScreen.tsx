@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ReaderGate } from '../auth/ReaderGate';
+import { AddPrivateBookButton } from '../privateBooks/AddPrivateBookButton';
 import { RoadmapList } from '../roadmaps/RoadmapList';
 import { BookLog } from './BookLog';
 import { messages } from './messages';
@@ -16,7 +17,12 @@ export function LogScreen(): ReactElement {
   const params = useLocalSearchParams<{ section?: string }>();
   const section = SECTIONS.find((name) => name === params.section) ?? 'books';
   return (
-    <Screen header="tab" title={messages.title} scroll={false}>
+    <Screen
+      header="tab"
+      title={messages.title}
+      scroll={false}
+      actions={<AddPrivateBookButton iconOnly />}
+    >
       <ReaderGate icon={Library} title={messages.guestTitle} message={messages.guestMessage}>
         {({ logStore }) => (
           <>

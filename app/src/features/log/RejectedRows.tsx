@@ -1,4 +1,4 @@
-import type { LogEntry, ReadingSession } from '@reading-habit/core/log/rows';
+import type { LogEntry, PrivateBook, ReadingSession } from '@reading-habit/core/log/rows';
 import { getProgressPercent, parseEntryId } from '@reading-habit/core/log/rules';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +11,7 @@ import { formatLocalDate } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { joinDetails } from '../books/bookText';
+import { PrivateBookSheet } from '../privateBooks/PrivateBookSheet';
 import type { LogStore } from './LogStore';
 import { formatEntryDates, formatSessionAmount } from './logText';
 import { messages } from './messages';
@@ -29,9 +30,11 @@ export const RejectedRows = observer(function RejectedRows({
   entryId,
 }: RejectedRowsProps): ReactElement {
   const [editedSession, setEditedSession] = useState<ReadingSession | null>(null);
+  const [editedBook, setEditedBook] = useState<PrivateBook | null>(null);
   const isInScope = (id: string): boolean => entryId === undefined || id === entryId;
   const getTitle = (id: string): string | undefined =>
     logStore.getBook(parseEntryId(id)?.bookId ?? '')?.title;
+  const books = entryId === undefined ? logStore.listRejectedRows('privateBooks') : [];
   const entries = logStore.listRejectedRows('entries').filter(({ row }) => isInScope(row.id));
   const sessions = logStore
     .listRejectedRows('sessions')
@@ -39,6 +42,15 @@ export const RejectedRows = observer(function RejectedRows({
 
   return (
     <>
+      {books.map(({ row, code }) => (
+        <RejectionCard
+          key={row.id}
+          code={code}
+          summary={joinDetails([row.title, row.authors.join(', ')])}
+          correction={{ label: messages.correct, onPress: () => setEditedBook(row) }}
+          onDiscard={() => logStore.discardRejectedRow('privateBooks', row.id)}
+        />
+      ))}
       {entries.map(({ row, code }) => (
         <RejectionCard
           key={row.id}
@@ -65,6 +77,13 @@ export const RejectedRows = observer(function RejectedRows({
           onDiscard={() => logStore.discardRejectedRow('sessions', row.id)}
         />
       ))}
+      {editedBook && (
+        <PrivateBookSheet
+          logStore={logStore}
+          book={editedBook}
+          onClose={() => setEditedBook(null)}
+        />
+      )}
       {editedSession && (
         <SessionSheet
           logStore={logStore}

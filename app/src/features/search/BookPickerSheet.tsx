@@ -6,6 +6,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/Sheet';
 import { Tag } from '../../ui/Tag';
 import { BookRow } from '../books/BookRow';
+import { AddPrivateBookButton } from '../privateBooks/AddPrivateBookButton';
 import { BookSearchField } from './BookSearchField';
 import { messages } from './messages';
 import { SearchResults } from './SearchResults';
@@ -14,6 +15,8 @@ import { useSearchQuery } from './useSearchQuery';
 interface BookPickerProps {
   /** Books that are marked as added and cannot be picked again. */
   excludedBookIds?: readonly string[];
+  /** Offers no private book, for a list that other readers will see. */
+  catalogueOnly?: boolean;
   onPick: (book: BookSummary) => void;
   /** Also called after `onPick`. */
   onClose: () => void;
@@ -36,9 +39,19 @@ export function BookPickerSheet({
   );
 }
 
-function BookPicker({ excludedBookIds = [], onPick, onClose }: BookPickerProps): ReactElement {
+function BookPicker({
+  excludedBookIds = [],
+  catalogueOnly,
+  onPick,
+  onClose,
+}: BookPickerProps): ReactElement {
   const [text, setText] = useState('');
   const query = useSearchQuery(text);
+
+  function pickBook(book: BookSummary): void {
+    onPick(book);
+    onClose();
+  }
 
   function renderBook(book: BookSummary): ReactElement {
     const isExcluded = excludedBookIds.includes(book.id);
@@ -47,10 +60,7 @@ function BookPicker({ excludedBookIds = [], onPick, onClose }: BookPickerProps):
         book={book}
         disabled={isExcluded}
         trailing={isExcluded && <Tag icon={Check} label={messages.alreadyAdded} />}
-        onPress={() => {
-          onPick(book);
-          onClose();
-        }}
+        onPress={() => pickBook(book)}
       />
     );
   }
@@ -59,7 +69,12 @@ function BookPicker({ excludedBookIds = [], onPick, onClose }: BookPickerProps):
     <>
       <BookSearchField autoFocus value={text} onChangeText={setText} />
       {query ? (
-        <SearchResults query={query} renderBook={renderBook} />
+        <SearchResults
+          query={query}
+          renderBook={renderBook}
+          catalogueOnly={catalogueOnly}
+          footer={!catalogueOnly && <AddPrivateBookButton query={query} onAdded={pickBook} />}
+        />
       ) : (
         <EmptyState icon={Search} title={messages.promptTitle} message={messages.promptHint} />
       )}

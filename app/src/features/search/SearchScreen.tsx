@@ -6,10 +6,13 @@ import { useIsOnline } from '../../services/hooks';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';
+import { ScanButton } from '../barcode/ScanButton';
 import { BookRow } from '../books/BookRow';
 import { formatSeries } from '../books/bookText';
 import { openBook } from '../books/navigation';
 import { ReadingStatusTag } from '../books/ReadingStatusTag';
+import { AddCatalogueBookButton } from '../catalogueEditing/AddCatalogueBookButton';
+import { AddPrivateBookButton } from '../privateBooks/AddPrivateBookButton';
 import { BookSearchField } from './BookSearchField';
 import { BrowseSubjects } from './BrowseSubjects';
 import { messages } from './messages';
@@ -37,7 +40,7 @@ export function SearchScreen(): ReactElement {
   }
 
   return (
-    <Screen header="tab" title={messages.title} scroll={false}>
+    <Screen header="tab" title={messages.title} scroll={false} actions={<ScanButton />}>
       <BookSearchField value={text} onChangeText={setText} onSubmitEditing={submitSearch} />
       {query ? (
         <SearchResults
@@ -51,7 +54,13 @@ export function SearchScreen(): ReactElement {
               onPress={() => openResult(book)}
             />
           )}
-          footer={!isOnline && recentSearches}
+          footer={
+            <>
+              <AddPrivateBookButton query={query} />
+              <AddCatalogueBookButton query={query} />
+              {!isOnline && recentSearches}
+            </>
+          }
         />
       ) : (
         <ScrollView
@@ -62,6 +71,7 @@ export function SearchScreen(): ReactElement {
           {!isOnline && <Banner icon={WifiOff} message={messages.offline} />}
           {recentSearches}
           {isOnline && <BrowseSubjects />}
+          <AddPrivateBookButton />
         </ScrollView>
       )}
     </Screen>
