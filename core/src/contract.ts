@@ -4,6 +4,7 @@ import { bookDetailEndpoints } from './bookDetail/contract';
 import { bookEndpoints } from './books/contract';
 import { catalogueEditingEndpoints } from './catalogueEditing/contract';
 import { challengeEndpoints } from './challenges/contract';
+import { coverEndpoints } from './covers/contract';
 import { curationEndpoints } from './curations/contract';
 import { logEndpoints } from './log/contract';
 import { photoEndpoints } from './photos/contract';
@@ -22,6 +23,7 @@ export const contract = {
   ...bookDetailEndpoints,
   ...catalogueEditingEndpoints,
   ...challengeEndpoints,
+  ...coverEndpoints,
   ...curationEndpoints,
   ...logEndpoints,
   ...photoEndpoints,

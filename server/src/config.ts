@@ -1,5 +1,6 @@
 import path from 'node:path';
 import * as v from 'valibot';
+import { parseCoverService, type CoverService } from './covers/settings';
 import {
   createIntegerSetting,
   createUrlSetting,
@@ -54,6 +55,8 @@ export interface Config {
   /** Null selects SQLite. */
   databaseUrl: string | null;
   catalogueFile: string;
+  /** Null when books have only their drawn covers. */
+  coverService: CoverService | null;
   trustedProxyCount: number;
   rateLimitFactor: number;
   logLevel: (typeof LOG_LEVELS)[number];
@@ -75,6 +78,7 @@ export function parseConfig(environment: Environment): Config {
     dataDirectory: path.resolve(settings.DATA_DIR),
     databaseUrl: settings.DATABASE_URL ?? null,
     catalogueFile: path.resolve(settings.CATALOGUE_FILE),
+    coverService: parseCoverService(environment),
     trustedProxyCount: settings.TRUST_PROXY ?? 0,
     rateLimitFactor: settings.RATE_LIMIT_FACTOR,
     logLevel: settings.LOG_LEVEL,

@@ -21,6 +21,8 @@ export interface Context extends Ports {
   rateLimiters: RateLimiters;
   liveBus: LiveBus;
   backgroundTasks: BackgroundTasks;
+  /** The covers that this process is loading, by source. */
+  pendingCovers: Map<string, Promise<Buffer | null>>;
   close(): Promise<void>;
 }
 
@@ -41,6 +43,7 @@ export async function openContext(config: Config, ports: Ports): Promise<Context
     rateLimiters: createRateLimiters(config.rateLimitFactor),
     liveBus: createLocalBus(),
     backgroundTasks,
+    pendingCovers: new Map(),
     async close() {
       await backgroundTasks.close();
       await database.close();

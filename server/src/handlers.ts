@@ -5,6 +5,7 @@ import { bookDetailHandlers } from './bookDetail/handlers';
 import { bookHandlers } from './books/handlers';
 import { catalogueEditingHandlers } from './catalogueEditing/handlers';
 import { challengeHandlers } from './challenges/handlers';
+import { coverHandlers } from './covers/handlers';
 import { curationHandlers } from './curations/handlers';
 import type { Handlers } from './http/handler';
 import { logHandlers } from './log/handlers';
@@ -24,6 +25,7 @@ export const handlers: Handlers<Contract> = {
   ...bookDetailHandlers,
   ...catalogueEditingHandlers,
   ...challengeHandlers,
+  ...coverHandlers,
   ...curationHandlers,
   ...logHandlers,
   ...photoHandlers,

@@ -5,6 +5,7 @@ import { LIVE_PATH } from '@reading-habit/core/live/contract';
 import { loadConfiguredCatalogue } from './catalogue/loadFile';
 import type { Config } from './config';
 import { openContext, type Context } from './context';
+import { storeCoverService } from './covers/queries';
 import { createHttpApp, type WebApp } from './http/app';
 import { createLiveServer } from './live/liveServer';
 import type { Ports } from './ports';
@@ -25,6 +26,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const context = await openContext(config, ports);
   try {
+    await context.transaction((tx) => storeCoverService(tx, config.coverService));
     await loadConfiguredCatalogue(context);
     await context.recommender.start(context);
   } catch (error) {

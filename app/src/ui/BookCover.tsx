@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { resolveServerUrl } from '../device/serverUrl';
 import { COVER_TEXT_COLOR, getCoverColor } from './coverColors';
@@ -23,6 +23,7 @@ interface BookCoverProps {
  * Decorative: the title beside it, or the control around it, carries the accessible name.
  */
 export function BookCover({ book, width }: BookCoverProps): ReactElement {
+  const [failedUrl, setFailedUrl] = useState<string | null>();
   const cornerRadius = Math.max(3, width * 0.055);
   const corners = {
     borderRadius: cornerRadius / 2,
@@ -44,11 +45,12 @@ export function BookCover({ book, width }: BookCoverProps): ReactElement {
           author={book.authors[0] ?? ''}
           coverWidth={width}
         />
-        {book.coverUrl ? (
+        {book.coverUrl && book.coverUrl !== failedUrl ? (
           <Image
             source={resolveServerUrl(book.coverUrl)}
             recyclingKey={book.id}
             accessibilityLabel=""
+            onError={() => setFailedUrl(book.coverUrl)}
             style={StyleSheet.absoluteFill}
           />
         ) : null}

@@ -1,5 +1,6 @@
 import type { Book, BookSummary } from '@reading-habit/core/books/contract';
 import { createNotFoundError } from '@reading-habit/core/errors';
+import { COVER_URL_COLUMN, toCoverUrl } from '../covers/coverUrl';
 import type { Db } from '../db/database';
 import type { BookRow } from './tables';
 
@@ -10,7 +11,7 @@ export const BOOK_SUMMARY_COLUMNS = [
   'books.publishedYear',
   'books.isbn13',
   'books.pageCount',
-  'books.coverUrl',
+  COVER_URL_COLUMN,
   'books.subjects',
   'books.seriesName',
   'books.seriesPosition',
@@ -18,7 +19,10 @@ export const BOOK_SUMMARY_COLUMNS = [
 
 type ColumnName<Reference> = Reference extends `books.${infer Name}` ? Name : never;
 
-export type BookSummaryRow = Pick<BookRow, ColumnName<(typeof BOOK_SUMMARY_COLUMNS)[number]>>;
+export type BookSummaryRow = Pick<
+  BookRow,
+  ColumnName<(typeof BOOK_SUMMARY_COLUMNS)[number]> | 'coverUrl'
+>;
 
 export function toBookSummary(row: BookSummaryRow): BookSummary {
   return {
@@ -28,7 +32,7 @@ export function toBookSummary(row: BookSummaryRow): BookSummary {
     publishedYear: row.publishedYear,
     isbn13: row.isbn13,
     pageCount: row.pageCount,
-    coverUrl: row.coverUrl,
+    coverUrl: toCoverUrl(row),
     subjects: JSON.parse(row.subjects) as string[],
     series: row.seriesName ? { name: row.seriesName, position: row.seriesPosition } : null,
   };

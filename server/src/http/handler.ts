@@ -6,7 +6,8 @@ import type { Context } from '../context';
 
 /** What the handler of a `download` endpoint returns. */
 export interface FileResponse {
-  body: Buffer | Readable;
+  /** Null responds with 204. */
+  body: Buffer | Readable | null;
   /** Makes a browser save the file instead of showing it. */
   fileName?: string;
   /** Defaults to `no-store`. */

@@ -31,6 +31,10 @@ function assertAccess(access: AccessLevel, viewer: Viewer | null): void {
 }
 
 async function sendFile(response: Response, mediaType: string, file: FileResponse): Promise<void> {
+  if (!file.body) {
+    response.status(204).end();
+    return;
+  }
   if (file.fileName) response.attachment(file.fileName);
   if (file.cacheControl) response.setHeader('Cache-Control', file.cacheControl);
   response.type(mediaType);

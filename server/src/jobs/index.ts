@@ -1,11 +1,13 @@
 import { deleteExpiredAuthRowsJob } from '../auth/jobs';
 import { failExpiredRunsJob } from '../challenges/jobs';
+import { deleteExpiredCoverRequestsJob } from '../covers/jobs';
 import { deleteExpiredPhotosJob } from '../photos/jobs';
 import { sweepAwardsJob } from '../rewards/jobs';
 import type { Job } from './job';
 
 export const jobs: Job[] = [
   deleteExpiredAuthRowsJob,
+  deleteExpiredCoverRequestsJob,
   deleteExpiredPhotosJob,
   failExpiredRunsJob,
   sweepAwardsJob,

@@ -8,7 +8,6 @@ import { CorrectBookButton } from '../catalogueEditing/CorrectBookButton';
 import { WantToReadButton } from '../log/WantToReadButton';
 import { WritePostButton } from '../posts/WritePostButton';
 import { PrivateBookActions } from '../privateBooks/PrivateBookActions';
-import { ReviewList } from '../reviews/ReviewList';
 import { BookAbout } from './BookAbout';
 import { BookActions } from './BookActions';
 import { BookDiscussion } from './BookDiscussion';

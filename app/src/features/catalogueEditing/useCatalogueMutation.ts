@@ -1,4 +1,4 @@
-import type { BookSummary } from '@reading-habit/core/books/contract';
+import type { ApiOutput } from '@reading-habit/core/client';
 import { hasErrorCode } from '@reading-habit/core/errors';
 import { showSaveError, useApiMutation } from '../../services/useApiMutation';
 import { showErrorToast, showToast } from '../../ui/toast';
@@ -12,7 +12,7 @@ const DUPLICATE_MESSAGES = {
 
 export function useCatalogueMutation<Name extends keyof typeof DUPLICATE_MESSAGES>(
   name: Name,
-  onSaved: (book: BookSummary) => void,
+  onSaved: (book: ApiOutput<Name>) => void,
 ): ReturnType<typeof useApiMutation<Name>> {
   return useApiMutation(name, {
     invalidates: ['getBook', ...BOOK_LIST_NAMES],

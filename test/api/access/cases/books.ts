@@ -12,6 +12,7 @@ export const bookCases: AccessCases = {
   listSubjectBooks: { createInput: () => ({ name: 'science fiction' }), expectedStatus: 200 },
   listSeriesBooks: { createInput: () => ({ name: 'Dune' }), expectedStatus: 200 },
   getBook: { createInput: createReview, expectedStatus: 200 },
+  getBookCover: { createInput: () => ({ bookId: 'dune' }), expectedStatus: 204 },
   listReviews: { createInput: createReview, expectedStatus: 200 },
   getOwnReview: { createInput: createReview, expectedStatus: 200 },
   saveReview: {
