@@ -1,14 +1,19 @@
 import { accountEndpoints } from './accounts/contract';
 import { authEndpoints } from './auth/contract';
+import { blockEndpoints } from './blocks/contract';
 import { bookDetailEndpoints } from './bookDetail/contract';
 import { bookEndpoints } from './books/contract';
 import { catalogueEditingEndpoints } from './catalogueEditing/contract';
 import { challengeEndpoints } from './challenges/contract';
 import { coverEndpoints } from './covers/contract';
 import { curationEndpoints } from './curations/contract';
+import { followEndpoints } from './follows/contract';
+import { legalEndpoints } from './legal/contract';
 import { logEndpoints } from './log/contract';
+import { moderationEndpoints } from './moderation/contract';
 import { photoEndpoints } from './photos/contract';
 import { postEndpoints } from './posts/contract';
+import { readerEndpoints } from './readers/contract';
 import { reminderEndpoints } from './reminders/contract';
 import { reviewEndpoints } from './reviews/contract';
 import { rewardEndpoints } from './rewards/contract';
@@ -19,15 +24,20 @@ import { systemEndpoints } from './system/contract';
 export const contract = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...blockEndpoints,
   ...bookEndpoints,
   ...bookDetailEndpoints,
   ...catalogueEditingEndpoints,
   ...challengeEndpoints,
   ...coverEndpoints,
   ...curationEndpoints,
+  ...followEndpoints,
+  ...legalEndpoints,
   ...logEndpoints,
+  ...moderationEndpoints,
   ...photoEndpoints,
   ...postEndpoints,
+  ...readerEndpoints,
   ...reminderEndpoints,
   ...reviewEndpoints,
   ...rewardEndpoints,

@@ -8,6 +8,7 @@ export const ERROR_STATUS = {
   account_suspended: 403,
   not_found: 404,
   nickname_taken: 409,
+  decision_conflict: 409,
   duplicate_book: 409,
   challenge_active: 409,
   challenge_ended: 409,

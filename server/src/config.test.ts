@@ -30,3 +30,12 @@ test('PUBLIC_URL may use http on loopback', () => {
 
   expect(config.publicUrl).toBe('http://localhost:3000');
 });
+
+test.each([
+  [{}, null],
+  [{ MAIL_FROM: 'hello@example.test' }, 'hello@example.test'],
+  [{ MAIL_FROM: '"Books @ Home" <hello@example.test>' }, 'hello@example.test'],
+  [{ MAIL_FROM: 'hello@example.test', CONTACT_EMAIL: 'help@example.test' }, 'help@example.test'],
+])('%j gives the contact address %s', (settings, expectedEmail) => {
+  expect(parseConfig({ SESSION_SECRET, ...settings }).contactEmail).toBe(expectedEmail);
+});

@@ -13,6 +13,8 @@ import {
 const MIN_SECRET_LENGTH = 32;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 const BUNDLED_CATALOGUE_FILE = path.join(__dirname, '../data/catalogue.jsonl');
+/** Captures the address of both `Name <address>` and a bare address. */
+const SENDER_ADDRESS_PATTERN = /([^\s<]+@[^\s>]+)>?\s*$/;
 
 const settingsSchema = v.object({
   PORT: v.optional(createIntegerSetting(0, 65_535), '3000'),
@@ -42,6 +44,8 @@ const settingsSchema = v.object({
     ),
     '1',
   ),
+  CONTACT_EMAIL: v.optional(v.pipe(v.string(), v.rfcEmail('must be an email address'))),
+  MAIL_FROM: v.optional(v.string()),
   LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
 });
 
@@ -59,6 +63,8 @@ export interface Config {
   coverService: CoverService | null;
   trustedProxyCount: number;
   rateLimitFactor: number;
+  /** The operator's address, shown to readers. Null only where no mail is sent. */
+  contactEmail: string | null;
   logLevel: (typeof LOG_LEVELS)[number];
 }
 
@@ -81,6 +87,8 @@ export function parseConfig(environment: Environment): Config {
     coverService: parseCoverService(environment),
     trustedProxyCount: settings.TRUST_PROXY ?? 0,
     rateLimitFactor: settings.RATE_LIMIT_FACTOR,
+    contactEmail:
+      settings.CONTACT_EMAIL ?? settings.MAIL_FROM?.match(SENDER_ADDRESS_PATTERN)?.[1] ?? null,
     logLevel: settings.LOG_LEVEL,
   };
 }

@@ -1,16 +1,21 @@
 import type { Contract } from '@reading-habit/core/contract';
 import { accountHandlers } from './accounts/handlers';
 import { authHandlers } from './auth/handlers';
+import { blockHandlers } from './blocks/handlers';
 import { bookDetailHandlers } from './bookDetail/handlers';
 import { bookHandlers } from './books/handlers';
 import { catalogueEditingHandlers } from './catalogueEditing/handlers';
 import { challengeHandlers } from './challenges/handlers';
 import { coverHandlers } from './covers/handlers';
 import { curationHandlers } from './curations/handlers';
+import { followHandlers } from './follows/handlers';
 import type { Handlers } from './http/handler';
+import { legalHandlers } from './legal/handlers';
 import { logHandlers } from './log/handlers';
+import { moderationHandlers } from './moderation/handlers';
 import { photoHandlers } from './photos/handlers';
 import { postHandlers } from './posts/handlers';
+import { readerHandlers } from './readers/handlers';
 import { reminderHandlers } from './reminders/handlers';
 import { reviewHandlers } from './reviews/handlers';
 import { rewardHandlers } from './rewards/handlers';
@@ -21,15 +26,20 @@ import { systemHandlers } from './system/handlers';
 export const handlers: Handlers<Contract> = {
   ...accountHandlers,
   ...authHandlers,
+  ...blockHandlers,
   ...bookHandlers,
   ...bookDetailHandlers,
   ...catalogueEditingHandlers,
   ...challengeHandlers,
   ...coverHandlers,
   ...curationHandlers,
+  ...followHandlers,
+  ...legalHandlers,
   ...logHandlers,
+  ...moderationHandlers,
   ...photoHandlers,
   ...postHandlers,
+  ...readerHandlers,
   ...reminderHandlers,
   ...reviewHandlers,
   ...rewardHandlers,

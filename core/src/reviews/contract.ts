@@ -32,7 +32,7 @@ export const reviewSchema = v.object({
 });
 export type Review = v.InferOutput<typeof reviewSchema>;
 
-/** Covers a book's public reviews, so it is the same for every viewer. */
+/** Covers a book's public reviews. A response omits blocked readers' reviews; an event does not. */
 export const reviewStatsSchema = v.object({
   reviewCount: v.number(),
   /** Null when no review has a rating. */

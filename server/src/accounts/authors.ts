@@ -7,6 +7,7 @@ export const AUTHOR_COLUMNS = [
   'users.id as authorId',
   'users.nickname as authorNickname',
   'users.avatarPhotoId as authorAvatarPhotoId',
+  'users.profileHidden as authorProfileHidden',
   'users.deletionRequestedAt as authorDeletionRequestedAt',
 ] as const;
 
@@ -14,16 +15,24 @@ export interface AuthorRow {
   authorId: string | null;
   authorNickname: string | null;
   authorAvatarPhotoId: string | null;
+  authorProfileHidden: 0 | 1 | null;
   authorDeletionRequestedAt: number | null;
 }
 
+export const DELETED_AUTHOR: Author = {
+  id: null,
+  nickname: DELETED_READER_NICKNAME,
+  avatarUrl: null,
+};
+
 export function toAuthor(row: AuthorRow): Author {
   if (row.authorId === null || row.authorDeletionRequestedAt !== null) {
-    return { id: null, nickname: DELETED_READER_NICKNAME, avatarUrl: null };
+    return DELETED_AUTHOR;
   }
+  const avatarPhotoId = row.authorProfileHidden ? null : row.authorAvatarPhotoId;
   return {
     id: row.authorId,
     nickname: row.authorNickname ?? NEW_READER_NICKNAME,
-    avatarUrl: row.authorAvatarPhotoId && getPhotoUrl(row.authorAvatarPhotoId, 'small'),
+    avatarUrl: avatarPhotoId && getPhotoUrl(avatarPhotoId, 'small'),
   };
 }

@@ -4,6 +4,7 @@ import { ApiError } from '@reading-habit/core/errors';
 import { isUniqueViolation } from '../db/errors';
 import type { Handlers } from '../http/handler';
 import { attachPhotos } from '../photos/queries';
+import { indexNickname } from '../readers/search';
 import { getAccount, lockUser } from './queries';
 
 function createNicknameTakenError(): ApiError {
@@ -32,6 +33,7 @@ export const accountHandlers: Handlers<typeof accountEndpoints> = {
           .set({ nickname, nicknameKey, bio: bio || null, avatarPhotoId, timeZone })
           .where('id', '=', viewer.id)
           .execute();
+        if (input.nickname) await indexNickname(tx, viewer.id, input.nickname);
         return getAccount(tx.db, viewer.id);
       });
     } catch (error) {

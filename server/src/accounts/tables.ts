@@ -11,6 +11,8 @@ export interface AccountTables {
     nicknameKey: string | null;
     bio: string | null;
     avatarPhotoId: string | null;
+    /** Set by moderation alone. */
+    profileHidden: Generated<0 | 1>;
     role: Generated<Role>;
     timeZone: Generated<string>;
     /** The sum of the user's `pointEvents`. */

@@ -9,8 +9,10 @@ import type { CurationTables } from '../curations/tables';
 import type { FollowTables } from '../follows/tables';
 import type { JobTables } from '../jobs/tables';
 import type { LogTables } from '../log/tables';
+import type { ModerationTables } from '../moderation/tables';
 import type { PhotoTables } from '../photos/tables';
 import type { PostTables } from '../posts/tables';
+import type { ReaderTables } from '../readers/tables';
 import type { ReminderTables } from '../reminders/tables';
 import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
@@ -30,9 +32,11 @@ export type Schema = AccountTables &
   CurationTables &
   FollowTables &
   JobTables &
+  ModerationTables &
   PhotoTables &
   PostTables &
   LogTables &
+  ReaderTables &
   ReminderTables &
   ReviewTables &
   RewardTables &

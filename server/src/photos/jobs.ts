@@ -13,6 +13,7 @@ async function claimExpiredPhotos(tx: Transaction): Promise<string[]> {
     .selectFrom('photos')
     .select('id')
     .where('expiresAt', '<=', tx.now)
+    .where('id', 'not in', tx.db.selectFrom('reportedPhotos').select('photoId'))
     .limit(BATCH_SIZE);
   const rows = await tx.db
     .updateTable('photos')

@@ -2,9 +2,11 @@ import { isCurationVisible } from '../curations/queries';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import { isPostVisible } from '../posts/queries';
+import { isProfileVisible } from '../readers/profiles';
+import { isUnblocked, type ViewerParams } from '../visibility/readers';
 import type { PhotoTargetType } from './tables';
 
-const selectPhotoOfActiveOwner = prepareQuery((db, params: { photoId: string }) =>
+const selectPhotoOfActiveOwner = prepareQuery((db, params: ViewerParams & { photoId: string }) =>
   db
     .selectFrom('photos')
     .leftJoin('users', 'users.id', 'photos.ownerId')
@@ -12,6 +14,7 @@ const selectPhotoOfActiveOwner = prepareQuery((db, params: { photoId: string }) 
     .where('photos.id', '=', params.photoId)
     // A curation's cover has no owner.
     .where((eb) => eb('users.id', 'is not', null).or('photos.targetType', '=', 'curation'))
+    .where(isUnblocked('photos.ownerId', params))
     .where('users.deletionRequestedAt', 'is', null),
 );
 
@@ -23,14 +26,14 @@ type TargetVisibilityCheck = (
 
 /** A photo is served only while its target is visible. A new target type must add its check. */
 const TARGET_VISIBILITY_CHECKS: Record<PhotoTargetType, TargetVisibilityCheck> = {
-  avatar: async () => true,
+  avatar: (db, userId) => isProfileVisible(db, { userId, viewerId: null }),
   post: (db, postId) => isPostVisible(db, { postId, viewerId: null }),
   curation: (db, curationId, viewerId) => isCurationVisible(db, { curationId, viewerId }),
 };
 
 /** `viewerId` is usually undefined, because an image element sends no token. */
 export async function isPhotoVisible(db: Db, photoId: string, viewerId?: string): Promise<boolean> {
-  const [photo] = await selectPhotoOfActiveOwner(db, { photoId });
+  const [photo] = await selectPhotoOfActiveOwner(db, { photoId, viewerId: viewerId ?? null });
   if (!photo) return false;
   if (photo.targetType === null || photo.targetId === null) return photo.ownerId === viewerId;
   return TARGET_VISIBILITY_CHECKS[photo.targetType](db, photo.targetId, viewerId ?? null);

@@ -4,12 +4,21 @@ import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Transaction } from '../transaction';
 import { isPublic } from '../visibility/filter';
+import { selectBlockedUserIds } from '../visibility/readers';
 import type { ReviewRow, ReviewTables, ReviewTotals } from './tables';
 
 const ZERO_TOTALS: ReviewTotals = { reviewCount: 0, ratingCount: 0, ratingSum: 0 };
 
 const selectTotals = prepareQuery((db, params: { bookId: string }) =>
   db.selectFrom('reviewTotals').selectAll().where('bookId', '=', params.bookId),
+);
+
+const selectBlockedReviews = prepareQuery((db, params: { bookId: string; viewerId: string }) =>
+  db
+    .selectFrom('reviews')
+    .selectAll()
+    .where('userId', 'in', selectBlockedUserIds(params))
+    .where('bookId', '=', params.bookId),
 );
 
 const incrementTotals = prepareQuery((db, delta: ReviewTables['reviewTotals']) =>
@@ -45,9 +54,23 @@ function toReviewStats({ reviewCount, ratingCount, ratingSum }: ReviewTotals): R
   return { reviewCount, averageRating: calculateAverageRating(ratingSum, ratingCount) };
 }
 
-export async function getReviewStats(db: Db, bookId: string): Promise<ReviewStats> {
+function subtractTotals(left: ReviewTotals, right: ReviewTotals): ReviewTotals {
+  return {
+    reviewCount: left.reviewCount - right.reviewCount,
+    ratingCount: left.ratingCount - right.ratingCount,
+    ratingSum: left.ratingSum - right.ratingSum,
+  };
+}
+
+/** Omits the reviews that a block keeps from `viewerId`. */
+export async function getReviewStats(
+  db: Db,
+  bookId: string,
+  viewerId?: string,
+): Promise<ReviewStats> {
   const [totals = ZERO_TOTALS] = await selectTotals(db, { bookId });
-  return toReviewStats(totals);
+  const blockedReviews = viewerId ? await selectBlockedReviews(db, { bookId, viewerId }) : [];
+  return toReviewStats(blockedReviews.map(getContribution).reduce(subtractTotals, totals));
 }
 
 /** Applies the difference between two versions of a review, and returns the book's new stats. */
@@ -56,13 +79,10 @@ export async function updateReviewTotals(
   previous: ReviewRow | undefined,
   current: ReviewRow,
 ): Promise<ReviewStats> {
-  const removed = getContribution(previous);
-  const added = getContribution(current);
+  const delta = subtractTotals(getContribution(current), getContribution(previous));
   const [totals = ZERO_TOTALS] = await incrementTotals(tx.db, {
     bookId: current.bookId,
-    reviewCount: added.reviewCount - removed.reviewCount,
-    ratingCount: added.ratingCount - removed.ratingCount,
-    ratingSum: added.ratingSum - removed.ratingSum,
+    ...delta,
   });
   return toReviewStats(totals);
 }

@@ -24,28 +24,41 @@ export function isUnblocked(userIdColumn: string, params: ViewerParams): RawBuil
   return sql<boolean>`(${userId} is null or ${userId} not in ${selectBlockedUserIds(params)})`;
 }
 
-// A scalar subquery is always one primary key lookup, whereas a planner may turn NOT EXISTS into
-// an anti-join that scans all users.
-function isUserColumnNull(
+const IS_SUSPENDED = sql`"account"."suspendedAt" is not null`;
+const IS_INACTIVE = sql`${IS_SUSPENDED} or "account"."deletionRequestedAt" is not null`;
+
+/** True unless a block applies, or the user's row, aliased `account`, matches `exclusion`. */
+function isVisibleUnless(
+  exclusion: RawBuilder<unknown>,
   userIdColumn: string,
-  columnName: 'suspendedAt' | 'deletionRequestedAt',
+  params: ViewerParams,
 ): RawBuilder<boolean> {
-  return sql<boolean>`(
-    select ${sql.ref(columnName)} from "users" as "account"
-    where "account"."id" = ${sql.ref(userIdColumn)}
-  ) is null`;
+  // A scalar subquery is always one primary key lookup, whereas a planner may turn NOT EXISTS into
+  // an anti-join that scans all users.
+  return sql<boolean>`(${isUnblocked(userIdColumn, params)} and (
+    select 1 from "users" as "account"
+    where "account"."id" = ${sql.ref(userIdColumn)} and (${exclusion})
+  ) is null)`;
 }
 
 /** Excludes blocked and suspended readers. A deleted reader passes, and is shown anonymised. */
 export function isAuthorVisibleTo(userIdColumn: string, params: ViewerParams): RawBuilder<boolean> {
-  const isNotSuspended = isUserColumnNull(userIdColumn, 'suspendedAt');
-  return sql<boolean>`(${isUnblocked(userIdColumn, params)} and ${isNotSuspended})`;
+  return isVisibleUnless(IS_SUSPENDED, userIdColumn, params);
 }
 
-/** Excludes blocked, suspended and deleted readers. For lists of readers and for notifications. */
+/** Excludes blocked, suspended and deleted readers. For follows and notifications. */
 export function isReaderVisibleTo(userIdColumn: string, params: ViewerParams): RawBuilder<boolean> {
-  const isNotDeleted = isUserColumnNull(userIdColumn, 'deletionRequestedAt');
-  return sql<boolean>`(${isAuthorVisibleTo(userIdColumn, params)} and ${isNotDeleted})`;
+  return isVisibleUnless(IS_INACTIVE, userIdColumn, params);
+}
+
+/** Also excludes a hidden profile, except for its owner. For profiles and lists of readers. */
+export function isProfileVisibleTo(
+  userIdColumn: string,
+  params: ViewerParams,
+): RawBuilder<boolean> {
+  const isOther = sql`"account"."id" is distinct from ${params.viewerId}`;
+  const isHidden = sql`"account"."profileHidden" = 1 and ${isOther}`;
+  return isVisibleUnless(sql`${IS_INACTIVE} or (${isHidden})`, userIdColumn, params);
 }
 
 const selectVisibleUser = prepareQuery((db, params: ViewerParams & { userId: string }) =>

@@ -10,6 +10,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('nicknameKey', 'text', (column) => column.unique())
     .addColumn('bio', 'text')
     .addColumn('avatarPhotoId', 'text')
+    .addColumn('profileHidden', 'integer', zeroByDefault)
     .addColumn('role', 'text', (column) => column.notNull().defaultTo('reader'))
     .addColumn('timeZone', 'text', (column) => column.notNull().defaultTo('UTC'))
     .addColumn('points', 'integer', zeroByDefault)

@@ -5,7 +5,9 @@ import { catalogueEditingCases } from './catalogueEditing';
 import { challengeCases } from './challenges';
 import { curationCases } from './curations';
 import { logCases } from './log';
+import { moderationCases } from './moderation';
 import { postCases } from './posts';
+import { readerCases } from './readers';
 import { reminderCases } from './reminders';
 import { roadmapCases } from './roadmaps';
 
@@ -18,7 +20,9 @@ export const accessCases: AccessCases = {
   ...challengeCases,
   ...curationCases,
   ...logCases,
+  ...moderationCases,
   ...postCases,
+  ...readerCases,
   ...reminderCases,
   ...roadmapCases,
 };
