@@ -3,6 +3,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import House from 'lucide-react-native/icons/house';
 import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
+import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
 import { messages } from './messages';
 
@@ -21,4 +22,5 @@ export const TABS: readonly TabDefinition[] = [
   { name: 'log', title: messages.tabs.log, icon: Library },
   { name: 'challenges', title: messages.tabs.challenges, icon: Flame },
   { name: 'community', title: messages.tabs.community, icon: Users },
+  { name: 'moderation', title: messages.tabs.moderation, icon: Shield, role: 'moderator' },
 ];

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TabNavigator } from '../../navigation/TabNavigator';
+import { useAccount } from '../../services/hooks';
 
 export default function TabsLayout(): ReactElement {
-  return <TabNavigator />;
+  return <TabNavigator role={useAccount()?.role} />;
 }

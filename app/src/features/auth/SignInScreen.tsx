@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useGoBackWhen } from '../../navigation/useGoBackWhen';
 import { useAccount } from '../../services/hooks';
 import { Screen } from '../../ui/Screen';
+import { LegalNotice } from '../legal/LegalNotice';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { messages } from './messages';
@@ -23,6 +24,7 @@ export function SignInScreen(): ReactElement {
           onCodeSent={(recipient) => setStep({ email: recipient, isCodeSent: true })}
         />
       )}
+      <LegalNotice />
     </Screen>
   );
 }

@@ -1,32 +1,25 @@
 import type { Review } from '@reading-habit/core/reviews/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Avatar } from '../../ui/Avatar';
 import { Column } from '../../ui/Column';
-import { formatRelativeTime } from '../../ui/format';
 import { Row } from '../../ui/Row';
-import { StarRating } from '../../ui/StarRating';
 import { Text } from '../../ui/Text';
+import { FollowButton } from '../follows/FollowButton';
+import { ContentMenu } from '../moderation/ContentMenu';
+import { AuthorLink } from '../readers/AuthorLink';
+import { ReviewDetails } from './ReviewDetails';
 
 export function ReviewRow({ review }: { review: Review }): ReactElement {
-  const { nickname, avatarUrl } = review.author;
+  const { author } = review;
   return (
-    <Row role="article" gap="md" align="flex-start">
-      <Avatar nickname={nickname} avatarUrl={avatarUrl} />
-      <Column grow>
-        <Row align="flex-start">
-          <Row wrap style={styles.byline}>
-            <Text variant="label">{nickname}</Text>
-            {review.rating !== null && <StarRating value={review.rating} />}
-          </Row>
-          <Text variant="caption" color="muted">
-            {formatRelativeTime(review.createdAt)}
-          </Text>
-        </Row>
-        <Text variant="prose">{review.text}</Text>
-      </Column>
-    </Row>
+    <Column role="article" gap="xs">
+      <Row gap="xs">
+        <AuthorLink author={author}>
+          <ReviewDetails review={review} />
+        </AuthorLink>
+        <FollowButton author={author} />
+        <ContentMenu targetType="review" targetId={review.id} author={author} />
+      </Row>
+      <Text variant="prose">{review.text}</Text>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ byline: { flex: 1 } });

@@ -6,6 +6,7 @@ import { SignInPrompt } from '../auth/SignInPrompt';
 import { RemindersRow } from '../reminders/RemindersRow';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
+import { CommunitySection } from './CommunitySection';
 import { messages } from './messages';
 import { ProfileSection } from './ProfileSection';
 import { SettingsSection } from './SettingsSection';
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactElement {
         </SettingsSection>
       )}
       <AppearanceSection />
+      <CommunitySection accountId={account?.id} />
       {account && <AccountSection email={account.email} />}
     </Screen>
   );

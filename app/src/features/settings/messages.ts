@@ -3,6 +3,8 @@ export const messages = {
   guestTitle: 'Make it yours',
   guestMessage: 'Sign in to keep a reading log and choose how other readers see you.',
   editProfile: 'Edit profile',
+  community: 'Community and privacy',
+  publicProfile: 'How others see you',
   habit: 'Reading habit',
   appearance: 'Appearance',
   theme: 'Theme',

@@ -1,0 +1,1 @@
+export { BlockedReadersScreen as default } from '../features/blocks/BlockedReadersScreen';

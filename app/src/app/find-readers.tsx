@@ -1,0 +1,1 @@
+export { ReaderSearchScreen as default } from '../features/readers/ReaderSearchScreen';

@@ -1,0 +1,88 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { MAX_REASON_LENGTH } from '@reading-habit/core/moderation/rules';
+import { createTextSchema } from '@reading-habit/core/schemas';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import * as v from 'valibot';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { useConfirmDiscard } from '../../ui/discardGuard';
+import { Field } from '../../ui/Field';
+import { FormField } from '../../ui/FormField';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { messages } from './messages';
+
+/** The category and the details are sent as one reason, and share its limit. */
+const MAX_CATEGORY_PREFIX_LENGTH = 50;
+const MAX_DETAILS_LENGTH = MAX_REASON_LENGTH - MAX_CATEGORY_PREFIX_LENGTH;
+
+const reasonFormSchema = v.object({
+  category: v.pipe(v.string(), v.nonEmpty(messages.categoryRequired)),
+  details: createTextSchema(0, MAX_DETAILS_LENGTH),
+});
+
+interface ReasonSheetProps {
+  title: string;
+  introduction: string;
+  submitLabel: string;
+  isSubmitting: boolean;
+  onSubmit: (reason: string) => void;
+  onClose: () => void;
+}
+
+/** Asks for the reason of a report or a suspension. Open while mounted. */
+export function ReasonSheet({
+  title,
+  introduction,
+  submitLabel,
+  isSubmitting,
+  onSubmit,
+  onClose,
+}: ReasonSheetProps): ReactElement {
+  const confirmDiscard = useConfirmDiscard();
+  const { control, handleSubmit, getValues } = useForm({
+    resolver: valibotResolver(reasonFormSchema),
+    defaultValues: { category: '', details: '' },
+  });
+  const { field, fieldState } = useController({ control, name: 'category' });
+  const submitReason = handleSubmit(({ category, details }) =>
+    onSubmit(details ? `${category}: ${details}` : category),
+  );
+
+  async function requestClose(): Promise<void> {
+    if (await confirmDiscard(getValues('details') !== '')) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={requestClose}
+      footer={<Button label={submitLabel} loading={isSubmitting} onPress={submitReason} />}
+    >
+      <Text color="muted">{introduction}</Text>
+      <Field label={messages.reasonLabel} error={fieldState.error?.message}>
+        <Row wrap role="radiogroup" aria-label={messages.reasonLabel}>
+          {messages.reasonCategories.map((category) => (
+            <Chip
+              key={category}
+              role="radio"
+              label={category}
+              selected={category === field.value}
+              onPress={() => field.onChange(category)}
+            />
+          ))}
+        </Row>
+      </Field>
+      <FormField
+        multiline
+        control={control}
+        name="details"
+        label={messages.detailsLabel}
+        maxCharacters={MAX_DETAILS_LENGTH}
+      />
+    </Sheet>
+  );
+}

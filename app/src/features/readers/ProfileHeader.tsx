@@ -1,0 +1,72 @@
+import { RELATIONS } from '@reading-habit/core/follows/contract';
+import type { Profile } from '@reading-habit/core/readers/contract';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../services/hooks';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Column';
+import { Row } from '../../ui/Row';
+import { Stat } from '../../ui/Stat';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { radius } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { FollowButton } from '../follows/FollowButton';
+import { useIsFollowing } from '../follows/useFollow';
+import { LevelTag } from '../rewards/LevelTag';
+import { messages } from './messages';
+import { openRelatedReaders } from './navigation';
+
+export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
+  const isOwn = useAccount()?.id === profile.id;
+  const isFollowing = useIsFollowing(profile.id);
+  return (
+    <Column gap="lg">
+      <Column align="center" gap="sm">
+        <Avatar nickname={profile.nickname} avatarUrl={profile.avatarUrl} size={88} />
+        <Text variant="display" align="center" headingLevel={1}>
+          {profile.nickname}
+        </Text>
+        <Row wrap justify="center">
+          <LevelTag level={profile.level} />
+          {profile.followsViewer && (
+            <Tag tone="neutral" label={isFollowing ? messages.friend : messages.followsYou} />
+          )}
+        </Row>
+        {profile.bio ? (
+          <Text variant="prose" align="center">
+            {profile.bio}
+          </Text>
+        ) : null}
+      </Column>
+      <Row>
+        {RELATIONS.map((relation) => (
+          <Touchable
+            key={relation}
+            onPress={() => openRelatedReaders(profile.id, relation)}
+            style={styles.count}
+          >
+            <Stat value={profile.counts[relation]} label={messages.relations[relation]} />
+          </Touchable>
+        ))}
+      </Row>
+      {isOwn ? (
+        <Button
+          variant="quiet"
+          icon={Pencil}
+          label={messages.editProfile}
+          onPress={() => router.push('/settings/profile')}
+        />
+      ) : (
+        <FollowButton author={profile} prominent />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flex: 1, flexDirection: 'row', borderRadius: radius.sm },
+});

@@ -1,0 +1,49 @@
+import { RELATIONS, type Relation } from '@reading-habit/core/follows/contract';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useApiList } from '../../services/useApiList';
+import { List } from '../../ui/List';
+import { Screen } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { FindReadersButton } from './FindReadersButton';
+import { messages } from './messages';
+import { ProfileGate } from './ProfileGate';
+import { ReaderRow } from './ReaderRow';
+
+const RELATION_OPTIONS = RELATIONS.map((value) => ({ value, label: messages.relations[value] }));
+
+interface RelatedReadersProps {
+  userId: string;
+  relation: Relation;
+}
+
+export function RelatedReadersScreen({ userId, relation }: RelatedReadersProps): ReactElement {
+  return (
+    <Screen title={messages.connections} scroll={false} actions={<FindReadersButton />}>
+      <ProfileGate>
+        <SegmentedControl
+          role="tab"
+          label={messages.connections}
+          options={RELATION_OPTIONS}
+          value={relation}
+          onChange={(value) => router.setParams({ relation: value })}
+        />
+        <RelatedReaderList key={relation} userId={userId} relation={relation} />
+      </ProfileGate>
+    </Screen>
+  );
+}
+
+function RelatedReaderList({ userId, relation }: RelatedReadersProps): ReactElement {
+  const readers = useApiList('listRelatedReaders', { userId, relation });
+  return (
+    <List
+      {...readers}
+      renderItem={(reader) => <ReaderRow reader={reader} />}
+      getKey={(reader) => reader.id}
+      empty={{ icon: Users, ...messages.emptyRelations[relation] }}
+      offlineMessage={messages.offline}
+    />
+  );
+}
