@@ -71,11 +71,7 @@ export function ContentMenu({
 
   return (
     <>
-      <ActionMenu
-        label={messages.menuLabel(targetType, nickname)}
-        title={messages.menuTitle(targetType, nickname)}
-        actions={actions}
-      />
+      <ActionMenu label={messages.menuLabel(targetType)} actions={actions} />
       {reportTarget && <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />}
       {readerToSuspend && (
         <SuspendSheet reader={readerToSuspend} onClose={() => setReaderToSuspend(null)} />

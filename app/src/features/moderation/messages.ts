@@ -3,20 +3,17 @@ import type { ConfirmOptions } from '../../ui/confirm';
 import { formatCount } from '../../ui/format';
 
 const TARGET_NAMES: Record<ReportTargetType, string> = {
-  post: 'post',
-  comment: 'comment',
-  review: 'review',
-  profile: 'profile',
+  post: 'Post',
+  comment: 'Comment',
+  review: 'Review',
+  profile: 'Profile',
 };
 
 export const messages = {
   targetNames: TARGET_NAMES,
-  menuLabel: (type: ReportTargetType, nickname: string): string =>
-    `Options for ${nickname}’s ${TARGET_NAMES[type]}`,
-  menuTitle: (type: ReportTargetType, nickname: string): string =>
-    `${nickname}’s ${TARGET_NAMES[type]}`,
-  report: (type: ReportTargetType): string => `Report ${TARGET_NAMES[type]}`,
-  delete: (type: ReportTargetType): string => `Delete ${TARGET_NAMES[type]}`,
+  menuLabel: (type: ReportTargetType): string => `${TARGET_NAMES[type]} options`,
+  report: (type: ReportTargetType): string => `Report ${TARGET_NAMES[type].toLowerCase()}`,
+  delete: (type: ReportTargetType): string => `Delete ${TARGET_NAMES[type].toLowerCase()}`,
   block: (nickname: string): string => `Block ${nickname}`,
   suspend: (nickname: string): string => `Suspend ${nickname}`,
 
@@ -84,7 +81,7 @@ export const messages = {
     suspend: 'Reader suspended',
     liftSuspension: 'Suspension lifted',
   } satisfies Record<DecisionAction, string>,
-  account: 'account',
+  account: 'Account',
   attribution: (nickname: string, time: string): string => `${nickname} · ${time}`,
   decidedBy: (nickname: string, date: string): string => `Decided by ${nickname} · ${date}`,
   suspendedSince: (date: string): string => `Since ${date}`,

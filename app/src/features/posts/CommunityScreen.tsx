@@ -7,6 +7,7 @@ import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SignInPrompt } from '../auth/SignInPrompt';
 import { useRequireReader } from '../auth/useRequireReader';
+import { FindReadersButton } from '../readers/FindReadersButton';
 import { Feed } from './Feed';
 import { GUEST_PROMPT } from './guestPrompt';
 import { messages } from './messages';
@@ -24,11 +25,14 @@ export function CommunityScreen(): ReactElement {
       title={messages.community}
       scroll={isGuest}
       actions={
-        <IconButton
-          icon={SquarePen}
-          label={messages.compose.title}
-          onPress={() => requireReader(() => openCompose())}
-        />
+        <>
+          <FindReadersButton />
+          <IconButton
+            icon={SquarePen}
+            label={messages.compose.title}
+            onPress={() => requireReader(() => openCompose())}
+          />
+        </>
       }
     >
       {isGuest ? (

@@ -2,16 +2,16 @@ import type { Post } from '@reading-habit/core/posts/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../ui/Avatar';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
-import { Column } from '../../ui/Column';
 import { formatRelativeTime } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { joinDetails } from '../books/bookText';
+import { FollowButton } from '../follows/FollowButton';
+import { AuthorLink } from '../readers/AuthorLink';
 import { LinkedBook } from './LinkedBook';
 import { messages } from './messages';
 import { openPost } from './navigation';
@@ -37,17 +37,15 @@ export const PostCard = memo(function PostCard({
   onPressComments = () => openPost(post.id),
   onDeleted,
 }: PostCardProps): ReactElement {
-  const { nickname, avatarUrl } = post.author;
   return (
     <Card role="article">
       <Row gap="md">
-        <Avatar nickname={nickname} avatarUrl={avatarUrl} />
-        <Column grow>
-          <Text variant="label">{nickname}</Text>
+        <AuthorLink author={post.author}>
           <Text variant="caption" color="muted">
             {joinDetails([messages.types[post.type], formatRelativeTime(post.createdAt)])}
           </Text>
-        </Column>
+        </AuthorLink>
+        <FollowButton author={post.author} />
       </Row>
       {post.hidden && <Banner tone="accent" icon={EyeOff} message={messages.hidden} />}
       {isExpanded ? (

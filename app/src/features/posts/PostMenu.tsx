@@ -1,12 +1,10 @@
 import type { Post } from '@reading-habit/core/posts/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useAccount } from '../../services/hooks';
 import { useApiMutation } from '../../services/useApiMutation';
-import { ActionMenu } from '../../ui/ActionMenu';
 import { useConfirm } from '../../ui/confirm';
 import { showToast } from '../../ui/toast';
+import { ContentMenu } from '../moderation/ContentMenu';
 import { createDeletionCallbacks } from './deletionCallbacks';
 import { messages } from './messages';
 import { removeListedPost } from './postCache';
@@ -16,10 +14,9 @@ interface PostMenuProps {
   onDeleted?: () => void;
 }
 
-export function PostMenu({ post, onDeleted }: PostMenuProps): ReactElement | null {
+export function PostMenu({ post, onDeleted }: PostMenuProps): ReactElement {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
-  const isOwnPost = useAccount()?.id === post.author.id;
   const deletePost = useApiMutation(
     'deletePost',
     createDeletionCallbacks(() => {
@@ -34,13 +31,12 @@ export function PostMenu({ post, onDeleted }: PostMenuProps): ReactElement | nul
     if (isConfirmed) deletePost.mutate({ postId: post.id });
   }
 
-  if (!isOwnPost) return null;
   return (
-    <ActionMenu
-      label={messages.options}
-      actions={[
-        { label: messages.delete, icon: Trash, destructive: true, onPress: requestDeletion },
-      ]}
+    <ContentMenu
+      targetType="post"
+      targetId={post.id}
+      author={post.author}
+      onDelete={requestDeletion}
     />
   );
 }

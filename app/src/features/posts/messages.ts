@@ -27,11 +27,9 @@ export const messages = {
 
   post: 'Post',
   openPostHint: 'Opens the whole post and its comments',
-  options: 'Post options',
   hidden: 'This post is hidden after being reported. Only you can see it.',
   unavailable: { title: 'This post isn’t available', message: 'It may have been removed.' },
   openCommunity: 'Go to Community',
-  delete: 'Delete post',
   deleteConfirmation: {
     title: 'Delete your post?',
     message: 'Its photos and comments are deleted with it.',
@@ -58,9 +56,7 @@ export const messages = {
     empty: { title: 'No comments yet', message: 'Be the first to reply.' },
     fieldLabel: 'Add a comment',
     send: 'Send comment',
-    options: 'Comment options',
     hidden: 'Hidden: only you can see it',
-    delete: 'Delete comment',
     deleteConfirmation: { title: 'Delete your comment?', confirmLabel: 'Delete' },
   },
 
