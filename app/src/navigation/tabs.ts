@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import House from 'lucide-react-native/icons/house';
 import Library from 'lucide-react-native/icons/library';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Search from 'lucide-react-native/icons/search';
 import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
@@ -22,5 +23,6 @@ export const TABS: readonly TabDefinition[] = [
   { name: 'log', title: messages.tabs.log, icon: Library },
   { name: 'challenges', title: messages.tabs.challenges, icon: Flame },
   { name: 'community', title: messages.tabs.community, icon: Users },
+  { name: 'editor', title: messages.tabs.editor, icon: NotebookPen, role: 'editor' },
   { name: 'moderation', title: messages.tabs.moderation, icon: Shield, role: 'moderator' },
 ];

@@ -20,6 +20,8 @@ export interface Backend {
   /** The account's id, or `guest`. */
   namespace: string;
   api: ApiClient;
+  /** For requests that `api` does not make, such as an image's. Undefined for a guest. */
+  authHeaders: Record<string, string> | undefined;
   live: LiveConnection;
   storage: RecordStorage;
   queryPersister: QueryPersister;
@@ -39,6 +41,7 @@ export function createBackend(
       getToken: () => identity?.token ?? null,
       onTokenRejected: identity?.onTokenRejected,
     }),
+    authHeaders: identity ? { Authorization: `Bearer ${identity.token}` } : undefined,
     live: new LiveConnection(device, connectivity, identity),
     storage,
     queryPersister: createQueryPersister(storage),

@@ -3,6 +3,8 @@ export const messages = {
   cancel: 'Cancel',
   close: 'Close',
   done: 'Done',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
   retry: 'Try again',
   loading: 'Loading',
   clearSearch: 'Clear search',

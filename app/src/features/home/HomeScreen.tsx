@@ -5,6 +5,7 @@ import { AccountButton } from '../accounts/AccountButton';
 import { AdSlot } from '../ads/AdSlot';
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { ChallengeSection } from '../challenges/ChallengeSection';
+import { CurationSection } from '../curations/CurationSection';
 import { CurrentBookSection } from './CurrentBookSection';
 import { OtherBooksSection } from './OtherBooksSection';
 import { RejectedRowsBanner } from './RejectedRowsBanner';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
       <RejectedRowsBanner />
       <CurrentBookSection />
       <ChallengeSection />
+      <CurationSection />
       <OtherBooksSection />
       <AdSlot placement="home" />
     </Screen>

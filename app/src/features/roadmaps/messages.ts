@@ -70,8 +70,6 @@ export const messages = {
     saved: 'Roadmap saved',
     offline: 'Saving a roadmap needs a connection. Your changes stay on this screen.',
     options: (title: string): string => `Options for ${title}`,
-    moveUp: 'Move up',
-    moveDown: 'Move down',
     swap: 'Swap for another suggestion',
     remove: 'Remove from roadmap',
     removed: (title: string): string => `Removed ${title}`,

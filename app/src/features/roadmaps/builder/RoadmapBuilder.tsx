@@ -6,13 +6,14 @@ import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import { useReducer, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
 import * as v from 'valibot';
 import { Banner } from '../../../ui/Banner';
 import { Column } from '../../../ui/Column';
 import { useDiscardGuard } from '../../../ui/discardGuard';
 import { EmptyState } from '../../../ui/EmptyState';
+import { ReorderScrollView } from '../../../ui/ReorderableList';
 import { Screen } from '../../../ui/Screen';
 import { showErrorToast, showToast } from '../../../ui/toast';
 import { spacing } from '../../../ui/tokens';
@@ -85,12 +86,7 @@ export function RoadmapBuilder(props: RoadmapBuilderProps): ReactElement {
         />
       }
     >
-      <Animated.ScrollView
-        ref={scrollableRef}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}
-      >
+      <ReorderScrollView scrollableRef={scrollableRef}>
         <Column>
           <TitleField control={form.control} />
           <RoadmapTotals steps={steps} />
@@ -109,7 +105,7 @@ export function RoadmapBuilder(props: RoadmapBuilderProps): ReactElement {
         {relatedToBookId ? (
           <RelatedBooks bookId={relatedToBookId} excludedBookIds={bookIds} onAdd={appendBook} />
         ) : null}
-      </Animated.ScrollView>
+      </ReorderScrollView>
       {menuBook && (
         <StepMenu
           book={menuBook}
@@ -137,9 +133,3 @@ export function RoadmapBuilder(props: RoadmapBuilderProps): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Extends under the Screen's margins, so that a lifted step is not clipped.
-  scrollView: { marginHorizontal: -spacing.lg },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-});

@@ -1,5 +1,6 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
 import type { Step } from '@reading-habit/core/roadmaps/contract';
+import { moveItem } from '../../../ui/moveItem';
 
 export interface RoadmapContent {
   title: string;
@@ -23,13 +24,6 @@ export function createStep(book: BookSummary): Step {
   return { bookId: book.id, reason: null, isRelated: false, book };
 }
 
-function moveStep(steps: Step[], fromIndex: number, toIndex: number): Step[] {
-  const reorderedSteps = [...steps];
-  const movedSteps = reorderedSteps.splice(fromIndex, 1);
-  reorderedSteps.splice(toIndex, 0, ...movedSteps);
-  return reorderedSteps;
-}
-
 function replaceBook(steps: Step[], book: BookSummary, replacements: Step[]): Draft {
   return {
     steps: steps.flatMap((step) => (step.bookId === book.id ? replacements : [step])),
@@ -42,7 +36,7 @@ export function reduceDraft({ steps, undo }: Draft, action: DraftAction): Draft 
     case 'append':
       return { steps: [...steps, createStep(action.book)] };
     case 'move':
-      return { steps: moveStep(steps, action.fromIndex, action.toIndex) };
+      return { steps: moveItem(steps, action.fromIndex, action.toIndex) };
     case 'remove':
       return replaceBook(steps, action.book, []);
     case 'swap':

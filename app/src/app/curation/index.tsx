@@ -1,0 +1,1 @@
+export { CurationListScreen as default } from '../../features/curations/CurationListScreen';

@@ -1,0 +1,57 @@
+import { MAX_CURATION_BOOKS, MIN_CURATION_BOOKS } from '@reading-habit/core/curations/rules';
+import { formatCount } from '../../ui/format';
+
+export const messages = {
+  fromEditors: 'From our editors',
+  seeAll: 'See all',
+  curation: 'Curation',
+  bookCount: (count: number): string => formatCount(count, 'book'),
+  status: { draft: 'Draft', published: 'Published' },
+  draftNotice: 'This is a draft. Only editors can see it.',
+  empty: {
+    title: 'No collections yet',
+    message: 'Our editors are still choosing. Find a book of your own in the meantime.',
+  },
+  searchBooks: 'Search books',
+  notFound: { title: 'Collection not found', message: 'The editors may have taken it down.' },
+  browse: 'Browse collections',
+  editor: {
+    title: 'Editor',
+    editorsOnly: {
+      title: 'For editors only',
+      message: 'Only editors can make and change curations.',
+    },
+    empty: {
+      title: 'No curations yet',
+      message: `Choose a theme and ${MIN_CURATION_BOOKS} to ${MAX_CURATION_BOOKS} books. Once published, it appears on Home.`,
+    },
+    create: 'New curation',
+    createFirst: 'Make the first one',
+    edit: 'Edit curation',
+    offline: 'You’re offline. Reconnect to save.',
+    titleLabel: 'Theme title',
+    noteLabel: 'Editor’s note',
+    notePlaceholder: 'What ties these books together?',
+    coverLabel: 'Cover',
+    addCover: 'Add cover photo',
+    changeCover: 'Change photo',
+    removeCover: 'Remove photo',
+    books: 'Books',
+    booksHint: `${MIN_CURATION_BOOKS} to ${MAX_CURATION_BOOKS} books, in the order readers will see them.`,
+    addBook: 'Add a book',
+    bookLabel: (position: number, title: string): string => `Book ${position}: ${title}`,
+    bookOptions: (title: string): string => `Options for ${title}`,
+    removeBook: 'Remove',
+    saveDraft: 'Save draft',
+    publish: 'Publish',
+    unpublish: 'Unpublish',
+    saveChanges: 'Save changes',
+    saved: { draft: 'Saved as a draft', published: 'Curation published' },
+    deleteConfirmation: {
+      title: 'Delete this curation?',
+      message: 'Its note, cover and book list are deleted for everyone.',
+      confirmLabel: 'Delete curation',
+    },
+    deleted: 'Curation deleted',
+  },
+};
