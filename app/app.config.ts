@@ -69,6 +69,8 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
       'expo-sqlite',
       '@react-native-community/datetimepicker',
     ],
+    // Without a project id, the app registers no push token.
+    extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
     // React Compiler memoises reads of observables, which leaves MobX observers stale.
     experiments: { reactCompiler: false },
   };

@@ -2,11 +2,15 @@ import type { Config } from '@reading-habit/server/config';
 import type { Ports } from '@reading-habit/server/ports';
 import type { Environment } from '@reading-habit/server/settings';
 import { createDiskPhotoStore } from './diskPhotoStore';
+import { createExpoPush } from './expoPush';
 import { createRecommender } from './recommenders/createRecommender';
 import { createSmtpMailer } from './smtpMailer';
 
 /** The real ports that work with no settings. The dev entry point hands these in too. */
-export function createCommonPorts(config: Config, environment: Environment): Omit<Ports, 'mailer'> {
+export function createCommonPorts(
+  config: Config,
+  environment: Environment,
+): Omit<Ports, 'mailer' | 'push'> {
   return {
     clock: { now: Date.now },
     recommender: createRecommender(environment),
@@ -15,5 +19,9 @@ export function createCommonPorts(config: Config, environment: Environment): Omi
 }
 
 export function createProductionPorts(config: Config, environment: Environment): Ports {
-  return { mailer: createSmtpMailer(environment), ...createCommonPorts(config, environment) };
+  return {
+    mailer: createSmtpMailer(environment),
+    push: createExpoPush(environment),
+    ...createCommonPorts(config, environment),
+  };
 }

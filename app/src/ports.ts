@@ -8,6 +8,8 @@ export interface AdBannerProps {
 export interface AppPorts {
   /** Without it, ad slots take no space. */
   AdBanner?: ComponentType<AdBannerProps>;
+  /** Registers with a push service in place of the phone's own, and shows its messages. */
+  PushClient?: ComponentType;
 }
 
 export const AppPortsContext = createContext<AppPorts>({});

@@ -11,6 +11,7 @@ import { followEndpoints } from './follows/contract';
 import { legalEndpoints } from './legal/contract';
 import { logEndpoints } from './log/contract';
 import { moderationEndpoints } from './moderation/contract';
+import { notificationEndpoints } from './notifications/contract';
 import { photoEndpoints } from './photos/contract';
 import { postEndpoints } from './posts/contract';
 import { readerEndpoints } from './readers/contract';
@@ -35,6 +36,7 @@ export const contract = {
   ...legalEndpoints,
   ...logEndpoints,
   ...moderationEndpoints,
+  ...notificationEndpoints,
   ...photoEndpoints,
   ...postEndpoints,
   ...readerEndpoints,

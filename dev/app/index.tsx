@@ -1,8 +1,9 @@
 import '@expo/metro-runtime';
 import { registerApp } from '@reading-habit/app/src/App';
 import { PlaceholderAdBanner } from './PlaceholderAdBanner';
+import { SocketPushClient } from './SocketPushClient';
 
 registerApp({
   routes: require.context('../../app/src/app', true, /\.tsx$/),
-  ports: { AdBanner: PlaceholderAdBanner },
+  ports: { PushClient: SocketPushClient, AdBanner: PlaceholderAdBanner },
 });

@@ -13,6 +13,7 @@ import type { Handlers } from './http/handler';
 import { legalHandlers } from './legal/handlers';
 import { logHandlers } from './log/handlers';
 import { moderationHandlers } from './moderation/handlers';
+import { notificationHandlers } from './notifications/handlers';
 import { photoHandlers } from './photos/handlers';
 import { postHandlers } from './posts/handlers';
 import { readerHandlers } from './readers/handlers';
@@ -37,6 +38,7 @@ export const handlers: Handlers<Contract> = {
   ...legalHandlers,
   ...logHandlers,
   ...moderationHandlers,
+  ...notificationHandlers,
   ...photoHandlers,
   ...postHandlers,
   ...readerHandlers,

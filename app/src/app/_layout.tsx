@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ProfileSetUpRedirect } from '../features/accounts/ProfileSetUpRedirect';
 import { FinishedBookProvider } from '../features/log/FinishedBookProvider';
+import { NotificationListener } from '../features/notifications/NotificationListener';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
 import { CelebrationHost } from '../features/rewards/CelebrationHost';
 import { ThemedUiProvider } from '../features/settings/ThemedUiProvider';
@@ -21,6 +22,7 @@ export default function RootLayout(): ReactElement {
           <CelebrationHost />
           <ProfileSetUpRedirect />
           <ReminderScheduler />
+          <NotificationListener />
         </NotificationProvider>
       </ThemedUiProvider>
     </ServicesProvider>

@@ -1,4 +1,5 @@
 export const messages = {
   reminderChannelName: 'Reading reminders',
+  activityChannelName: 'Comments and followers',
   openNotification: 'Open',
 };

@@ -3,6 +3,7 @@ import type { ChallengeEvent } from '../challenges/contract';
 import type { ErrorBody } from '../errors';
 import { MAX_ID_LENGTH } from '../limits';
 import type { LogEvent } from '../log/contract';
+import type { NotificationEvent } from '../notifications/contract';
 import type { PostEvent } from '../posts/contract';
 import type { ReminderEvent } from '../reminders/contract';
 import type { ReviewEvent } from '../reviews/contract';
@@ -22,7 +23,13 @@ export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** Every event that the server publishes. */
 export type LiveEvent =
-  ChallengeEvent | LogEvent | PostEvent | ReminderEvent | ReviewEvent | RewardEvent;
+  | ChallengeEvent
+  | LogEvent
+  | NotificationEvent
+  | PostEvent
+  | ReminderEvent
+  | ReviewEvent
+  | RewardEvent;
 
 /** Who may subscribe to each kind of topic. A socket joins its own `user` topic on authentication. */
 export const TOPIC_ACCESS = {

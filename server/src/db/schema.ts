@@ -10,6 +10,7 @@ import type { FollowTables } from '../follows/tables';
 import type { JobTables } from '../jobs/tables';
 import type { LogTables } from '../log/tables';
 import type { ModerationTables } from '../moderation/tables';
+import type { NotificationTables } from '../notifications/tables';
 import type { PhotoTables } from '../photos/tables';
 import type { PostTables } from '../posts/tables';
 import type { ReaderTables } from '../readers/tables';
@@ -33,6 +34,7 @@ export type Schema = AccountTables &
   FollowTables &
   JobTables &
   ModerationTables &
+  NotificationTables &
   PhotoTables &
   PostTables &
   LogTables &

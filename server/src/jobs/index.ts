@@ -1,6 +1,7 @@
 import { deleteExpiredAuthRowsJob } from '../auth/jobs';
 import { failExpiredRunsJob } from '../challenges/jobs';
 import { deleteExpiredCoverRequestsJob } from '../covers/jobs';
+import { checkPushReceiptsJob, pruneNotificationsJob } from '../notifications/jobs';
 import { deleteExpiredPhotosJob } from '../photos/jobs';
 import { sweepAwardsJob } from '../rewards/jobs';
 import type { Job } from './job';
@@ -11,4 +12,6 @@ export const jobs: Job[] = [
   deleteExpiredPhotosJob,
   failExpiredRunsJob,
   sweepAwardsJob,
+  pruneNotificationsJob,
+  checkPushReceiptsJob,
 ];

@@ -2,6 +2,7 @@ import { createNotFoundError } from '@reading-habit/core/errors';
 import type { NewComment, PostComment } from '@reading-habit/core/posts/contract';
 import { createId } from '../db/ids';
 import { prepareQuery } from '../db/preparedQuery';
+import { notifyPostAuthor, publishNotificationsChanged } from '../notifications/writes';
 import type { Transaction } from '../transaction';
 import { isPublic, publishContentEvent } from '../visibility/filter';
 import { selectVisibleComments, toComment } from './commentQueries';
@@ -63,12 +64,14 @@ export async function createComment(
     .executeTakeFirstOrThrow();
   const createdComment = await addToThread(tx, { post, comment });
   if (!createdComment) throw new Error(`User ${userId} cannot read their comment ${comment.id}`);
+  await notifyPostAuthor(tx, { authorId: post.userId, actorId: userId, commentId: comment.id });
   return createdComment;
 }
 
 export async function deleteCommentRow(tx: Transaction, locked: LockedComment): Promise<void> {
   await tx.db.deleteFrom('comments').where('id', '=', locked.comment.id).execute();
   if (isPublic(locked.comment)) await removeFromThread(tx, locked);
+  publishNotificationsChanged(tx, locked.post.userId);
 }
 
 export async function deleteComment(
@@ -96,4 +99,5 @@ export async function setCommentHidden(
   await tx.db.updateTable('comments').set({ hidden }).where('id', '=', commentId).execute();
   if (isHidden) await removeFromThread(tx, locked);
   else await addToThread(tx, { post: locked.post, comment: { ...locked.comment, hidden } });
+  publishNotificationsChanged(tx, locked.post.userId);
 }

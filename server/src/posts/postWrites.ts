@@ -3,6 +3,7 @@ import type { NewPost, Post } from '@reading-habit/core/posts/contract';
 import { lockUser } from '../accounts/queries';
 import { findVisibleBooks, getVisibleBook } from '../books/queries';
 import { createId } from '../db/ids';
+import { publishNotificationsChanged } from '../notifications/writes';
 import { attachPhotos, detachPhotos } from '../photos/queries';
 import type { Transaction } from '../transaction';
 import { publishContentEvent } from '../visibility/filter';
@@ -83,6 +84,7 @@ export async function deletePostRow(tx: Transaction, post: PostRow): Promise<voi
   await tx.db.deleteFrom('posts').where('id', '=', post.id).execute();
   await detachPhotos(tx, { targetType: 'post', targetId: post.id });
   await publishContentEvent(tx, post, `post:${post.id}`, { type: 'post.removed', postId: post.id });
+  publishNotificationsChanged(tx, post.userId);
 }
 
 export async function deletePost(tx: Transaction, userId: string, postId: string): Promise<void> {

@@ -10,6 +10,7 @@ const createInitialState = () => ({
   promptResult: 'granted',
   scheduledRequests: [] as NotificationRequestInput[],
   channelIds: new Set<string>(),
+  tokenRequestCount: 0,
   lastResponse: null as Response | null,
 });
 
@@ -65,4 +66,9 @@ export function clearLastNotificationResponse() {
 export function addNotificationResponseReceivedListener(listener: (response: Response) => void) {
   responseListeners.add(listener);
   return { remove: () => responseListeners.delete(listener) };
+}
+
+export async function getExpoPushTokenAsync({ projectId }: { projectId: string }) {
+  notificationCenter.tokenRequestCount += 1;
+  return { type: 'expo', data: `ExponentPushToken[${projectId}]` };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../services/useApiQuery';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -10,7 +11,9 @@ const MAX_CAROUSEL_ITEMS = 8;
 
 /** Home's section of the latest curations. It takes no space until there is one. */
 export function CurationSection(): ReactElement | null {
-  const { data } = useApiQuery('listCurations', { limit: MAX_CAROUSEL_ITEMS }, { persist: true });
+  // Home stays mounted, so it is regaining focus that reloads a stale list.
+  const options = { persist: true, enabled: useIsFocused() };
+  const { data } = useApiQuery('listCurations', { limit: MAX_CAROUSEL_ITEMS }, options);
   const curations = data?.items ?? [];
   const [firstCuration] = curations;
   if (!firstCuration) return null;

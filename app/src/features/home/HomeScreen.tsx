@@ -6,6 +6,7 @@ import { AdSlot } from '../ads/AdSlot';
 import { SessionExpiredBanner } from '../auth/SessionExpiredBanner';
 import { ChallengeSection } from '../challenges/ChallengeSection';
 import { CurationSection } from '../curations/CurationSection';
+import { ActivityButton } from '../notifications/ActivityButton';
 import { CurrentBookSection } from './CurrentBookSection';
 import { OtherBooksSection } from './OtherBooksSection';
 import { RejectedRowsBanner } from './RejectedRowsBanner';
@@ -19,7 +20,12 @@ export function HomeScreen(): ReactElement {
     <Screen
       header="tab"
       title={greeting}
-      actions={<AccountButton />}
+      actions={
+        <>
+          <ActivityButton />
+          <AccountButton />
+        </>
+      }
       onRefresh={() => reader?.logStore.syncNow()}
     >
       <SessionExpiredBanner />

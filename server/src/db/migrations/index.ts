@@ -13,6 +13,7 @@ import * as follows from './011-follows';
 import * as posts from './012-posts';
 import * as moderation from './013-moderation';
 import * as curations from './014-curations';
+import * as notifications from './015-notifications';
 import * as covers from './016-covers';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
@@ -31,5 +32,6 @@ export const migrations: Record<string, Migration> = {
   '012-posts': posts,
   '013-moderation': moderation,
   '014-curations': curations,
+  '015-notifications': notifications,
   '016-covers': covers,
 };

@@ -6,6 +6,7 @@ import { challengeCases } from './challenges';
 import { curationCases } from './curations';
 import { logCases } from './log';
 import { moderationCases } from './moderation';
+import { notificationCases } from './notifications';
 import { postCases } from './posts';
 import { readerCases } from './readers';
 import { reminderCases } from './reminders';
@@ -21,6 +22,7 @@ export const accessCases: AccessCases = {
   ...curationCases,
   ...logCases,
   ...moderationCases,
+  ...notificationCases,
   ...postCases,
   ...readerCases,
   ...reminderCases,
