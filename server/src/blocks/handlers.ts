@@ -4,6 +4,7 @@ import { AUTHOR_COLUMNS, toAuthor } from '../accounts/authors';
 import { isOlderThanCursor, toPage, toPageParams } from '../db/paging';
 import { deleteFollow } from '../follows/writes';
 import type { Handlers } from '../http/handler';
+import { publishNotificationsChanged } from '../notifications/writes';
 import { lockReaderPair } from '../readers/locks';
 import type { Transaction } from '../transaction';
 import { canSeeReader } from '../visibility/readers';
@@ -34,6 +35,7 @@ async function createBlock(tx: Transaction, userId: string, blockedUserId: strin
   }
   await deleteFollow(tx, { userId, followeeId: blockedUserId });
   await deleteFollow(tx, { userId: blockedUserId, followeeId: userId });
+  publishNotificationsChanged(tx, userId);
 }
 
 export const blockHandlers: Handlers<typeof blockEndpoints> = {

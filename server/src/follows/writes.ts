@@ -1,5 +1,6 @@
 import { ApiError, createNotFoundError } from '@reading-habit/core/errors';
 import { MAX_FOLLOWED_READERS } from '@reading-habit/core/follows/contract';
+import { notifyFollowee } from '../notifications/writes';
 import { lockReaderPair } from '../readers/locks';
 import type { Transaction } from '../transaction';
 import { canSeeReader } from '../visibility/readers';
@@ -42,6 +43,7 @@ export async function createFollow(tx: Transaction, key: FollowKey): Promise<voi
     .insertInto('follows')
     .values({ ...key, isMutual, createdAt: tx.now })
     .execute();
+  await notifyFollowee(tx, { followeeId, actorId: userId });
 }
 
 /** Idempotent. */
