@@ -15,6 +15,15 @@ const POLL_INTERVAL_MS = 5000;
 /** Background tabs are throttled. A notification that is later than this, after sleep, is dropped. */
 const MAX_DELAY_MS = 10 * MINUTE_MS;
 
+const TOAST_BUTTON_STYLE = {
+  height: 44,
+  marginBlock: -12,
+  background: 'none',
+  color: 'inherit',
+  fontSize: 14,
+  fontWeight: 600,
+};
+
 // Safari on iOS has no Notification API.
 const IS_SUPPORTED = 'Notification' in window;
 
@@ -40,10 +49,12 @@ function showNotification({ title, body, route }: NotificationContent): void {
 
   toast(title, {
     duration: MINUTE_MS,
-    closeButton: true,
     // ToastHost lets clicks pass through a toast by default.
     style: { pointerEvents: 'auto' },
     action: { label: messages.openNotification, onClick: handleTap },
+    actionButtonStyle: { ...TOAST_BUTTON_STYLE, marginLeft: 0 },
+    cancel: { label: messages.dismissNotification, onClick: () => undefined },
+    cancelButtonStyle: TOAST_BUTTON_STYLE,
   });
   if (!document.hidden) return;
   try {

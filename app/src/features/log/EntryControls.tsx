@@ -42,7 +42,7 @@ export function EntryControls(props: EntryEditorProps): ReactElement {
 }
 
 function ReadingControls(props: EntryEditorProps): ReactElement {
-  const { logStore, entry, book } = props;
+  const { entry, book } = props;
   const { finishEntry } = useFinishActions(props);
   const [isPageCountOpen, setIsPageCountOpen] = useState(false);
   return (

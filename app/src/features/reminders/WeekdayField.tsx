@@ -20,7 +20,7 @@ export function WeekdayField({ value, error, onChange }: WeekdayFieldProps): Rea
 
   return (
     <Field label={messages.days} hint={formatWeekdays(value)} error={error}>
-      <Row wrap gap="xs" justify="space-between" role="group" aria-label={messages.days}>
+      <Row wrap gap="xs" role="group" aria-label={messages.days}>
         {messages.weekdayNames.map((name, weekday) => (
           <Chip
             key={name}
