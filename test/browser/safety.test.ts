@@ -87,8 +87,8 @@ test('two readers become friends, and then one blocks the other', async ({ serve
   await pressButton(benPage, /^Ada/);
   await expect(benPage.getByText('Follows you')).toBeVisible();
   await pressButton(benPage, 'Follow Ada');
-  await pressButton(benPage, '1 Friends');
-  await expect(benPage.getByRole('button', { name: 'Ada Level 1' })).toBeVisible();
+  await pressButton(benPage, '1 Friend');
+  await expect(benPage.getByRole('button', { name: 'Ben Level 1' })).toBeVisible();
 
   await adaPage.goto('/community');
   await openTab(adaPage, 'Friends');

@@ -189,3 +189,30 @@ describe('a suspension', () => {
     expect(await listClosedRoutes(viewer)).toEqual(ROUTES_BY_TYPE.post);
   });
 });
+
+describe('an author who requested deletion', () => {
+  beforeEach(() =>
+    server.context.transaction((tx) =>
+      tx.db
+        .updateTable('users')
+        .set({ deletionRequestedAt: tx.now })
+        .where('id', '=', content.author.id)
+        .execute(),
+    ),
+  );
+
+  test('loses their profile, reviews and photos', async () => {
+    const expectedRoutes = [...ROUTES_BY_TYPE.profile, 'reviews', 'postPhoto'];
+
+    expect(await listClosedRoutes(viewer)).toEqual(expect.arrayContaining(expectedRoutes));
+  });
+
+  test('stays on posts and comments as "deleted reader"', async () => {
+    const author = { id: null, nickname: 'deleted reader' };
+
+    expect(await viewer.api.getPost({ postId: content.post.id })).toMatchObject({ author });
+    expect(await viewer.api.listComments({ postId: content.hostPost.id })).toMatchObject({
+      items: [{ author }],
+    });
+  });
+});

@@ -1,4 +1,4 @@
-import { RELATIONS } from '@reading-habit/core/follows/contract';
+import { RELATIONS, type Relation } from '@reading-habit/core/follows/contract';
 import type { Profile } from '@reading-habit/core/readers/contract';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -19,6 +19,11 @@ import { useIsFollowing } from '../follows/useFollow';
 import { LevelTag } from '../rewards/LevelTag';
 import { messages } from './messages';
 import { openRelatedReaders } from './navigation';
+
+function getCountLabel({ counts }: Profile, relation: Relation): string {
+  const labels = counts[relation] === 1 ? messages.singularRelations : messages.relations;
+  return labels[relation];
+}
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const isOwn = useAccount()?.id === profile.id;
@@ -49,7 +54,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
             onPress={() => openRelatedReaders(profile.id, relation)}
             style={styles.count}
           >
-            <Stat value={profile.counts[relation]} label={messages.relations[relation]} />
+            <Stat value={profile.counts[relation]} label={getCountLabel(profile, relation)} />
           </Touchable>
         ))}
       </Row>

@@ -2,7 +2,9 @@ import { RELATIONS, type Relation } from '@reading-habit/core/follows/contract';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { useReader } from '../../services/hooks';
 import { useApiList } from '../../services/useApiList';
+import { useApiQuery } from '../../services/useApiQuery';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -19,8 +21,10 @@ interface RelatedReadersProps {
 }
 
 export function RelatedReadersScreen({ userId, relation }: RelatedReadersProps): ReactElement {
+  const profile = useApiQuery('getProfile', { userId }, { enabled: useReader() !== null });
+  const title = profile.data?.nickname ?? messages.connections;
   return (
-    <Screen title={messages.connections} scroll={false} actions={<FindReadersButton />}>
+    <Screen title={title} scroll={false} actions={<FindReadersButton />}>
       <ProfileGate>
         <SegmentedControl
           role="tab"

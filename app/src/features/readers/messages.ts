@@ -26,6 +26,7 @@ export const messages = {
     following: 'Following',
     friends: 'Friends',
   } satisfies Record<Relation, string>,
+  singularRelations: { followers: 'Follower', following: 'Following', friends: 'Friend' },
   emptyRelations: {
     followers: {
       title: 'No followers yet',
