@@ -21,6 +21,8 @@ function createPool(databaseUrl: string, logger: Logger): Pool {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeOverrides,
+    // JIT starts on a plan's estimated cost, and compiling a feed query takes longer than running it.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // An 'error' event with no listener would end the process when a connection drops.
   const logConnectionError = (error: Error): void =>

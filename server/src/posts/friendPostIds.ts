@@ -34,7 +34,8 @@ function isCandidatePost(params: FeedParams): Expression<boolean> {
  * 1. Find the time of each friend's newest post after the cursor.
  * 2. Keep the `rowLimit` most recent friends, and ties. No other friend can have a post on the page.
  * 3. Merge the newest `rowLimit` posts of each. The time range stands in for LATERAL, which SQLite
- *    lacks, and CROSS JOIN fixes SQLite's join order.
+ *    lacks, and CROSS JOIN fixes SQLite's join order. Unless `candidates` is materialized,
+ *    PostgreSQL answers the final ORDER BY by scanning all posts by time.
  */
 export function selectFriendPostIds(db: Db, params: FeedParams): Expression<string> {
   const newestPostTime = selectPostsOfFriend(db, params).limit(1);
@@ -68,13 +69,20 @@ export function selectFriendPostIds(db: Db, params: FeedParams): Expression<stri
           .select(['friend.id', sql<number>`coalesce(${pageEndPostTime}, 0)`.as('oldestAt')])
           .where('recencyRank', '<=', params.rowLimit),
     )
-    .selectFrom('recentFriends as friend')
-    .crossJoin('posts')
-    .select('posts.id')
-    .where(isCandidatePost(params))
-    .whereRef('posts.createdAt', '>=', 'friend.oldestAt')
-    .orderBy('posts.createdAt', 'desc')
-    .orderBy('posts.id', 'desc')
+    .with(
+      (cte) => cte('candidates').materialized(),
+      (query) =>
+        query
+          .selectFrom('recentFriends as friend')
+          .crossJoin('posts')
+          .select(['posts.id', 'posts.createdAt'])
+          .where(isCandidatePost(params))
+          .whereRef('posts.createdAt', '>=', 'friend.oldestAt'),
+    )
+    .selectFrom('candidates')
+    .select('id')
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
     .limit(params.rowLimit)
     .$asScalar();
 }

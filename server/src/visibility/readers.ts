@@ -34,11 +34,12 @@ function isVisibleUnless(
   params: ViewerParams,
 ): RawBuilder<boolean> {
   // A scalar subquery is always one primary key lookup, whereas a planner may turn NOT EXISTS into
-  // an anti-join that scans all users.
+  // an anti-join that scans all users. With IS NULL in place of IS DISTINCT FROM, PostgreSQL expects
+  // 0.5% of rows to pass, and sorts a whole list instead of reading one page from its index.
   return sql<boolean>`(${isUnblocked(userIdColumn, params)} and (
     select 1 from "users" as "account"
     where "account"."id" = ${sql.ref(userIdColumn)} and (${exclusion})
-  ) is null)`;
+  ) is distinct from 1)`;
 }
 
 /** Excludes blocked and suspended readers. A deleted reader passes, and is shown anonymised. */
