@@ -64,3 +64,9 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 export function getWeekday(date: LocalDate): number {
   return new Date(date).getUTCDay();
 }
+
+/** Orders local dates latest first, with unknown ones last. */
+export function compareDatesDescending(a: LocalDate | null, b: LocalDate | null): number {
+  if (a === b) return 0;
+  return (a ?? '') < (b ?? '') ? 1 : -1;
+}

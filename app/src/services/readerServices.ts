@@ -3,6 +3,7 @@ import type { Topic } from '@reading-habit/core/live/contract';
 import { AccountStore } from '../features/accounts/AccountStore';
 import { ChallengeStore } from '../features/challenges/ChallengeStore';
 import { LogStore } from '../features/log/LogStore';
+import { LogPreferenceStore } from '../features/records/LogPreferenceStore';
 import { RewardStore } from '../features/rewards/RewardStore';
 import { TimerStore } from '../features/timer/TimerStore';
 import type { Backend } from './backend';
@@ -23,6 +24,7 @@ export interface ReaderServices {
   challengeStore: ChallengeStore;
   rewardStore: RewardStore;
   logStore: LogStore;
+  logPreferenceStore: LogPreferenceStore;
   timerStore: TimerStore;
   dispose(): void;
 }
@@ -33,6 +35,7 @@ export async function openReaderServices(
   account: Account,
 ): Promise<ReaderServices> {
   const logStore = await LogStore.open(dependencies, account);
+  const logPreferenceStore = await LogPreferenceStore.open(dependencies.storage);
   const timerStore = await TimerStore.open(dependencies);
   const accountStore = new AccountStore(dependencies, account);
   const challengeStore = await ChallengeStore.open(dependencies, logStore);
@@ -42,6 +45,7 @@ export async function openReaderServices(
     challengeStore,
     rewardStore,
     logStore,
+    logPreferenceStore,
     timerStore,
     dispose() {
       accountStore.dispose();

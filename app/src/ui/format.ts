@@ -19,6 +19,8 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
   /** February */
   month: { month: 'long' },
+  /** Feb */
+  shortMonth: { month: 'short' },
   /** Sunday */
   weekday: { weekday: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -42,6 +42,16 @@ export const darkColors: Colors = {
 /** An earned badge looks the same in both themes. */
 export const medalColors = { disc: '#1F5C45', ring: '#D9A441', glyph: '#F6DFA4' } as const;
 
+/** The year in review is a picture, so it also looks the same in both themes. */
+export const posterColors = {
+  paper: '#F3E9D7',
+  ink: '#173F31',
+  accent: '#A03F14',
+  shelf: '#D9A441',
+  label: '#BCD8C9',
+  line: '#35604F',
+} as const;
+
 /** A 4-point grid. */
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type SpacingName = keyof typeof spacing;

@@ -21,17 +21,18 @@ export interface BookPosition {
 
 type PaceSession = Pick<ReadingSession, 'date' | 'minutes' | 'pagesRead'>;
 
-function sumNumbers(values: readonly number[]): number {
+export function sumNumbers(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
+}
+
+export function isPaceSample({ minutes, pagesRead }: PaceSession): boolean {
+  return pagesRead > 0 && pagesRead <= minutes * MAX_PAGES_PER_MINUTE;
 }
 
 /** Returns null when the recent `sessions` are too few for an estimate. */
 export function calculatePace(sessions: readonly PaceSession[], today: LocalDate): Pace | null {
   const minDate = addDays(today, 1 - PACE_WINDOW_DAYS);
-  const samples = sessions.filter(
-    ({ date, minutes, pagesRead }) =>
-      date >= minDate && pagesRead > 0 && pagesRead <= minutes * MAX_PAGES_PER_MINUTE,
-  );
+  const samples = sessions.filter((session) => session.date >= minDate && isPaceSample(session));
   const dates = [...new Set(samples.map(({ date }) => date))];
   if (dates.length < MIN_PACE_DATE_COUNT) return null;
 

@@ -3,8 +3,12 @@ import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../services/hooks';
-import { List } from '../../ui/List';
-import { EntryCard } from './EntryCard';
+import type { EmptyStateProps } from '../../ui/EmptyState';
+import { EntryList } from '../records/EntryList';
+import type { LogPreferenceStore } from '../records/LogPreferenceStore';
+import { LogToolbar } from '../records/LogToolbar';
+import { messages as recordMessages } from '../records/messages';
+import { useLogQuery } from '../records/useLogQuery';
 import type { LogStore } from './LogStore';
 import { messages } from './messages';
 import { openSearch } from './navigation';
@@ -12,37 +16,57 @@ import { RejectedRows } from './RejectedRows';
 import { StatusTabs } from './StatusTabs';
 import { SyncStatus } from './SyncStatus';
 
-/** The reader's books, by status. */
+interface BookLogProps {
+  logStore: LogStore;
+  preferenceStore: LogPreferenceStore;
+}
+
+/** The reader's books, by status. Each status counts the books that match the search and filter. */
 export const BookLog = observer(function BookLog({
   logStore,
-}: {
-  logStore: LogStore;
-}): ReactElement {
-  const [selectedStatus, setSelectedStatus] = useState<EntryStatus>();
+  preferenceStore,
+}: BookLogProps): ReactElement {
+  const [selection, setSelection] = useState<{ status: EntryStatus; queryKey: string }>();
   const isOnline = useIsOnline();
-  const { entriesByStatus } = logStore;
-  const firstNonEmptyStatus = ENTRY_STATUSES.find((status) => entriesByStatus[status].length > 0);
-  const status = selectedStatus ?? firstNonEmptyStatus ?? 'reading';
+  const query = useLogQuery(logStore);
+  const { matches } = query;
+  const hasEntries = logStore.entries.length > 0;
+  const hasMatches = (status: EntryStatus): boolean => matches[status].length > 0;
+  // A new query leaves a status without matches, so that its results are never out of sight.
+  const isSelectionKept =
+    selection && (selection.queryKey === query.key || hasMatches(selection.status));
+  const status = isSelectionKept
+    ? selection.status
+    : (ENTRY_STATUSES.find(hasMatches) ?? 'reading');
+
+  const noMatchesState: EmptyStateProps = {
+    ...recordMessages.noMatches,
+    icon: Search,
+    action: { label: recordMessages.showAllBooks, onPress: query.clearQuery },
+  };
+  const noEntriesState: EmptyStateProps = {
+    ...messages.emptyByStatus[status],
+    action: { label: messages.searchBooks, icon: Search, onPress: openSearch },
+  };
 
   return (
     <>
-      <StatusTabs value={status} onChange={setSelectedStatus} entriesByStatus={entriesByStatus} />
+      {hasEntries && (
+        <LogToolbar logStore={logStore} preferenceStore={preferenceStore} query={query} />
+      )}
+      <StatusTabs
+        value={status}
+        onChange={(value) => setSelection({ status: value, queryKey: query.key })}
+        entriesByStatus={matches}
+      />
       {(!isOnline || logStore.isSyncFailing) && <SyncStatus logStore={logStore} />}
-      <List
-        key={status}
-        items={entriesByStatus[status]}
-        getKey={(entry) => entry.id}
-        renderItem={(entry) => {
-          const book = logStore.getBook(entry.bookId);
-          return book ? <EntryCard entry={entry} book={book} /> : null;
-        }}
+      <EntryList
+        {...preferenceStore.preferences}
+        logStore={logStore}
+        entries={matches[status]}
+        scrollKey={status + query.key}
         header={logStore.rejectedCount > 0 && <RejectedRows logStore={logStore} />}
-        isLoading={logStore.isLoading}
-        onRefresh={() => logStore.syncNow()}
-        empty={{
-          ...messages.emptyByStatus[status],
-          action: { label: messages.searchBooks, icon: Search, onPress: openSearch },
-        }}
+        empty={hasEntries && query.matchCount === 0 ? noMatchesState : noEntriesState}
       />
     </>
   );

@@ -1,17 +1,19 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { BookCover } from '../../ui/BookCover';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { formatLocalDate } from '../../ui/format';
 import { Row } from '../../ui/Row';
+import { StarRating } from '../../ui/StarRating';
 import { Text } from '../../ui/Text';
+import { joinDetails } from '../books/bookText';
 import { BookHeading } from './BookHeading';
 import { EntryProgress } from './EntryProgress';
 import type { EntryViewProps } from './entryProps';
 import { messages } from './messages';
 import { openEntry } from './navigation';
 
-export function EntryCard({ entry, book }: EntryViewProps): ReactElement {
+export const EntryCard = memo(function EntryCard({ entry, book }: EntryViewProps): ReactElement {
   const hasProgress = entry.status === 'reading' || entry.status === 'dropped';
   return (
     <Card onPress={() => openEntry(entry.id)}>
@@ -20,13 +22,23 @@ export function EntryCard({ entry, book }: EntryViewProps): ReactElement {
         <Column grow gap="sm">
           <BookHeading book={book} variant="heading" numberOfLines={2} />
           {hasProgress && <EntryProgress entry={entry} book={book} />}
-          {entry.finishedAt !== null && (
-            <Text variant="captionStrong" color="action">
-              {messages.finishedOn(formatLocalDate(entry.finishedAt))}
+          {(entry.rating !== null || entry.finishedAt !== null) && (
+            <Row wrap>
+              {entry.rating !== null && <StarRating value={entry.rating} />}
+              {entry.finishedAt !== null && (
+                <Text variant="captionStrong" color="action">
+                  {messages.finishedOn(formatLocalDate(entry.finishedAt))}
+                </Text>
+              )}
+            </Row>
+          )}
+          {entry.tags.length > 0 && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {joinDetails(entry.tags)}
             </Text>
           )}
         </Column>
       </Row>
     </Card>
   );
-}
+});

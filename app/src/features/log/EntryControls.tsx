@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -9,7 +9,6 @@ import { TimerButton } from '../timer/TimerButton';
 import { EntryProgress } from './EntryProgress';
 import type { EntryEditorProps } from './entryProps';
 import { messages } from './messages';
-import { PageCountSheet } from './PageCountSheet';
 import { ProgressForm } from './ProgressForm';
 import { saveEdit } from './saveEdit';
 import { useFinishActions } from './useFinishActions';
@@ -44,21 +43,11 @@ export function EntryControls(props: EntryEditorProps): ReactElement {
 function ReadingControls(props: EntryEditorProps): ReactElement {
   const { entry, book } = props;
   const { finishEntry } = useFinishActions(props);
-  const [isPageCountOpen, setIsPageCountOpen] = useState(false);
   return (
     <>
       <Card>
         <EntryProgress entry={entry} book={book} />
-        <ProgressForm
-          {...props}
-          secondaryAction={
-            <Button
-              variant="text"
-              label={messages.editPageCount}
-              onPress={() => setIsPageCountOpen(true)}
-            />
-          }
-        />
+        <ProgressForm {...props} />
       </Card>
       <Row align="stretch">
         <TimerButton grow variant="quiet" entryId={entry.id} />
@@ -70,7 +59,6 @@ function ReadingControls(props: EntryEditorProps): ReactElement {
           onPress={finishEntry}
         />
       </Row>
-      {isPageCountOpen && <PageCountSheet {...props} onClose={() => setIsPageCountOpen(false)} />}
     </>
   );
 }

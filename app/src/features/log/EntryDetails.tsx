@@ -1,4 +1,5 @@
 import type { ReadingSession } from '@reading-habit/core/log/rows';
+import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
@@ -7,6 +8,8 @@ import { Column } from '../../ui/Column';
 import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
+import { NotesSection } from '../records/NotesSection';
+import { RecordCard } from '../records/RecordCard';
 import { OwnReviewCard } from '../reviews/OwnReviewCard';
 import { EntryControls } from './EntryControls';
 import type { EntryEditorProps } from './entryProps';
@@ -19,7 +22,7 @@ import { RejectedRows } from './RejectedRows';
 import { SessionCard } from './SessionCard';
 import { SessionSheet } from './SessionSheet';
 
-/** The entry screen's content: a list of sessions, with everything else as its header and footer. */
+/** The entry screen's content: a list of sessions, with everything else as its header. */
 export const EntryDetails = observer(function EntryDetails(props: EntryEditorProps): ReactElement {
   const { logStore, entry, book } = props;
   const [sessionSheet, setSessionSheet] = useState<{ session?: ReadingSession } | null>(null);
@@ -37,7 +40,10 @@ export const EntryDetails = observer(function EntryDetails(props: EntryEditorPro
       <EntrySummary {...props} />
       <RejectedRows logStore={logStore} entryId={entry.id} />
       <EntryControls {...props} />
-      {entry.status !== 'want' && <OwnReviewCard bookId={book.id} />}
+      <RecordCard {...props} />
+      {entry.status !== 'want' && !isPrivateBookId(book.id) && <OwnReviewCard bookId={book.id} />}
+      <OtherReads entries={logStore.listReads(book.id).filter(({ id }) => id !== entry.id)} />
+      <NotesSection {...props} />
       <Column>
         <SectionHeader
           title={messages.sessions}
@@ -65,9 +71,6 @@ export const EntryDetails = observer(function EntryDetails(props: EntryEditorPro
           />
         )}
         header={header}
-        footer={
-          <OtherReads entries={logStore.listReads(book.id).filter(({ id }) => id !== entry.id)} />
-        }
         empty={{
           icon: Clock,
           title: messages.noSessionsTitle,

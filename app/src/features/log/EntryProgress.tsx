@@ -1,4 +1,4 @@
-import { getPageCount, getProgressPercent } from '@reading-habit/core/log/rules';
+import { getProgressPercent } from '@reading-habit/core/log/rules';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Column } from '../../ui/Column';
@@ -8,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { joinDetails } from '../books/bookText';
 import { useDaysLeftText } from '../pace/useDaysLeftText';
 import type { EntryViewProps } from './entryProps';
+import { formatPosition } from './logText';
 import { messages } from './messages';
 
 /** The progress bar, over "Page 151 of 280 · 6 days left" and "53%". */
@@ -15,7 +16,7 @@ export const EntryProgress = observer(function EntryProgress({
   entry,
   book,
 }: EntryViewProps): ReactElement {
-  const pageCount = getPageCount(entry, book);
+  const positionText = formatPosition({ entry, book });
   const percent = getProgressPercent(entry);
   const daysLeftText = useDaysLeftText({ entry, book });
   return (
@@ -23,9 +24,9 @@ export const EntryProgress = observer(function EntryProgress({
       <ProgressBar percent={percent} label={messages.progressOf(book.title)} />
       <Row>
         <Column grow>
-          {pageCount !== null && (
+          {positionText !== null && (
             <Text variant="caption" color="muted">
-              {joinDetails([messages.pageOf(entry.currentPage, pageCount), daysLeftText])}
+              {joinDetails([positionText, daysLeftText])}
             </Text>
           )}
         </Column>

@@ -5,6 +5,7 @@ import { BookCover } from '../../ui/BookCover';
 import { Column } from '../../ui/Column';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { RatingRow } from '../records/RatingRow';
 import { OwnReviewCard } from '../reviews/OwnReviewCard';
 import { NextBookOffer } from '../roadmaps/NextBookOffer';
 import type { EntryEditorProps } from './entryProps';
@@ -31,6 +32,7 @@ export const FinishedBookSheet = observer(function FinishedBookSheet({
           </Text>
         </Column>
       </Column>
+      <RatingRow logStore={logStore} entry={entry} book={book} />
       {!isPrivateBookId(book.id) && <OwnReviewCard bookId={book.id} />}
       <NextBookOffer logStore={logStore} finishedBookId={book.id} onAccept={onClose} />
     </Sheet>

@@ -6,10 +6,11 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ReaderGate } from '../auth/ReaderGate';
 import { AddPrivateBookButton } from '../privateBooks/AddPrivateBookButton';
 import { RoadmapList } from '../roadmaps/RoadmapList';
+import { StatisticsSection } from '../statistics/StatisticsSection';
 import { BookLog } from './BookLog';
 import { messages } from './messages';
 
-const SECTIONS = ['books', 'roadmaps'] as const;
+const SECTIONS = ['books', 'roadmaps', 'statistics'] as const;
 const SECTION_OPTIONS = SECTIONS.map((value) => ({ value, label: messages.sections[value] }));
 
 /** The Log tab. Its section is part of the address, as in `/log?section=roadmaps`. */
@@ -24,7 +25,7 @@ export function LogScreen(): ReactElement {
       actions={<AddPrivateBookButton iconOnly />}
     >
       <ReaderGate icon={Library} title={messages.guestTitle} message={messages.guestMessage}>
-        {({ logStore }) => (
+        {({ logStore, logPreferenceStore }) => (
           <>
             <SegmentedControl
               label={messages.sections.label}
@@ -32,8 +33,11 @@ export function LogScreen(): ReactElement {
               value={section}
               onChange={(value) => router.setParams({ section: value })}
             />
-            {section === 'books' && <BookLog logStore={logStore} />}
+            {section === 'books' && (
+              <BookLog logStore={logStore} preferenceStore={logPreferenceStore} />
+            )}
             {section === 'roadmaps' && <RoadmapList />}
+            {section === 'statistics' && <StatisticsSection logStore={logStore} />}
           </>
         )}
       </ReaderGate>

@@ -17,12 +17,11 @@ import {
 } from '@reading-habit/core/log/rules';
 import {
   getClampedDateFields,
-  getProgressFields,
   getRescaledProgressFields,
   getStatusFields,
   type EntryFields,
-  type Progress,
 } from '@reading-habit/core/log/transitions';
+import { getPositionFields, type Position } from '@reading-habit/core/records/audio';
 import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import type { StoreDependencies } from '../../services/readerServices';
@@ -117,9 +116,9 @@ export class LogStore extends LogView {
     return this.commitEdit(() => this.prepareStatus(this.requireEntry(entryId), status));
   }
 
-  setProgress(entryId: string, progress: Progress): Promise<void> {
+  setProgress(entryId: string, progress: Position): Promise<void> {
     return this.updateEntry(entryId, (entry) =>
-      getProgressFields(progress, this.getPageCount(entry)),
+      getPositionFields(entry, progress, this.getPageCount(entry)),
     );
   }
 
@@ -153,7 +152,7 @@ export class LogStore extends LogView {
   }
 
   /** Saves the session and, if given, the entry's new `progress` atomically. Returns its id. */
-  async addSession(entryId: string, fields: SessionFields, progress?: Progress): Promise<string> {
+  async addSession(entryId: string, fields: SessionFields, progress?: Position): Promise<string> {
     const id = createUuid();
     await this.commitEdit(() => {
       const entry = this.requireEntry(entryId);
@@ -163,7 +162,7 @@ export class LogStore extends LogView {
         ...this.getRecordingFields(fields.date),
       });
       if (!progress) return mutations;
-      const progressFields = getProgressFields(progress, this.getPageCount(entry));
+      const progressFields = getPositionFields(entry, progress, this.getPageCount(entry));
       return [...mutations, ...this.prepareEntry({ ...entry, ...progressFields })];
     });
     return id;

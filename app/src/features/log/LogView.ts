@@ -1,4 +1,5 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
+import { compareDatesDescending } from '@reading-habit/core/dates';
 import {
   ROW_KINDS,
   type EntryStatus,
@@ -10,18 +11,22 @@ import {
   type RowKind,
 } from '@reading-habit/core/log/rows';
 import { parseEntryId, sortReads } from '@reading-habit/core/log/rules';
+import type { Read } from '@reading-habit/core/records/rules';
 import { compareShallow, computed, makeObservable, type IComputedValue } from 'mobx';
 import type { LogReplica } from './sync/LogReplica';
 import type { RejectedRow } from './sync/SyncedTable';
 
-/** Orders local dates latest first, with unknown ones last. */
-function compareDatesDescending(a: string | null, b: string | null): number {
-  if (a === b) return 0;
-  return (a ?? '') < (b ?? '') ? 1 : -1;
-}
+// One summary for each row, because memoized components and the search cache compare by identity.
+const summariesByRow = new WeakMap<PrivateBook, BookSummary>();
 
-function toBookSummary({ updatedAt, deleted, ...fields }: PrivateBook): BookSummary {
-  return { ...fields, coverUrl: null };
+function toBookSummary(row: PrivateBook): BookSummary {
+  let summary = summariesByRow.get(row);
+  if (!summary) {
+    const { updatedAt, deleted, ...fields } = row;
+    summary = { ...fields, coverUrl: null };
+    summariesByRow.set(row, summary);
+  }
+  return summary;
 }
 
 /** The read side of `LogStore`. Everything here is observable and omits deleted rows. */
@@ -97,6 +102,14 @@ export class LogView {
 
   getBook(bookId: string): BookSummary | undefined {
     return this.getPrivateBook(bookId) ?? this.replica.books.get(bookId);
+  }
+
+  /** Omits an entry whose book has not reached this device yet. */
+  attachBooks(entries: readonly LogEntry[]): Read[] {
+    return entries.flatMap((entry) => {
+      const book = this.getBook(entry.bookId);
+      return book ? { entry, book } : [];
+    });
   }
 
   /** Finds a deleted book too, since a roadmap or another device's entry may refer to it. */

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Column } from '../../ui/Column';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { StarRating } from '../../ui/StarRating';
 import { formatEntryDates } from './logText';
 import { messages } from './messages';
 import { openEntry } from './navigation';
@@ -17,6 +18,7 @@ export function OtherReads({ entries }: { entries: LogEntry[] }): ReactElement |
           key={entry.id}
           title={messages.statuses[entry.status]}
           subtitle={formatEntryDates(entry)}
+          trailing={entry.rating !== null && <StarRating value={entry.rating} />}
           onPress={() => openEntry(entry.id)}
         />
       ))}

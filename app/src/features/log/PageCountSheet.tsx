@@ -2,18 +2,13 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormField } from '../../ui/FormField';
-import type { EntryEditorProps } from './entryProps';
+import type { EntrySheetProps } from './entryProps';
 import { pageCountFormSchema } from './forms';
 import { FormSheet } from './FormSheet';
 import { messages } from './messages';
 import { saveEdit } from './saveEdit';
 
-export function PageCountSheet({
-  logStore,
-  entry,
-  book,
-  onClose,
-}: EntryEditorProps & { onClose: () => void }): ReactElement {
+export function PageCountSheet({ logStore, entry, book, onClose }: EntrySheetProps): ReactElement {
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(pageCountFormSchema),
     defaultValues: { pageCount: String(entry.pageCount ?? '') },

@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { LocalDate } from '@reading-habit/core/dates';
-import { countPagesRead, getPageCount, getProgressPercent } from '@reading-habit/core/log/rules';
+import { countPagesRead, getPageCount } from '@reading-habit/core/log/rules';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -15,6 +15,7 @@ import type { EntryEditorProps } from './entryProps';
 import { QUICK_LOG_FORM_SCHEMAS, toProgress, type QuickLog } from './forms';
 import { FormSheet } from './FormSheet';
 import { messages } from './messages';
+import { getProgressUnit, getSavedPositionText, PositionField } from './PositionField';
 import { saveEdit } from './saveEdit';
 import { useFinishActions } from './useFinishActions';
 
@@ -28,19 +29,19 @@ interface QuickLogSheetProps extends EntryEditorProps {
   onClose: () => void;
 }
 
-/** Logs minutes as a session, a page or percent as progress, or both in one edit. */
+/** Logs minutes as a session, a position as progress, or both in one edit. */
 export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
   const { logStore, entry, book, date, initialMinutes, notice, onSaved, onClose } = props;
   const { acknowledgeProgress } = useFinishActions(props);
   const pageCount = getPageCount(entry, book);
-  const unit = pageCount === null ? 'percent' : 'page';
+  const unit = getProgressUnit(props);
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(QUICK_LOG_FORM_SCHEMAS[unit]),
     defaultValues: { minutes: String(initialMinutes ?? ''), position: '' },
   });
 
   const getPagesRead = (page: number | null): number =>
-    page && pageCount ? countPagesRead(entry.currentPage, page, pageCount) : 0;
+    unit === 'page' && page && pageCount ? countPagesRead(entry.currentPage, page, pageCount) : 0;
   const typedPagesRead = getPagesRead(Number(useWatch({ control, name: 'position' })));
 
   async function saveQuickLog({ minutes, position }: QuickLog): Promise<void> {
@@ -90,12 +91,12 @@ export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
             autoFocus={!initialMinutes}
           />
         </Column>
-        <Column grow>
-          <FormField
+        <Column style={{ flex: unit === 'audioMinutes' ? 2 : 1 }}>
+          <PositionField
             {...fieldProps}
             name="position"
-            label={unit === 'page' ? messages.currentPage : messages.percentRead}
-            placeholder={String(unit === 'page' ? entry.currentPage : getProgressPercent(entry))}
+            unit={unit}
+            placeholder={getSavedPositionText(unit, entry)}
             hint={typedPagesRead > 0 ? messages.pagesReadCount(typedPagesRead) : undefined}
             autoFocus={Boolean(initialMinutes)}
           />

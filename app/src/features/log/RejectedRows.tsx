@@ -35,6 +35,7 @@ export const RejectedRows = observer(function RejectedRows({
   const getTitle = (id: string): string | undefined =>
     logStore.getBook(parseEntryId(id)?.bookId ?? '')?.title;
   const books = entryId === undefined ? logStore.listRejectedRows('privateBooks') : [];
+  const notes = entryId === undefined ? logStore.listRejectedRows('notes') : [];
   const entries = logStore.listRejectedRows('entries').filter(({ row }) => isInScope(row.id));
   const sessions = logStore
     .listRejectedRows('sessions')
@@ -75,6 +76,19 @@ export const RejectedRows = observer(function RejectedRows({
           note={row.note}
           correction={{ label: messages.correct, onPress: () => setEditedSession(row) }}
           onDiscard={() => logStore.discardRejectedRow('sessions', row.id)}
+        />
+      ))}
+      {notes.map(({ row, code }) => (
+        <RejectionCard
+          key={row.id}
+          code={code}
+          summary={joinDetails([logStore.getBook(row.bookId)?.title, messages.note])}
+          note={row.text}
+          correction={{
+            label: messages.retry,
+            onPress: () => saveEdit(() => logStore.recordEditor.updateNote(row, row)),
+          }}
+          onDiscard={() => logStore.discardRejectedRow('notes', row.id)}
         />
       ))}
       {editedBook && (

@@ -10,3 +10,7 @@ export interface EntryViewProps {
 export interface EntryEditorProps extends EntryViewProps {
   logStore: LogStore;
 }
+
+export interface EntrySheetProps extends EntryEditorProps {
+  onClose: () => void;
+}

@@ -1,13 +1,14 @@
 import { isLocalDate, type LocalDate } from '@reading-habit/core/dates';
 import { entrySchema, sessionSchema } from '@reading-habit/core/log/rows';
-import type { Progress } from '@reading-habit/core/log/transitions';
+import type { Position } from '@reading-habit/core/records/audio';
 import { createIntegerSchema } from '@reading-habit/core/schemas';
 import * as v from 'valibot';
+import { durationTextSchema } from '../records/durationText';
 import type { SessionFields } from './LogStore';
 import { messages } from './messages';
 
 /** Parses a text field as a number. An empty field becomes `emptyValue`, invalid by default. */
-function createNumberFieldSchema<Value extends number | null>(
+export function createNumberFieldSchema<Value extends number | null>(
   schema: v.GenericSchema<Value>,
   emptyValue = NaN as Value,
 ): v.GenericSchema<string, Value> {
@@ -18,25 +19,32 @@ function createNumberFieldSchema<Value extends number | null>(
 const pageSchema = entrySchema.entries.currentPage;
 const percentSchema = createIntegerSchema(0, 100);
 
-export const PROGRESS_FORM_SCHEMAS = {
+export type ProgressUnit = 'page' | 'percent' | 'audioMinutes';
+
+export const PROGRESS_FORM_SCHEMAS: Record<
+  ProgressUnit,
+  v.GenericSchema<{ value: string }, { value: number }>
+> = {
   page: v.object({ value: createNumberFieldSchema(pageSchema) }),
   percent: v.object({ value: createNumberFieldSchema(percentSchema) }),
+  audioMinutes: v.object({
+    value: v.pipe(durationTextSchema, v.number(messages.emptyAudioPosition)),
+  }),
 };
 
-export type ProgressUnit = keyof typeof PROGRESS_FORM_SCHEMAS;
-
-export function toProgress(unit: ProgressUnit, value: number): Progress {
+export function toProgress(unit: ProgressUnit, value: number): Position {
+  if (unit === 'audioMinutes') return { audioMinutes: value };
   return unit === 'page' ? { page: value } : { percent: value };
 }
 
 export interface QuickLog {
   minutes: number | null;
-  /** A page or a percent. */
+  /** In the entry's `ProgressUnit`. */
   position: number | null;
 }
 
 function createQuickLogFormSchema(
-  positionSchema: v.GenericSchema<number>,
+  positionSchema: v.GenericSchema<string, number | null>,
 ): v.GenericSchema<Record<keyof QuickLog, string>, QuickLog> {
   return v.pipe(
     v.object({
@@ -44,7 +52,7 @@ function createQuickLogFormSchema(
         v.nullable(sessionSchema.entries.minutes),
         null,
       ),
-      position: createNumberFieldSchema<number | null>(v.nullable(positionSchema), null),
+      position: positionSchema,
     }),
     v.forward(
       v.check(
@@ -57,8 +65,13 @@ function createQuickLogFormSchema(
 }
 
 export const QUICK_LOG_FORM_SCHEMAS = {
-  page: createQuickLogFormSchema(pageSchema),
-  percent: createQuickLogFormSchema(percentSchema),
+  page: createQuickLogFormSchema(
+    createNumberFieldSchema<number | null>(v.nullable(pageSchema), null),
+  ),
+  percent: createQuickLogFormSchema(
+    createNumberFieldSchema<number | null>(v.nullable(percentSchema), null),
+  ),
+  audioMinutes: createQuickLogFormSchema(durationTextSchema),
 };
 
 export const pageCountFormSchema = v.object({

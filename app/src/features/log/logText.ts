@@ -1,4 +1,6 @@
 import type { LogEntry, ReadingSession } from '@reading-habit/core/log/rows';
+import { getPageCount } from '@reading-habit/core/log/rules';
+import type { Read } from '@reading-habit/core/records/rules';
 import { formatDuration, formatLocalDate } from '../../ui/format';
 import { joinDetails } from '../books/bookText';
 import { messages } from './messages';
@@ -9,6 +11,16 @@ export function formatEntryDates({ startedAt, finishedAt }: LogEntry): string {
     startedAt && messages.startedOn(formatLocalDate(startedAt)),
     finishedAt && messages.finishedOn(formatLocalDate(finishedAt)),
   ]);
+}
+
+/** Formats "Page 151 of 280" or "1 h 35 min of 12 h". Null when the length is unknown. */
+export function formatPosition({ entry, book }: Read): string | null {
+  if (entry.format === 'audiobook') {
+    const { audioPositionMinutes: position, audioLengthMinutes: length } = entry;
+    return length ? messages.timeOf(formatDuration(position), formatDuration(length)) : null;
+  }
+  const pageCount = getPageCount(entry, book);
+  return pageCount ? messages.pageOf(entry.currentPage, pageCount) : null;
 }
 
 /** Formats "25 min · 18 pages". */

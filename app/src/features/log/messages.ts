@@ -4,7 +4,12 @@ import { formatCount, formatNumber } from '../../ui/format';
 
 export const messages = {
   title: 'Reading log',
-  sections: { label: 'Reading log sections', books: 'Books', roadmaps: 'Roadmaps' },
+  sections: {
+    label: 'Reading log sections',
+    books: 'Books',
+    roadmaps: 'Roadmaps',
+    statistics: 'Statistics',
+  },
   guestTitle: 'Keep your reading in one place',
   guestMessage: 'Sign in to log your books, your progress and your reading time.',
   searchBooks: 'Search books',
@@ -52,7 +57,8 @@ export const messages = {
   removeEntry: 'Remove from log',
   removeEntryConfirmation: {
     title: 'Remove from your log?',
-    message: 'Its progress, sessions and notes are deleted. You keep your points.',
+    message:
+      'Its progress and sessions are deleted, and so are your notes unless you have another read of this book. You keep your points.',
     confirmLabel: 'Remove',
     destructive: true,
   },
@@ -65,10 +71,10 @@ export const messages = {
   pageOf: (page: number, pageCount: number): string =>
     `Page ${formatNumber(page)} of ${formatNumber(pageCount)}`,
   pages: (count: number): string => formatCount(count, 'page'),
-  currentPage: 'Current page',
-  percentRead: 'Percent read',
-  enterPercent: 'Enter a percent',
-  enterPage: 'Enter a page',
+  timeOf: (position: string, length: string): string => `${position} of ${length}`,
+  positionLabels: { page: 'Current page', percent: 'Percent read', audioMinutes: 'Listened up to' },
+  enterUnit: { page: 'Enter a page', percent: 'Enter a percent', audioMinutes: 'Enter a time' },
+  emptyAudioPosition: 'Enter hours, minutes or both',
   saveProgress: 'Save progress',
   progressSaved: 'Progress saved',
   editPageCount: 'Edit page count',

@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { suggestReviewRating } from '@reading-habit/core/records/rules';
 import {
   MAX_REVIEW_LENGTH,
   reviewDraftSchema,
@@ -34,14 +35,18 @@ interface ReviewSheetProps {
 /** Open while mounted. It holds the draft, which therefore survives a guest's visit to sign-in. */
 export function ReviewSheet({ bookId, review, onClose }: ReviewSheetProps): ReactElement {
   const queryClient = useQueryClient();
-  const isSignedIn = useReader() !== null;
+  const reader = useReader();
+  const isSignedIn = reader !== null;
   const isOnline = useIsOnline();
   const confirmDiscard = useConfirmDiscard();
   const [isEdit] = useState(review !== null);
+  const rating = review
+    ? review.rating
+    : suggestReviewRating(reader?.logStore.listReads(bookId) ?? []);
 
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(reviewDraftSchema),
-    defaultValues: { text: review?.text ?? '', rating: review?.rating ?? null },
+    defaultValues: { text: review?.text ?? '', rating },
   });
   const { isDirty, errors } = formState;
   const {

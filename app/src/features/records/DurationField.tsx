@@ -1,0 +1,61 @@
+import { MAX_AUDIO_HOURS } from '@reading-habit/core/records/fields';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Column } from '../../ui/Column';
+import { Field } from '../../ui/Field';
+import type { FormFieldProps } from '../../ui/FormField';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { joinDurationText, splitDurationText } from './durationText';
+import { messages } from './messages';
+
+/** A FormField with inputs for hours and minutes. Its value and `placeholder` are duration text. */
+export function DurationField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  label,
+  hideLabel,
+  hint,
+  placeholder,
+  autoFocus,
+  ...props
+}: FormFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const { hours, minutes } = splitDurationText(field.value);
+  const placeholders = splitDurationText(placeholder ?? '');
+  const inputProps = { hideLabel: true, inputMode: 'numeric', ...props } as const;
+  return (
+    <Field label={label} hideLabel={hideLabel} hint={hint} error={fieldState.error?.message}>
+      <Row>
+        <Column grow>
+          <TextField
+            {...inputProps}
+            label={messages.hoursOf(label)}
+            value={hours}
+            placeholder={placeholders.hours || '0'}
+            maxLength={String(MAX_AUDIO_HOURS).length}
+            autoFocus={autoFocus}
+            onChangeText={(text) => field.onChange(joinDurationText(text, minutes))}
+          />
+        </Column>
+        <Text color="muted" aria-hidden>
+          {messages.hourUnit}
+        </Text>
+        <Column grow>
+          <TextField
+            {...inputProps}
+            label={messages.minutesOf(label)}
+            value={minutes}
+            placeholder={placeholders.minutes || '0'}
+            maxLength={2}
+            onChangeText={(text) => field.onChange(joinDurationText(hours, text))}
+          />
+        </Column>
+        <Text color="muted" aria-hidden>
+          {messages.minuteUnit}
+        </Text>
+      </Row>
+    </Field>
+  );
+}
