@@ -20,6 +20,7 @@ import { reviewEndpoints } from './reviews/contract';
 import { rewardEndpoints } from './rewards/contract';
 import { roadmapEndpoints } from './roadmaps/contract';
 import { systemEndpoints } from './system/contract';
+import { thoughtEndpoints } from './thoughts/contract';
 
 /** The whole HTTP API, by endpoint name. */
 export const contract = {
@@ -45,6 +46,7 @@ export const contract = {
   ...rewardEndpoints,
   ...roadmapEndpoints,
   ...systemEndpoints,
+  ...thoughtEndpoints,
 };
 
 export type Contract = typeof contract;

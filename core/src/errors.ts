@@ -6,6 +6,7 @@ export const ERROR_STATUS = {
   unauthorized: 401,
   forbidden: 403,
   account_suspended: 403,
+  thought_locked: 403,
   not_found: 404,
   nickname_taken: 409,
   decision_conflict: 409,

@@ -22,6 +22,7 @@ import { reviewHandlers } from './reviews/handlers';
 import { rewardHandlers } from './rewards/handlers';
 import { roadmapHandlers } from './roadmaps/handlers';
 import { systemHandlers } from './system/handlers';
+import { thoughtHandlers } from './thoughts/handlers';
 
 /** An endpoint with no handler is a type error here. */
 export const handlers: Handlers<Contract> = {
@@ -47,4 +48,5 @@ export const handlers: Handlers<Contract> = {
   ...rewardHandlers,
   ...roadmapHandlers,
   ...systemHandlers,
+  ...thoughtHandlers,
 };

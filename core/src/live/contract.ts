@@ -8,6 +8,7 @@ import type { PostEvent } from '../posts/contract';
 import type { ReminderEvent } from '../reminders/contract';
 import type { ReviewEvent } from '../reviews/contract';
 import type { RewardEvent } from '../rewards/contract';
+import type { ThoughtEvent } from '../thoughts/contract';
 
 export const LIVE_PATH = '/live';
 
@@ -29,12 +30,14 @@ export type LiveEvent =
   | PostEvent
   | ReminderEvent
   | ReviewEvent
-  | RewardEvent;
+  | RewardEvent
+  | ThoughtEvent;
 
 /** Who may subscribe to each kind of topic. A socket joins its own `user` topic on authentication. */
 export const TOPIC_ACCESS = {
   book: 'guest',
   post: 'reader',
+  thoughts: 'reader',
   user: 'owner',
 } as const satisfies Record<string, TopicAccess>;
 

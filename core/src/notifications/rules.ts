@@ -1,4 +1,4 @@
-export const NOTIFICATION_TYPES = ['comment', 'follow'] as const;
+export const NOTIFICATION_TYPES = ['comment', 'reply', 'follow'] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 export const NOTIFICATION_RETENTION_DAYS = 90;

@@ -17,7 +17,7 @@ export type PostType = (typeof POST_TYPES)[number];
 export const FEED_NAMES = ['all', 'friends'] as const;
 export type FeedName = (typeof FEED_NAMES)[number];
 
-function createVisibleTextSchema(maxLength: number): v.GenericSchema<string> {
+export function createVisibleTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     createTextSchema(1, maxLength),
     v.check(hasVisibleCharacter, "This can't be empty"),
@@ -33,7 +33,7 @@ const photoIdsSchema = v.pipe(
   v.check((photoIds) => new Set(photoIds).size === photoIds.length, 'Use each photo once'),
 );
 
-const idempotencyKeySchema = v.pipe(
+export const idempotencyKeySchema = v.pipe(
   idSchema,
   v.description('Chosen by the client. A repeat with the same key returns the first result.'),
 );
@@ -47,8 +47,13 @@ export type LikeState = v.InferOutput<typeof likeStateSchema>;
 
 export const postSchema = v.object({
   id: v.string(),
-  type: v.picklist(POST_TYPES),
-  text: v.string(),
+  type: v.picklist([...POST_TYPES, 'thought']),
+  /** Null for a thought that is locked for the viewer. */
+  text: v.nullable(v.string()),
+  /** A thought's position in its book. Null for every other type. */
+  percent: v.nullable(v.number()),
+  /** Clients cover the text and photos until the reader asks to see them. */
+  isSpoiler: v.boolean(),
   /** A catalogue book. At most one of `book` and `privateBook` is set. */
   book: v.nullable(bookSummarySchema),
   privateBook: v.nullable(sharedPrivateBookSchema),
@@ -76,6 +81,7 @@ export type PostComment = v.InferOutput<typeof commentSchema>;
 const newPostSchema = v.object({
   type: v.picklist(POST_TYPES),
   text: postTextSchema,
+  isSpoiler: v.optional(v.boolean()),
   bookId: v.nullish(idSchema),
   /** Must be true when `bookId` is a hand-added book. */
   sharePrivateBook: v.optional(v.boolean(), false),
@@ -95,6 +101,8 @@ export type NewComment = v.InferOutput<typeof newCommentSchema>;
 export type PostEvent =
   | { type: 'comment.saved'; comment: PostComment }
   | { type: 'comment.removed'; commentId: string }
+  /** Replaces every other event on a thought's topic. Subscribers refetch what they may read. */
+  | { type: 'post.changed' }
   | { type: 'post.removed'; postId: string }
   | { type: 'post.restored'; postId: string };
 
@@ -159,7 +167,7 @@ export const postEndpoints = {
     access: 'reader',
     input: v.object({ postId: idSchema, ...pageInputEntries }),
     output: createPageSchema(commentSchema),
-    errors: ['not_found'],
+    errors: ['not_found', 'thought_locked'],
   },
   createComment: {
     summary: 'Comment on a post',
@@ -169,7 +177,7 @@ export const postEndpoints = {
     input: newCommentSchema,
     output: commentSchema,
     status: 201,
-    errors: ['not_found'],
+    errors: ['not_found', 'thought_locked'],
   },
   deleteComment: {
     summary: "Delete the reader's own comment",

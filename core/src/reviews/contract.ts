@@ -17,6 +17,7 @@ export const reviewDraftSchema = v.object({
     v.check(hasVisibleCharacter, "This can't be empty"),
   ),
   rating: v.nullish(createIntegerSchema(MIN_RATING, MAX_RATING), null),
+  isSpoiler: v.optional(v.boolean()),
 });
 export type ReviewDraft = v.InferOutput<typeof reviewDraftSchema>;
 
@@ -25,6 +26,8 @@ export const reviewSchema = v.object({
   bookId: v.string(),
   text: v.string(),
   rating: v.nullable(v.number()),
+  /** Clients cover the text until the reader asks to see it. */
+  isSpoiler: v.boolean(),
   /** True only in a response to the review's author. */
   hidden: v.boolean(),
   createdAt: timestampSchema,

@@ -12,15 +12,26 @@ export interface PageParams {
   rowLimit: number;
 }
 
+/** The key of the last row of the previous page. */
+export interface Cursor {
+  sortKey: number;
+  id: string;
+}
+
+export function parseCursor(cursor: string, maxSortKey = Number.MAX_SAFE_INTEGER): Cursor {
+  const [, sortKey, id] = CURSOR_PATTERN.exec(cursor) ?? [];
+  if (!id || Number(sortKey) > maxSortKey) {
+    throw new ApiError('invalid_input', `cursor: "${cursor}" is not a nextCursor of this list`);
+  }
+  return { sortKey: Number(sortKey), id };
+}
+
 export function toPageParams({ cursor, limit }: PageInput): PageParams {
   const rowLimit = limit + 1;
   if (!cursor) return { cursorCreatedAt: Number.MAX_SAFE_INTEGER, cursorId: '', rowLimit };
 
-  const [, createdAt, cursorId] = CURSOR_PATTERN.exec(cursor) ?? [];
-  if (!cursorId) {
-    throw new ApiError('invalid_input', `cursor: "${cursor}" is not a nextCursor of this list`);
-  }
-  return { cursorCreatedAt: Number(createdAt), cursorId, rowLimit };
+  const { sortKey, id } = parseCursor(cursor);
+  return { cursorCreatedAt: sortKey, cursorId: id, rowLimit };
 }
 
 /** A row-value comparison, which both engines answer from an index ending in the two columns. */
@@ -37,10 +48,11 @@ export function toPage<Row extends { createdAt: number; id: string }, Item>(
   rows: Row[],
   { limit }: PageInput,
   toItem: (row: Row) => Item,
+  getSortKey = (row: Row): number => row.createdAt,
 ): Page<Item> {
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map((row) => toItem(row)),
-    nextCursor: lastRow ? `${lastRow.createdAt}_${lastRow.id}` : null,
+    nextCursor: lastRow ? `${getSortKey(lastRow)}_${lastRow.id}` : null,
   };
 }

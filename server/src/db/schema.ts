@@ -18,6 +18,7 @@ import type { ReminderTables } from '../reminders/tables';
 import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
 import type { RoadmapTables } from '../roadmaps/tables';
+import type { ThoughtTables } from '../thoughts/tables';
 
 /**
  * Every table. Columns use only types that both engines bind alike: booleans are 0 or 1,
@@ -42,4 +43,5 @@ export type Schema = AccountTables &
   ReminderTables &
   ReviewTables &
   RewardTables &
-  RoadmapTables;
+  RoadmapTables &
+  ThoughtTables;

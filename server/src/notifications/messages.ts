@@ -11,6 +11,10 @@ export const pushTexts: Record<NotificationType, PushText> = {
     title: (nickname) => `${nickname} commented on your post`,
     defaultBody: 'See what they wrote.',
   },
+  reply: {
+    title: (nickname) => `${nickname} replied to your thought`,
+    defaultBody: 'See what they wrote.',
+  },
   follow: {
     title: (nickname) => `${nickname} started following you`,
     defaultBody: 'Take a look at their profile.',

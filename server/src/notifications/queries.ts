@@ -1,7 +1,7 @@
 import type { ActivityNotification } from '@reading-habit/core/notifications/contract';
 import { createExcerpt, MAX_UNREAD_COUNT } from '@reading-habit/core/notifications/rules';
 import type { Page, PageInput } from '@reading-habit/core/paging';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
 import type { Db } from '../db/database';
 import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
@@ -23,6 +23,11 @@ interface JoinedRow extends Selectable<Schema['notifications']>, AuthorRow {
   text: string | null;
 }
 
+/** A notification cannot be covered, so it quotes no comment on a thought or on a spoiler. */
+const SPOILER_FREE_TEXT = sql<string | null>`
+  case when "posts"."percent" is null and "posts"."isSpoiler" = 0 then "comments"."text" end
+`.as('text');
+
 /** The base of the list, the count and every push message. */
 function selectVisibleNotifications(
   db: Db,
@@ -32,8 +37,9 @@ function selectVisibleNotifications(
     .selectFrom('notifications')
     .leftJoin('users', 'users.id', 'notifications.actorId')
     .leftJoin('comments', 'comments.id', 'notifications.commentId')
+    .leftJoin('posts', 'posts.id', 'comments.postId')
     .selectAll('notifications')
-    .select([...AUTHOR_COLUMNS, 'comments.postId', 'comments.text'])
+    .select([...AUTHOR_COLUMNS, 'comments.postId', SPOILER_FREE_TEXT])
     .where('notifications.userId', '=', params.viewerId)
     .where(isReaderVisibleTo('notifications.actorId', params))
     .where((eb) => eb('notifications.commentId', 'is', null).or(isVisibleTo('comments', params)));

@@ -35,13 +35,20 @@ async function createNotification(
   );
 }
 
+interface CommentNotification {
+  type: 'comment' | 'reply';
+  authorId: string | null;
+  actorId: string;
+  commentId: string;
+}
+
 export async function notifyPostAuthor(
   tx: Transaction,
-  { authorId, actorId, commentId }: { authorId: string | null; actorId: string; commentId: string },
+  { type, authorId, actorId, commentId }: CommentNotification,
 ): Promise<void> {
   if (!authorId) return;
   await createNotification(tx, {
-    type: 'comment',
+    type,
     userId: authorId,
     actorId,
     commentId,

@@ -8,10 +8,10 @@ import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/
 import { prepareQuery } from '../db/preparedQuery';
 import type { Schema } from '../db/schema';
 import { isVisibleTo, type ViewerParams } from '../visibility/filter';
-import { isPostVisible, type PostViewerParams } from './queries';
+import { assertPostUnlocked, isPostVisible, type PostViewerParams } from './queries';
 import type { CommentRow } from './tables';
 
-/** The base of every query that returns comments. The caller checks their post's visibility. */
+/** The base of every query that returns comments. Their post must be visible and unlocked. */
 export function selectVisibleComments(
   db: Db,
   params: ViewerParams,
@@ -50,6 +50,7 @@ export async function listComments(
   pageInput: PageInput,
 ): Promise<Page<PostComment>> {
   if (!(await isPostVisible(db, params))) throw createNotFoundError('post', params.postId);
+  await assertPostUnlocked(db, params);
   const rows = await selectCommentPage(db, { ...params, ...toPageParams(pageInput) });
   return toPage(rows, pageInput, toComment);
 }

@@ -3,10 +3,12 @@ import type { NewComment, PostComment } from '@reading-habit/core/posts/contract
 import { createId } from '../db/ids';
 import { prepareQuery } from '../db/preparedQuery';
 import { notifyPostAuthor, publishNotificationsChanged } from '../notifications/writes';
+import { isThoughtRow } from '../thoughts/tables';
 import type { Transaction } from '../transaction';
 import { isPublic, publishContentEvent } from '../visibility/filter';
 import { selectVisibleComments, toComment } from './commentQueries';
 import { lockComment, lockVisiblePost, type LockedComment } from './locks';
+import { assertPostUnlocked } from './queries';
 import type { CommentRow } from './tables';
 
 const incrementCommentCount = prepareQuery((db, params: { postId: string; delta: number }) =>
@@ -52,6 +54,7 @@ export async function createComment(
   { postId, text, idempotencyKey }: NewComment,
 ): Promise<PostComment> {
   const post = await lockVisiblePost(tx, userId, postId);
+  if (isThoughtRow(post)) await assertPostUnlocked(tx.db, { postId, viewerId: userId });
   if (idempotencyKey) {
     const [repeatedRow] = await selectRepeatedComment(tx.db, { userId, idempotencyKey });
     if (repeatedRow) return toComment(repeatedRow);
@@ -64,7 +67,12 @@ export async function createComment(
     .executeTakeFirstOrThrow();
   const createdComment = await addToThread(tx, { post, comment });
   if (!createdComment) throw new Error(`User ${userId} cannot read their comment ${comment.id}`);
-  await notifyPostAuthor(tx, { authorId: post.userId, actorId: userId, commentId: comment.id });
+  await notifyPostAuthor(tx, {
+    type: isThoughtRow(post) ? 'reply' : 'comment',
+    authorId: post.userId,
+    actorId: userId,
+    commentId: comment.id,
+  });
   return createdComment;
 }
 

@@ -16,8 +16,10 @@ function selectNewestPosts(db: Db, params: FeedParams): PostQuery {
     .orderBy('posts.id', 'desc');
 }
 
+/** Omits thoughts. Among the feeds, only Friends shows them. */
 function selectPostPage(db: Db, params: FeedParams): PostQuery {
   return selectNewestPosts(db, params)
+    .where('posts.percent', 'is', null)
     .where(isOlderThanCursor('posts.createdAt', 'posts.id', params))
     .limit(params.rowLimit);
 }

@@ -5,8 +5,10 @@ import { findVisibleBooks, getVisibleBook } from '../books/queries';
 import { createId } from '../db/ids';
 import { publishNotificationsChanged } from '../notifications/writes';
 import { attachPhotos, detachPhotos } from '../photos/queries';
+import { addToReadAlong, removeFromReadAlong } from '../thoughts/listing';
+import { isThoughtRow } from '../thoughts/tables';
 import type { Transaction } from '../transaction';
-import { publishContentEvent } from '../visibility/filter';
+import { isPublic, publishContentEvent } from '../visibility/filter';
 import { lockPost } from './locks';
 import { getVisiblePost } from './queries';
 import type { PostRow } from './tables';
@@ -45,10 +47,10 @@ async function attachPostPhotos(
   return JSON.stringify(photos);
 }
 
-async function findRepeatedPostId(
+export async function findRepeatedPostId(
   tx: Transaction,
   userId: string,
-  { idempotencyKey }: NewPost,
+  { idempotencyKey }: Pick<NewPost, 'idempotencyKey'>,
 ): Promise<string | undefined> {
   if (!idempotencyKey) return undefined;
   const row = await tx.db
@@ -67,7 +69,17 @@ async function insertPost(tx: Transaction, userId: string, input: NewPost): Prom
   const photos = await attachPostPhotos(tx, id, { ownerId: userId, photoIds });
   await tx.db
     .insertInto('posts')
-    .values({ id, userId, idempotencyKey, type, text, photos, ...bookColumns, createdAt: tx.now })
+    .values({
+      id,
+      userId,
+      idempotencyKey,
+      type,
+      text,
+      isSpoiler: input.isSpoiler ? 1 : 0,
+      photos,
+      ...bookColumns,
+      createdAt: tx.now,
+    })
     .execute();
   return id;
 }
@@ -81,7 +93,14 @@ export async function createPost(tx: Transaction, userId: string, input: NewPost
 
 /** Its comments and likes are deleted by cascade, and its photo files by the next job run. */
 export async function deletePostRow(tx: Transaction, post: PostRow): Promise<void> {
-  await tx.db.deleteFrom('posts').where('id', '=', post.id).execute();
+  const deletedRow = await tx.db
+    .deleteFrom('posts')
+    .where('id', '=', post.id)
+    .returningAll()
+    .executeTakeFirst();
+  if (deletedRow && isThoughtRow(deletedRow) && isPublic(deletedRow)) {
+    await removeFromReadAlong(tx, deletedRow);
+  }
   await detachPhotos(tx, { targetType: 'post', targetId: post.id });
   await publishContentEvent(tx, post, `post:${post.id}`, { type: 'post.removed', postId: post.id });
   publishNotificationsChanged(tx, post.userId);
@@ -104,6 +123,10 @@ export async function setPostHidden(
   if (!post || post.hidden === hidden) return;
 
   await tx.db.updateTable('posts').set({ hidden }).where('id', '=', postId).execute();
+  if (isThoughtRow(post)) {
+    if (isHidden) await removeFromReadAlong(tx, post);
+    else await addToReadAlong(tx, { ...post, hidden });
+  }
   await publishContentEvent(tx, { ...post, hidden: 0 }, `post:${postId}`, {
     type: isHidden ? 'post.removed' : 'post.restored',
     postId,

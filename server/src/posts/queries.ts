@@ -1,5 +1,5 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
-import { createNotFoundError } from '@reading-habit/core/errors';
+import { ApiError, createNotFoundError } from '@reading-habit/core/errors';
 import type { Photo } from '@reading-habit/core/photos/contract';
 import type { Post, SharedPrivateBook } from '@reading-habit/core/posts/contract';
 import type { SelectQueryBuilder } from 'kysely';
@@ -9,7 +9,7 @@ import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Schema } from '../db/schema';
 import { toPhoto } from '../photos/queries';
-import { isVisibleTo, type ViewerParams } from '../visibility/filter';
+import { isUnlockedFor, isVisibleTo, type ViewerParams } from '../visibility/filter';
 import type { PostRow } from './tables';
 
 /** A longer thread shows its stored count, so that the cost of a feed page stays bounded. */
@@ -18,7 +18,11 @@ const MAX_COMMENTS_COUNTED_PER_VIEWER = 200;
 export type PostViewerParams = ViewerParams & { postId: string };
 
 export type VisiblePostRow = PostRow &
-  AuthorRow & { likedAt: number | null; visibleCommentCount: number | null };
+  AuthorRow & {
+    unlockedText: string | null;
+    likedAt: number | null;
+    visibleCommentCount: number | null;
+  };
 
 /** The base of every query that returns posts to a client. */
 export function selectVisiblePosts(
@@ -31,6 +35,7 @@ export function selectVisiblePosts(
     .selectAll('posts')
     .select(AUTHOR_COLUMNS)
     .select((eb) => [
+      eb.case().when(isUnlockedFor(params)).then(eb.ref('posts.text')).end().as('unlockedText'),
       eb
         .selectFrom('postLikes')
         .select('postLikes.createdAt')
@@ -69,7 +74,9 @@ export function toPost(row: VisiblePostRow, booksById: Map<string, BookSummary>)
   return {
     id: row.id,
     type: row.type,
-    text: row.text,
+    text: row.unlockedText,
+    percent: row.percent,
+    isSpoiler: row.isSpoiler === 1,
     book: row.bookId ? (booksById.get(row.bookId) ?? null) : null,
     privateBook: row.privateBook ? (JSON.parse(row.privateBook) as SharedPrivateBook) : null,
     photos: arePhotosServed ? parsePostPhotos(row) : [],
@@ -94,11 +101,27 @@ const selectPostId = prepareQuery((db, params: PostViewerParams) =>
     .where(isVisibleTo('posts', params)),
 );
 
+const selectUnlockedPostId = prepareQuery((db, params: PostViewerParams) =>
+  db.selectFrom('posts').select('id').where('id', '=', params.postId).where(isUnlockedFor(params)),
+);
+
+export async function findVisiblePost(db: Db, params: PostViewerParams): Promise<Post | undefined> {
+  const [row] = await selectPost(db, params);
+  return row && toPost(row, await findLinkedBooks(db, [row]));
+}
+
 /** Throws `not_found` unless the viewer may see the post. */
 export async function getVisiblePost(db: Db, params: PostViewerParams): Promise<Post> {
-  const [row] = await selectPost(db, params);
-  if (!row) throw createNotFoundError('post', params.postId);
-  return toPost(row, await findLinkedBooks(db, [row]));
+  const post = await findVisiblePost(db, params);
+  if (!post) throw createNotFoundError('post', params.postId);
+  return post;
+}
+
+/** Throws `thought_locked` for a thought whose text the viewer may not read. */
+export async function assertPostUnlocked(db: Db, params: PostViewerParams): Promise<void> {
+  if ((await selectUnlockedPostId(db, params)).length > 0) return;
+  const message = `Thought "${params.postId}" is beyond this account's progress: reveal it first`;
+  throw new ApiError('thought_locked', message);
 }
 
 export async function isPostVisible(db: Db, params: PostViewerParams): Promise<boolean> {

@@ -1,4 +1,4 @@
-import type { PostType } from '@reading-habit/core/posts/contract';
+import type { Post } from '@reading-habit/core/posts/contract';
 import type { Generated, Selectable } from 'kysely';
 
 interface AuthoredColumns {
@@ -14,9 +14,12 @@ interface AuthoredColumns {
 export interface PostTables {
   /** Every write to a post's comments or likes first locks the post's row. */
   posts: AuthoredColumns & {
-    type: PostType;
+    type: Post['type'];
     /** Always a catalogue book. */
     bookId: string | null;
+    /** A thought's position in its book. Null for every other type. */
+    percent: number | null;
+    isSpoiler: Generated<0 | 1>;
     /** JSON `{title, authors}`, copied from a hand-added book when it was shared. */
     privateBook: string | null;
     /** JSON array of `{id, width, height}`, copied from `photos` so that a feed needs no join. */

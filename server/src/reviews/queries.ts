@@ -37,6 +37,7 @@ export function toReview(row: ReviewRow & AuthorRow): Review {
     bookId: row.bookId,
     text: row.text,
     rating: row.rating,
+    isSpoiler: row.isSpoiler === 1,
     hidden: row.hidden === 1,
     createdAt: row.createdAt,
     author: toAuthor(row),

@@ -14,6 +14,7 @@ export interface ReviewTables {
     bookId: string;
     text: string;
     rating: number | null;
+    isSpoiler: Generated<0 | 1>;
     hidden: Generated<0 | 1>;
     createdAt: number;
     /** A deleted review stays as an empty tombstone, so that a rewrite inherits `hidden`. */

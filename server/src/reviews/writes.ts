@@ -23,6 +23,7 @@ const upsertReviewRow = prepareQuery((db, row: ReviewRow) => {
   const mutableColumns = {
     text: row.text,
     rating: row.rating,
+    isSpoiler: row.isSpoiler,
     hidden: row.hidden,
     createdAt: row.createdAt,
     deletedAt: row.deletedAt,
@@ -63,7 +64,7 @@ async function writeReview(
 export async function saveReview(
   tx: Transaction,
   key: ReviewKey,
-  { text, rating }: ReviewDraft,
+  { text, rating, isSpoiler }: ReviewDraft,
 ): Promise<Review> {
   // A first review has no row to lock yet.
   await lockUser(tx, key.userId);
@@ -74,6 +75,7 @@ export async function saveReview(
     id: previous?.id ?? createId(),
     text,
     rating,
+    isSpoiler: isSpoiler ? 1 : 0,
     hidden: previous?.hidden ?? 0,
     createdAt: previous?.deletedAt === null ? previous.createdAt : tx.now,
     deletedAt: null,

@@ -12,7 +12,11 @@ import {
 // The one rule for who may see what a reader wrote. Hidden content reaches its author alone, a
 // suspended reader's reaches nobody, and none crosses a block in either direction.
 // Reads apply it with `isVisibleTo`, counts with `isPublic`, and live events with `publishContentEvent`.
+//
+// A visible thought can also be locked: the viewer learns that it exists, but gets neither its text
+// nor its replies. Reads apply that with `isUnlockedFor`, and no live event carries either.
 
+export { isUnlockedFor } from './progress';
 export type { ViewerParams };
 
 /** The columns that every table of reader-written content has. */
@@ -20,6 +24,8 @@ export interface Content {
   /** The author. Null once the content is anonymised. */
   userId: string | null;
   hidden: 0 | 1;
+  /** Set on a thought, which is locked for the readers who have not reached it. */
+  percent?: number | null;
 }
 
 export type ContentTableName = {
@@ -51,6 +57,15 @@ export function isPublic(content: Content): boolean {
   return content.hidden === 0;
 }
 
+/** The events whose types admit no text. */
+const LOCKED_EVENT_TYPES: LiveEvent['type'][] = ['thought.added', 'thought.removed'];
+
+/** One payload reaches every subscriber, so it must suit one for whom the thought is locked. */
+function redactLockedEvent(items: Content[], event: LiveEvent): LiveEvent {
+  const hasThought = items.some(({ percent }) => typeof percent === 'number');
+  return hasThought && !LOCKED_EVENT_TYPES.includes(event.type) ? { type: 'post.changed' } : event;
+}
+
 /**
  * Publishes `event` on `topic` to the subscribers who may see `content`.
  * For a comment, pass its post too.
@@ -68,5 +83,5 @@ export async function publishContentEvent(
   for (const { userId } of items) {
     if (userId) blockedUserIds.push(await listBlockedUserIds(tx.db, userId));
   }
-  tx.publish(topic, event, blockedUserIds.flat());
+  tx.publish(topic, redactLockedEvent(items, event), blockedUserIds.flat());
 }

@@ -6,7 +6,11 @@ export const messages = {
     `Activity, ${count}${count < MAX_UNREAD_COUNT ? '' : ' or more'} unread`,
   unread: 'Unread',
   /** Follows the actor's nickname. */
-  action: { comment: 'commented on your post', follow: 'started following you' },
+  action: {
+    comment: 'commented on your post',
+    reply: 'replied to your thought',
+    follow: 'started following you',
+  },
   offline: 'Activity needs a connection',
   empty: {
     title: 'No activity yet',

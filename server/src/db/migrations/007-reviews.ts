@@ -9,6 +9,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('bookId', 'text', notNull)
     .addColumn('text', 'text', notNull)
     .addColumn('rating', 'integer')
+    .addColumn('isSpoiler', 'integer', zeroByDefault)
     .addColumn('hidden', 'integer', zeroByDefault)
     .addColumn('createdAt', 'bigint', notNull)
     .addColumn('deletedAt', 'bigint')

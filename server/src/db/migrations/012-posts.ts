@@ -1,4 +1,4 @@
-import type { ColumnBuilderCallback, Kysely } from 'kysely';
+import { sql, type ColumnBuilderCallback, type Kysely } from 'kysely';
 import { notNull, primaryKey, referenceParent, zeroByDefault } from './columns';
 
 const referenceAuthor: ColumnBuilderCallback = (column) =>
@@ -6,15 +6,19 @@ const referenceAuthor: ColumnBuilderCallback = (column) =>
 
 // The columns after `id` let the visibility filter run on the index alone.
 const INDEXES = [
-  { name: 'postsByTime', table: 'posts', columns: ['createdAt', 'id'] },
   { name: 'postsByUser', table: 'posts', columns: ['userId', 'createdAt', 'id', 'hidden'] },
-  { name: 'postsByBook', table: 'posts', columns: ['bookId', 'createdAt', 'id'] },
   {
     name: 'commentsByPost',
     table: 'comments',
     columns: ['postId', 'createdAt', 'id', 'hidden', 'userId'],
   },
   { name: 'postLikesByUser', table: 'postLikes', columns: ['userId'] },
+];
+
+// These serve the lists that omit thoughts, which are the rows with a percent.
+const PARTIAL_POST_INDEXES = [
+  { name: 'postsByTime', columns: ['createdAt', 'id'] },
+  { name: 'postsByBook', columns: ['bookId', 'createdAt', 'id'] },
 ];
 
 export async function up(db: Kysely<unknown>): Promise<void> {
@@ -25,6 +29,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('idempotencyKey', 'text')
     .addColumn('type', 'text', notNull)
     .addColumn('bookId', 'text')
+    .addColumn('percent', 'integer')
+    .addColumn('isSpoiler', 'integer', zeroByDefault)
     .addColumn('likeCount', 'integer', zeroByDefault)
     .addColumn('commentCount', 'integer', zeroByDefault)
     .addColumn('hidden', 'integer', zeroByDefault)
@@ -57,5 +63,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   for (const { name, table, columns } of INDEXES) {
     await db.schema.createIndex(name).on(table).columns(columns).execute();
+  }
+  for (const { name, columns } of PARTIAL_POST_INDEXES) {
+    await db.schema
+      .createIndex(name)
+      .on('posts')
+      .columns(columns)
+      .where(sql.ref('percent'), 'is', null)
+      .execute();
   }
 }

@@ -11,6 +11,7 @@ import { postCases } from './posts';
 import { readerCases } from './readers';
 import { reminderCases } from './reminders';
 import { roadmapCases } from './roadmaps';
+import { thoughtCases } from './thoughts';
 
 export const accessCases: AccessCases = {
   getHealth: { expectedStatus: 200 },
@@ -27,4 +28,5 @@ export const accessCases: AccessCases = {
   ...readerCases,
   ...reminderCases,
   ...roadmapCases,
+  ...thoughtCases,
 };

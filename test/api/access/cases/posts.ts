@@ -9,7 +9,7 @@ async function createPost(owner: TestReader) {
   return { postId: id };
 }
 
-async function createPrivateBook(owner: TestReader, server: TestServer) {
+export async function createPrivateBook(owner: TestReader, server: TestServer) {
   return { bookId: await insertBook(server, { ownerId: owner.id, title: PRIVATE_TEXT }) };
 }
 
