@@ -16,7 +16,6 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { ReorderScrollView } from '../../../ui/ReorderableList';
 import { Screen } from '../../../ui/Screen';
 import { showErrorToast, showToast } from '../../../ui/toast';
-import { spacing } from '../../../ui/tokens';
 import { BookPickerSheet } from '../../search/BookPickerSheet';
 import { messages } from '../messages';
 import { replaceWithRoadmap } from '../navigation';
