@@ -88,7 +88,11 @@ test('a book added in the picker joins a roadmap although its first sync failed'
 
 test('an editor adds and corrects a book that a guest then finds', async ({ server, openApp }) => {
   const reader = await server.createReader({ role: 'editor' });
-  const page = await openApp({ reader, path: '/search?q=9780000000019' });
+  const page = await openApp({
+    reader,
+    path: '/search?q=9780000000019',
+    expectedLoadFailures: [/status of 409/],
+  });
   await pressButton(page, 'Add to the catalogue');
   await saveBook(page, { Title: 'Dune', Author: 'Frank Herbert' });
   await expect(page.getByText('The catalogue already has this book')).toBeVisible();

@@ -3,7 +3,7 @@ import { toTextKey } from '@reading-habit/core/books/text';
 import type { CatalogueRecordInput } from '../catalogue/record';
 import type { Edition, Work } from './documents';
 import type { StagedWork } from './StagingDatabase';
-import { cleanDescription, cleanSubjects } from './text';
+import { cleanAuthorName, cleanDescription, cleanSubjects, removeTerminalStop } from './text';
 
 export interface JoinOptions {
   /** Editions in these languages supply the title, ISBN and cover. */
@@ -58,8 +58,8 @@ export function joinWork(
   const coverId = findField(displayedDocuments, 'coverId');
   return {
     id,
-    title,
-    authors: listAuthorNames(authoredDocument.authorIds),
+    title: removeTerminalStop(title),
+    authors: listAuthorNames(authoredDocument.authorIds).map(cleanAuthorName),
     publishedYear: years.length > 0 ? Math.min(...years) : null,
     pageCount: getMedian(editions.flatMap((edition) => edition.pageCount ?? [])),
     isbn13,

@@ -7,9 +7,16 @@ const MAX_SUBJECT_LENGTH = 50;
 const MACHINE_TAG_PATTERN = /^\w+:\S|=/;
 /** Splits "France -- History", "Fiction / Fantasy", "Fiction, romance" and "Film - General". */
 const SEGMENT_SEPARATOR_PATTERN = /--| - |[/,;:]/;
+/** A person with their dates, such as "Mann, Thomas, 1875-1955". */
+const PERSON_HEADING_PATTERN = /^([^,\d]+), (\p{Lu}[^,\d]*?)[,\s-]+\d{4}-/u;
 /** Lending and shelving notes, and subdivisions that mean nothing on their own. */
 const NOISE_PATTERN =
   /^(general|other|etc|accessible book|protected daisy|in library|lending library|overdrive|internet archive wishlist|open library staff picks|open syllabus project|large (type|print) books|long now manual for civilization|new york times \w+|reading level.*|translations (into|from) .*|.* (for|of|in))$/;
+
+/** Library records end a field with a full stop. After a short word it marks an abbreviation. */
+const TERMINAL_STOP_PATTERN = /(?<=\p{L}{4})\.$/u;
+const INVERTED_NAME_PATTERN =
+  /^([^\s,]+), (?!(?:jr|sr|inc|ltd|llc|ph\.?d|m\.?d|i{2,3})\b)([\p{L}\p{M}. '-]+)$/iu;
 
 /** Open Library's descriptions end with link lists and source notes, in Markdown. */
 const DESCRIPTION_FOOTER_PATTERN = /(\n\s*-{4,}|\(\[source\]|\n\s*\[\d+\]:).*$/is;
@@ -17,7 +24,9 @@ const MARKDOWN_LINK_PATTERN = /\[([^[\]]+)\](\([^()]*\)|\[\d+\])/g;
 
 function splitSubject(heading: string): string[] {
   if (MACHINE_TAG_PATTERN.test(heading)) return [];
-  return heading
+  const [, surname, givenName] = PERSON_HEADING_PATTERN.exec(heading) ?? [];
+  const isPerson = surname && !surname.includes('--');
+  return (isPerson ? `${givenName} ${surname}` : heading)
     .toLowerCase()
     .replace(/\([^()]*\)/g, '')
     .split(SEGMENT_SEPARATOR_PATTERN)
@@ -49,6 +58,15 @@ export function cleanSubjects(headings: string[]): string[] {
     .sort((first, second) => second.count - first.count)
     .slice(0, MAX_SUBJECTS)
     .map(({ subject }) => subject);
+}
+
+export function removeTerminalStop(text: string): string {
+  return text.replace(TERMINAL_STOP_PATTERN, '');
+}
+
+/** Returns "Oktay Akbal" for "Akbal, Oktay.", so that the name matches other sources. */
+export function cleanAuthorName(name: string): string {
+  return removeTerminalStop(name).replace(INVERTED_NAME_PATTERN, '$2 $1');
 }
 
 export function cleanDescription(markdown: string): string {

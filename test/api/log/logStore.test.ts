@@ -208,3 +208,11 @@ describe.each(['phone', 'tablet'])(
     });
   },
 );
+
+test("a corrected book replaces the log's copy", async () => {
+  await getLog(phone).startReading(book);
+
+  await getLog(phone).refreshBook({ ...book, pageCount: 320 });
+
+  expect(getLog(phone).getBook(book.id)).toMatchObject({ pageCount: 320 });
+});

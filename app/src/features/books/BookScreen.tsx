@@ -43,7 +43,7 @@ export const BookScreen = observer(function BookScreen({
       )}
       <BookActions book={book} />
       <BookAbout book={book} description={detail?.description} />
-      {detail?.isPrivate && <WritePostButton bookId={bookId} />}
+      {isPrivate && <WritePostButton bookId={bookId} />}
     </>
   );
 

@@ -56,6 +56,12 @@ export function useBook(bookId: string): BookState {
     [isFetched, logStore, refetch],
   );
 
+  // Sync resends a book only with its entry, so a correction reaches the log here. After a failed
+  // write the log keeps its older copy.
+  useEffect(() => {
+    if (data) logStore?.refreshBook(data).catch(() => undefined);
+  }, [data, logStore]);
+
   return {
     book: privateBook ?? data ?? logStore?.getBook(bookId) ?? findListedBook(queryClient, bookId),
     detail: isFetched ? data : undefined,

@@ -112,6 +112,14 @@ export class LogStore extends LogView {
     return entryId;
   }
 
+  /** Updates the device's copy of a book, if it has one. */
+  refreshBook(book: BookSummary): Promise<void> {
+    const { replica } = this;
+    return replica.commit(() =>
+      replica.books.has(book.id) ? [replica.prepareBook(v.parse(bookSummarySchema, book))] : [],
+    );
+  }
+
   setStatus(entryId: string, status: EntryStatus): Promise<void> {
     return this.commitEdit(() => this.prepareStatus(this.requireEntry(entryId), status));
   }

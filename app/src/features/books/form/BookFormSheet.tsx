@@ -54,6 +54,7 @@ export function BookFormSheet({
         control={control}
         name="title"
         label={messages.title}
+        autoFocus={!initialBook.title}
         autoCapitalize="words"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('authors')}
@@ -62,6 +63,7 @@ export function BookFormSheet({
         control={control}
         name="authors"
         label={messages.authors}
+        autoFocus={Boolean(initialBook.title) && !initialBook.authors}
         hint={messages.listHint}
         autoCapitalize="words"
         autoCorrect={false}
