@@ -7,8 +7,10 @@ import { catalogueEditingEndpoints } from './catalogueEditing/contract';
 import { challengeEndpoints } from './challenges/contract';
 import { coverEndpoints } from './covers/contract';
 import { curationEndpoints } from './curations/contract';
+import { exportEndpoints } from './exports/contract';
 import { followEndpoints } from './follows/contract';
 import { legalEndpoints } from './legal/contract';
+import { importEndpoints } from './imports/contract';
 import { logEndpoints } from './log/contract';
 import { moderationEndpoints } from './moderation/contract';
 import { notificationEndpoints } from './notifications/contract';
@@ -33,8 +35,10 @@ export const contract = {
   ...challengeEndpoints,
   ...coverEndpoints,
   ...curationEndpoints,
+  ...exportEndpoints,
   ...followEndpoints,
   ...legalEndpoints,
+  ...importEndpoints,
   ...logEndpoints,
   ...moderationEndpoints,
   ...notificationEndpoints,

@@ -13,6 +13,7 @@ export const ERROR_STATUS = {
   duplicate_book: 409,
   challenge_active: 409,
   challenge_ended: 409,
+  import_active: 409,
   limit_exceeded: 409,
   confirmation_required: 409,
   payload_too_large: 413,

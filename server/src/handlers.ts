@@ -8,9 +8,11 @@ import { catalogueEditingHandlers } from './catalogueEditing/handlers';
 import { challengeHandlers } from './challenges/handlers';
 import { coverHandlers } from './covers/handlers';
 import { curationHandlers } from './curations/handlers';
+import { exportHandlers } from './exports/handlers';
 import { followHandlers } from './follows/handlers';
 import type { Handlers } from './http/handler';
 import { legalHandlers } from './legal/handlers';
+import { importHandlers } from './imports/handlers';
 import { logHandlers } from './log/handlers';
 import { moderationHandlers } from './moderation/handlers';
 import { notificationHandlers } from './notifications/handlers';
@@ -35,8 +37,10 @@ export const handlers: Handlers<Contract> = {
   ...challengeHandlers,
   ...coverHandlers,
   ...curationHandlers,
+  ...exportHandlers,
   ...followHandlers,
   ...legalHandlers,
+  ...importHandlers,
   ...logHandlers,
   ...moderationHandlers,
   ...notificationHandlers,

@@ -1,5 +1,5 @@
-/** Includes deleted books, whose rows are kept. */
-export const MAX_PRIVATE_BOOKS_PER_READER = 20_000;
+/** Includes deleted books, whose rows are kept. It leaves room for the largest import. */
+export const MAX_PRIVATE_BOOKS_PER_READER = 100_000;
 
 const PRIVATE_BOOK_ID_PATTERN = /^private_([\da-f-]{36})_[\da-f-]{36}$/;
 

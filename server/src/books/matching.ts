@@ -63,7 +63,7 @@ function hasSeriesConflict(
 }
 
 /** Returns what a title key drops but identity depends on: "C++" is not "C#", nor "1-2" "12". */
-function getTitleSymbols(title: string): string {
+export function getTitleSymbols(title: string): string {
   return (title.match(/(?<=\p{L})[+#]+|(?<=\d)[^\p{L}\d,]+(?=\d)/gu) ?? [])
     .map((symbols) => (/^[+#]+$/.test(symbols) ? symbols : '-'))
     .join('');

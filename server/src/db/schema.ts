@@ -7,6 +7,7 @@ import type { ChallengeTables } from '../challenges/tables';
 import type { CoverTables } from '../covers/tables';
 import type { CurationTables } from '../curations/tables';
 import type { FollowTables } from '../follows/tables';
+import type { ImportTables } from '../imports/tables';
 import type { JobTables } from '../jobs/tables';
 import type { LogTables } from '../log/tables';
 import type { ModerationTables } from '../moderation/tables';
@@ -33,6 +34,7 @@ export type Schema = AccountTables &
   CoverTables &
   CurationTables &
   FollowTables &
+  ImportTables &
   JobTables &
   ModerationTables &
   NotificationTables &

@@ -1,6 +1,7 @@
 import { deleteExpiredAuthRowsJob } from '../auth/jobs';
 import { failExpiredRunsJob } from '../challenges/jobs';
 import { deleteExpiredCoverRequestsJob } from '../covers/jobs';
+import { resumeImportsJob } from '../imports/jobs';
 import { checkPushReceiptsJob, pruneNotificationsJob } from '../notifications/jobs';
 import { deleteExpiredPhotosJob } from '../photos/jobs';
 import { sweepAwardsJob } from '../rewards/jobs';
@@ -11,6 +12,7 @@ export const jobs: Job[] = [
   deleteExpiredCoverRequestsJob,
   deleteExpiredPhotosJob,
   failExpiredRunsJob,
+  resumeImportsJob,
   sweepAwardsJob,
   pruneNotificationsJob,
   checkPushReceiptsJob,

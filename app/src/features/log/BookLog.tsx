@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../services/hooks';
 import type { EmptyStateProps } from '../../ui/EmptyState';
+import { ImportButton } from '../imports/ImportButton';
 import { EntryList } from '../records/EntryList';
 import type { LogPreferenceStore } from '../records/LogPreferenceStore';
 import { LogToolbar } from '../records/LogToolbar';
@@ -47,6 +48,7 @@ export const BookLog = observer(function BookLog({
   const noEntriesState: EmptyStateProps = {
     ...messages.emptyByStatus[status],
     action: { label: messages.searchBooks, icon: Search, onPress: openSearch },
+    children: !hasEntries && <ImportButton />,
   };
 
   return (

@@ -1,8 +1,11 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../services/hooks';
+import { Divider } from '../../ui/Divider';
 import { Screen } from '../../ui/Screen';
 import { SignInPrompt } from '../auth/SignInPrompt';
+import { ExportRows } from '../exports/ExportRows';
+import { ImportRow } from '../imports/ImportRow';
 import { RemindersRow } from '../reminders/RemindersRow';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
@@ -27,6 +30,13 @@ export function SettingsScreen(): ReactElement {
       {account && (
         <SettingsSection title={messages.habit}>
           <RemindersRow />
+        </SettingsSection>
+      )}
+      {account && (
+        <SettingsSection title={messages.library}>
+          <ImportRow />
+          <Divider />
+          <ExportRows />
         </SettingsSection>
       )}
       <AppearanceSection />

@@ -5,6 +5,7 @@ export const messages = {
   editProfile: 'Edit profile',
   community: 'Community and privacy',
   publicProfile: 'How others see you',
+  library: 'Your library',
   habit: 'Reading habit',
   appearance: 'Appearance',
   theme: 'Theme',

@@ -15,6 +15,7 @@ import * as moderation from './013-moderation';
 import * as curations from './014-curations';
 import * as notifications from './015-notifications';
 import * as covers from './016-covers';
+import * as imports from './017-imports';
 import * as thoughts from './018-thoughts';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
@@ -35,5 +36,6 @@ export const migrations: Record<string, Migration> = {
   '014-curations': curations,
   '015-notifications': notifications,
   '016-covers': covers,
+  '017-imports': imports,
   '018-thoughts': thoughts,
 };

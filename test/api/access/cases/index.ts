@@ -4,6 +4,7 @@ import { bookCases } from './books';
 import { catalogueEditingCases } from './catalogueEditing';
 import { challengeCases } from './challenges';
 import { curationCases } from './curations';
+import { importCases } from './imports';
 import { logCases } from './log';
 import { moderationCases } from './moderation';
 import { notificationCases } from './notifications';
@@ -21,6 +22,7 @@ export const accessCases: AccessCases = {
   ...catalogueEditingCases,
   ...challengeCases,
   ...curationCases,
+  ...importCases,
   ...logCases,
   ...moderationCases,
   ...notificationCases,

@@ -1,0 +1,1 @@
+export { ImportReportScreen as default } from '../../features/imports/ImportReportScreen';

@@ -1,0 +1,9 @@
+export const messages = {
+  libraryTitle: 'Export my library',
+  librarySubtitle: 'A CSV file for a spreadsheet or another app',
+  archiveTitle: 'Download all my data',
+  archiveSubtitle: 'A zip of everything, photos included',
+  preparing: 'Preparing your file…',
+  offline: 'Export needs a connection',
+  failed: "Couldn't export, try again",
+};

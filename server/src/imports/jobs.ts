@@ -1,0 +1,14 @@
+import { MINUTE_MS } from '@reading-habit/core/dates';
+import type { Job } from '../jobs/job';
+import { listActiveImports } from './queries';
+import { runImport } from './runner';
+
+/** Completes the imports and undos that a stopped server left unfinished. */
+export const resumeImportsJob: Job = {
+  name: 'resumeImports',
+  // Shorter than the scheduler's period, so that the job is due at every check.
+  intervalMs: MINUTE_MS / 2,
+  async run(context) {
+    for (const key of await listActiveImports(context.db)) await runImport(context, key);
+  },
+};

@@ -1,0 +1,61 @@
+import type { BookFields } from '@reading-habit/core/books/fields';
+import type { ImportProblem } from '@reading-habit/core/imports/contract';
+import { MAX_READS_PER_BOOK } from '@reading-habit/core/imports/rules';
+import { isOpenRead } from '@reading-habit/core/log/rules';
+import { MAX_TAGS } from '@reading-habit/core/records/fields';
+import { messages } from './messages';
+import type { ImportedRead, ImportRecord } from './parsing/record';
+
+/** All that a file's rows say about one book. */
+export interface ImportedWork {
+  bookId: string;
+  /** The catalogue's fields, or those from which a private book is created. */
+  book: BookFields;
+  rowCount: number;
+  reads: ImportedRead[];
+}
+
+export function mergeTags(tags: string[], addedTags: string[]): string[] {
+  const tagKeys = new Set(tags.map((tag) => tag.toLowerCase()));
+  const newTags = addedTags.filter((tag) => !tagKeys.has(tag.toLowerCase()));
+  return [...tags, ...newTags].slice(0, MAX_TAGS);
+}
+
+function absorbRead(target: ImportedRead, source: ImportedRead): void {
+  target.rating ??= source.rating;
+  target.tags = mergeTags(target.tags, source.tags);
+  target.notes.push(...source.notes);
+}
+
+function isOnlyWanted(reads: ImportedRead[]): boolean {
+  return reads.every(({ status }) => status === 'want');
+}
+
+/**
+ * Adds a further row to `work`. Each finished or dropped read stays a read of its own. An open read
+ * joins its like, and a row that only wants the book joins a row that says more.
+ */
+export function addRecord(work: ImportedWork, record: ImportRecord): ImportProblem | null {
+  work.rowCount++;
+  if (countLogRows(work) >= MAX_READS_PER_BOOK) {
+    return { row: record.rowNumber, title: work.book.title, message: messages.tooManyRowsForBook };
+  }
+  const isSuperseded = isOnlyWanted(work.reads) && !isOnlyWanted(record.reads);
+  const [keptReads, addedReads] = isSuperseded
+    ? [record.reads, work.reads]
+    : [work.reads, record.reads];
+  work.reads = [...keptReads];
+  for (const read of addedReads) {
+    const target = isOnlyWanted(addedReads)
+      ? keptReads[0]
+      : keptReads.find(({ status }) => isOpenRead(read) && status === read.status);
+    if (target) absorbRead(target, read);
+    else work.reads.push(read);
+  }
+  return null;
+}
+
+/** Counts the entries and notes that importing `work` can write. */
+export function countLogRows(work: ImportedWork): number {
+  return work.reads.reduce((count, read) => count + 1 + read.notes.length, 0);
+}
