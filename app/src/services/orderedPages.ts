@@ -17,14 +17,15 @@ function compareNewestFirst(left: SortKey, right: SortKey): number {
 export function upsertInOrder<Item extends SortKey>(
   pages: Page<Item>[],
   newItem: Item,
+  compareItems: (left: Item, right: Item) => number = compareNewestFirst,
 ): Page<Item>[] {
   const targetIndex = pages.findIndex(
     ({ items, nextCursor }) =>
-      nextCursor === null || items.some((item) => compareNewestFirst(newItem, item) <= 0),
+      nextCursor === null || items.some((item) => compareItems(newItem, item) <= 0),
   );
   return pages.map((page, index) => {
     const items = page.items.filter(({ id }) => id !== newItem.id);
     if (index !== targetIndex) return { ...page, items };
-    return { ...page, items: [...items, newItem].sort(compareNewestFirst) };
+    return { ...page, items: [...items, newItem].sort(compareItems) };
   });
 }

@@ -5,6 +5,7 @@ import { ChallengeStore } from '../features/challenges/ChallengeStore';
 import { LogStore } from '../features/log/LogStore';
 import { LogPreferenceStore } from '../features/records/LogPreferenceStore';
 import { RewardStore } from '../features/rewards/RewardStore';
+import { UnlockStore } from '../features/thoughts/UnlockStore';
 import { TimerStore } from '../features/timer/TimerStore';
 import type { Backend } from './backend';
 import type { ConnectivityStore } from './ConnectivityStore';
@@ -26,6 +27,7 @@ export interface ReaderServices {
   logStore: LogStore;
   logPreferenceStore: LogPreferenceStore;
   timerStore: TimerStore;
+  unlockStore: UnlockStore;
   dispose(): void;
 }
 
@@ -47,6 +49,7 @@ export async function openReaderServices(
     logStore,
     logPreferenceStore,
     timerStore,
+    unlockStore: new UnlockStore(),
     dispose() {
       accountStore.dispose();
       challengeStore.dispose();

@@ -11,3 +11,12 @@ export async function waitForPendingFetches(
     ),
   );
 }
+
+/** Refetches after a change on the server, which a response in flight may predate. */
+export async function invalidateAfterPendingFetches(
+  queryClient: QueryClient,
+  filters: QueryFilters[],
+): Promise<void> {
+  await waitForPendingFetches(queryClient, filters);
+  await Promise.all(filters.map((filter) => queryClient.invalidateQueries(filter)));
+}

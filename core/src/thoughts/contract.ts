@@ -16,6 +16,8 @@ export const MAX_THOUGHT_LENGTH = 500;
 
 export const thoughtTextSchema = createVisibleTextSchema(MAX_THOUGHT_LENGTH);
 
+export const fromPercentSchema = v.optional(createQueryIntegerSchema(0, 100), 0);
+
 const newThoughtSchema = v.object({
   bookId: idSchema,
   percent: createIntegerSchema(0, 100),
@@ -48,7 +50,7 @@ export const thoughtEndpoints = {
     access: 'reader',
     input: v.object({
       bookId: idSchema,
-      fromPercent: v.optional(createQueryIntegerSchema(0, 100), 0),
+      fromPercent: fromPercentSchema,
       ...pageInputEntries,
     }),
     output: createPageSchema(postSchema),

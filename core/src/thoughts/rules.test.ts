@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { calculatePercent } from '../log/rules';
-import { calculateUnlockPage, countThoughts } from './rules';
+import { calculateUnlockPage, countThoughts, listMarkerPercents } from './rules';
 
 test('71% of 280 pages unlocks on page 199', () => {
   expect(calculateUnlockPage(71, 280)).toBe(199);
@@ -23,4 +23,10 @@ test('a count includes both ends of its range', () => {
   const counts = [9, 10, 20, 21].map((percent) => ({ percent, count: 2 }));
 
   expect(countThoughts(counts, { fromPercent: 10, toPercent: 20 })).toBe(4);
+});
+
+test('markers stay at least three percent apart', () => {
+  const counts = [0, 1, 2, 3, 50].map((percent) => ({ percent, count: 1 }));
+
+  expect(listMarkerPercents(counts)).toEqual([0, 3, 50]);
 });

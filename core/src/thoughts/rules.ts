@@ -19,3 +19,14 @@ export function countThoughts(
     .filter(({ percent }) => percent >= fromPercent && percent <= toPercent)
     .reduce((total, { count }) => total + count, 0);
 }
+
+const MIN_MARKER_GAP_PERCENT = 3;
+
+/** Returns the percents to mark on a progress bar. Close neighbours share their first one's marker. */
+export function listMarkerPercents(counts: readonly ThoughtCount[]): number[] {
+  const markers: number[] = [];
+  for (const { percent } of counts) {
+    if (percent - (markers.at(-1) ?? -Infinity) >= MIN_MARKER_GAP_PERCENT) markers.push(percent);
+  }
+  return markers;
+}

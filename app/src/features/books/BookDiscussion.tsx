@@ -3,10 +3,12 @@ import { List, type ListProps } from '../../ui/List';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useBookPostListProps } from '../posts/useBookPostListProps';
 import { useReviewListProps } from '../reviews/useReviewListProps';
+import { useThoughtListProps } from '../thoughts/useThoughtListProps';
 import { messages } from './messages';
 
 const TABS = [
   { value: 'reviews', label: messages.discussion.reviews },
+  { value: 'thoughts', label: messages.discussion.thoughts },
   { value: 'posts', label: messages.discussion.posts },
 ] as const;
 
@@ -28,6 +30,7 @@ export function BookDiscussion({
 }: BookDiscussionProps): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('reviews');
   const reviewListProps = useReviewListProps(bookId, reviewCount);
+  const thoughtListProps = useThoughtListProps(bookId, { enabled: tab === 'thoughts' });
   const postListProps = useBookPostListProps(bookId, { enabled: tab === 'posts' });
 
   function renderList<Item>(listProps: ListProps<Item>): ReactElement {
@@ -55,5 +58,6 @@ export function BookDiscussion({
     );
   }
 
-  return tab === 'reviews' ? renderList(reviewListProps) : renderList(postListProps);
+  if (tab === 'reviews') return renderList(reviewListProps);
+  return renderList(tab === 'thoughts' ? thoughtListProps : postListProps);
 }

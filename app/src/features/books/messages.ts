@@ -17,7 +17,12 @@ export const messages = {
   isbn: (isbn13: string): string => `ISBN ${isbn13}`,
   showMore: 'More about this book',
   showLess: 'Show less',
-  discussion: { label: 'What readers say', reviews: 'One-line reviews', posts: 'Posts' },
+  discussion: {
+    label: 'What readers say',
+    reviews: 'One-line reviews',
+    thoughts: 'Read along',
+    posts: 'Posts',
+  },
   privateBook: 'You added this book, so only you can see it.',
   share: 'Share this book',
   author: 'Author',

@@ -11,6 +11,7 @@ import { EntryProgress } from '../log/EntryProgress';
 import type { EntryEditorProps } from '../log/entryProps';
 import { openEntry } from '../log/navigation';
 import { QuickLogSheet } from '../log/QuickLogSheet';
+import { UnlockBanner } from '../thoughts/UnlockBanner';
 import { TimerButton } from '../timer/TimerButton';
 import { messages } from './messages';
 
@@ -40,10 +41,11 @@ export function ReadingCard({ isSecondary, ...editorProps }: ReadingCardProps): 
                 <BookHeading book={book} variant="title" numberOfLines={3} />
               </Column>
             )}
-            <EntryProgress entry={entry} book={book} />
+            <EntryProgress showThoughts entry={entry} book={book} />
           </Column>
         </Row>
       </Touchable>
+      <UnlockBanner bookId={book.id} />
       <Row align="stretch">
         <TimerButton grow variant={isSecondary ? 'quiet' : 'primary'} entryId={entry.id} />
         <Button

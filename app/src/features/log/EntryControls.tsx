@@ -32,7 +32,7 @@ export function EntryControls(props: EntryEditorProps): ReactElement {
     case 'dropped':
       return (
         <Card>
-          <EntryProgress entry={entry} book={book} />
+          <EntryProgress showThoughts entry={entry} book={book} />
           <Button label={messages.resumeReading} onPress={startReading} />
           <Button variant="quiet" label={messages.startOver} onPress={startReread} />
         </Card>
@@ -46,7 +46,7 @@ function ReadingControls(props: EntryEditorProps): ReactElement {
   return (
     <>
       <Card>
-        <EntryProgress entry={entry} book={book} />
+        <EntryProgress showThoughts entry={entry} book={book} />
         <ProgressForm {...props} />
       </Card>
       <Row align="stretch">

@@ -11,6 +11,8 @@ import { Text } from '../../ui/Text';
 import { NotesSection } from '../records/NotesSection';
 import { RecordCard } from '../records/RecordCard';
 import { OwnReviewCard } from '../reviews/OwnReviewCard';
+import { ReadAlongActions } from '../thoughts/ReadAlongActions';
+import { UnlockBanner } from '../thoughts/UnlockBanner';
 import { EntryControls } from './EntryControls';
 import type { EntryEditorProps } from './entryProps';
 import { EntrySummary } from './EntrySummary';
@@ -40,6 +42,8 @@ export const EntryDetails = observer(function EntryDetails(props: EntryEditorPro
       <EntrySummary {...props} />
       <RejectedRows logStore={logStore} entryId={entry.id} />
       <EntryControls {...props} />
+      <UnlockBanner bookId={book.id} />
+      {entry.status !== 'want' && <ReadAlongActions bookId={book.id} />}
       <RecordCard {...props} />
       {entry.status !== 'want' && !isPrivateBookId(book.id) && <OwnReviewCard bookId={book.id} />}
       <OtherReads entries={logStore.listReads(book.id).filter(({ id }) => id !== entry.id)} />

@@ -8,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { RatingRow } from '../records/RatingRow';
 import { OwnReviewCard } from '../reviews/OwnReviewCard';
 import { NextBookOffer } from '../roadmaps/NextBookOffer';
+import { UnlockBanner } from '../thoughts/UnlockBanner';
 import type { EntryEditorProps } from './entryProps';
 import { formatSessionTotals } from './logText';
 import { messages } from './messages';
@@ -34,6 +35,7 @@ export const FinishedBookSheet = observer(function FinishedBookSheet({
       </Column>
       <RatingRow logStore={logStore} entry={entry} book={book} />
       {!isPrivateBookId(book.id) && <OwnReviewCard bookId={book.id} />}
+      <UnlockBanner bookId={book.id} onOpen={onClose} />
       <NextBookOffer logStore={logStore} finishedBookId={book.id} onAccept={onClose} />
     </Sheet>
   );

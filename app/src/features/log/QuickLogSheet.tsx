@@ -1,15 +1,20 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { LocalDate } from '@reading-habit/core/dates';
 import { countPagesRead, getPageCount } from '@reading-habit/core/log/rules';
+import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import Flame from 'lucide-react-native/icons/flame';
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
 import { formatLocalDate } from '../../ui/format';
 import { FormField } from '../../ui/FormField';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { messages as thoughtMessages } from '../thoughts/messages';
+import { openNewThought } from '../thoughts/navigation';
 import { EntryProgress } from './EntryProgress';
 import type { EntryEditorProps } from './entryProps';
 import { QUICK_LOG_FORM_SCHEMAS, toProgress, type QuickLog } from './forms';
@@ -58,12 +63,18 @@ export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
     }
   }
 
-  const submitQuickLog = handleSubmit(async (quickLog) => {
+  async function saveAndClose(quickLog: QuickLog, openNextScreen?: () => void): Promise<void> {
     if (!(await saveEdit(() => saveQuickLog(quickLog)))) return;
     onClose();
     onSaved?.();
+    openNextScreen?.();
     await acknowledgeProgress();
-  });
+  }
+
+  const submitQuickLog = handleSubmit((quickLog) => saveAndClose(quickLog));
+  const submitAndLeaveThought = handleSubmit((quickLog) =>
+    saveAndClose(quickLog, () => openNewThought(book.id)),
+  );
   const fieldProps = {
     control,
     inputMode: 'numeric',
@@ -81,7 +92,7 @@ export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
       onClose={onClose}
     >
       {notice ? <Banner tone="accent" message={notice} /> : null}
-      <EntryProgress entry={entry} book={book} />
+      <EntryProgress showThoughts entry={entry} book={book} />
       <Row gap="md" align="flex-start">
         <Column grow>
           <FormField
@@ -111,6 +122,15 @@ export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
         <Banner message={messages.ineligibleDate} />
       ) : (
         <Banner tone="action" icon={Flame} message={messages.countingRule} />
+      )}
+      {!isPrivateBookId(book.id) && (
+        <Button
+          variant="text"
+          icon={MessageSquarePlus}
+          label={thoughtMessages.compose.afterLogging}
+          disabled={formState.isSubmitting}
+          onPress={submitAndLeaveThought}
+        />
       )}
     </FormSheet>
   );

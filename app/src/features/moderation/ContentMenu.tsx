@@ -9,11 +9,13 @@ import { useAccount } from '../../services/hooks';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu';
 import { useRequireReader } from '../auth/useRequireReader';
 import { useBlocking } from '../blocks/useBlocking';
-import { messages } from './messages';
+import { messages, type ContentKind } from './messages';
 import { ReportSheet } from './ReportSheet';
 import { SuspendSheet, type SuspendSheetProps } from './SuspendSheet';
 
 interface ContentMenuProps extends ReportTarget {
+  /** Names the item. Defaults to `targetType`. */
+  kind?: ContentKind;
   author: Author;
   /** Offered to the author alone. It must ask for confirmation. */
   onDelete?: () => void;
@@ -23,6 +25,7 @@ interface ContentMenuProps extends ReportTarget {
 export function ContentMenu({
   targetType,
   targetId,
+  kind = targetType,
   author,
   onDelete,
 }: ContentMenuProps): ReactElement | null {
@@ -38,7 +41,7 @@ export function ContentMenu({
   const actions: MenuAction[] = [];
   if (isOwn && onDelete) {
     actions.push({
-      label: messages.delete(targetType),
+      label: messages.delete(kind),
       icon: Trash,
       destructive: true,
       onPress: onDelete,
@@ -46,7 +49,7 @@ export function ContentMenu({
   }
   if (!isOwn) {
     actions.push({
-      label: messages.report(targetType),
+      label: messages.report(kind),
       icon: Flag,
       onPress: () => requireReader(() => setReportTarget({ targetType, targetId })),
     });
@@ -71,8 +74,10 @@ export function ContentMenu({
 
   return (
     <>
-      <ActionMenu label={messages.menuLabel(targetType)} actions={actions} />
-      {reportTarget && <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />}
+      <ActionMenu label={messages.menuLabel(kind)} actions={actions} />
+      {reportTarget && (
+        <ReportSheet kind={kind} target={reportTarget} onClose={() => setReportTarget(null)} />
+      )}
       {readerToSuspend && (
         <SuspendSheet reader={readerToSuspend} onClose={() => setReaderToSuspend(null)} />
       )}

@@ -3,15 +3,16 @@ import type { ReportTarget } from '@reading-habit/core/moderation/contract';
 import type { ReactElement } from 'react';
 import { showSaveError, useApiMutation } from '../../services/useApiMutation';
 import { showToast } from '../../ui/toast';
-import { messages } from './messages';
+import { messages, type ContentKind } from './messages';
 import { ReasonSheet } from './ReasonSheet';
 
 interface ReportSheetProps {
   target: ReportTarget;
+  kind: ContentKind;
   onClose: () => void;
 }
 
-export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
+export function ReportSheet({ target, kind, onClose }: ReportSheetProps): ReactElement {
   function closeWithToast(message: string): void {
     showToast(message);
     onClose();
@@ -26,7 +27,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
   });
   return (
     <ReasonSheet
-      title={messages.report(target.targetType)}
+      title={messages.report(kind)}
       introduction={messages.reportIntro}
       submitLabel={messages.sendReport}
       isSubmitting={report.isPending}

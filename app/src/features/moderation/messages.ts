@@ -2,18 +2,23 @@ import type { DecisionAction, ReportTargetType } from '@reading-habit/core/moder
 import type { ConfirmOptions } from '../../ui/confirm';
 import { formatCount } from '../../ui/format';
 
-const TARGET_NAMES: Record<ReportTargetType, string> = {
+/** What readers call an item. A thought is reported as a post, and a reply as a comment. */
+export type ContentKind = ReportTargetType | 'thought' | 'reply';
+
+const TARGET_NAMES: Record<ContentKind, string> = {
   post: 'Post',
   comment: 'Comment',
   review: 'Review',
   profile: 'Profile',
+  thought: 'Thought',
+  reply: 'Reply',
 };
 
 export const messages = {
   targetNames: TARGET_NAMES,
-  menuLabel: (type: ReportTargetType): string => `${TARGET_NAMES[type]} options`,
-  report: (type: ReportTargetType): string => `Report ${TARGET_NAMES[type].toLowerCase()}`,
-  delete: (type: ReportTargetType): string => `Delete ${TARGET_NAMES[type].toLowerCase()}`,
+  menuLabel: (type: ContentKind): string => `${TARGET_NAMES[type]} options`,
+  report: (type: ContentKind): string => `Report ${TARGET_NAMES[type].toLowerCase()}`,
+  delete: (type: ContentKind): string => `Delete ${TARGET_NAMES[type].toLowerCase()}`,
   block: (nickname: string): string => `Block ${nickname}`,
   suspend: (nickname: string): string => `Suspend ${nickname}`,
 

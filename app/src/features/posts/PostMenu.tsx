@@ -6,8 +6,8 @@ import { useConfirm } from '../../ui/confirm';
 import { showToast } from '../../ui/toast';
 import { ContentMenu } from '../moderation/ContentMenu';
 import { createDeletionCallbacks } from './deletionCallbacks';
-import { messages } from './messages';
 import { removeListedPost } from './postCache';
+import { getPostWording } from './wording';
 
 interface PostMenuProps {
   post: Post;
@@ -16,24 +16,26 @@ interface PostMenuProps {
 
 export function PostMenu({ post, onDeleted }: PostMenuProps): ReactElement {
   const queryClient = useQueryClient();
+  const wording = getPostWording(post);
   const confirm = useConfirm();
   const deletePost = useApiMutation(
     'deletePost',
     createDeletionCallbacks(() => {
       removeListedPost(queryClient, post.id);
-      showToast(messages.deleted);
+      showToast(wording.deleted);
       onDeleted?.();
     }),
   );
 
   async function requestDeletion(): Promise<void> {
-    const isConfirmed = await confirm({ ...messages.deleteConfirmation, destructive: true });
+    const isConfirmed = await confirm({ ...wording.deleteConfirmation, destructive: true });
     if (isConfirmed) deletePost.mutate({ postId: post.id });
   }
 
   return (
     <ContentMenu
       targetType="post"
+      kind={wording.postKind}
       targetId={post.id}
       author={post.author}
       onDelete={requestDeletion}

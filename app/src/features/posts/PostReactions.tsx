@@ -12,6 +12,7 @@ import { layout, radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { messages } from './messages';
 import { usePostLike } from './usePostLike';
+import { getPostWording } from './wording';
 
 interface PostReactionsProps {
   post: Post;
@@ -37,7 +38,7 @@ export function PostReactions({ post, onPressComments }: PostReactionsProps): Re
         <Text color={likeColor}>{formatNumber(likeCount)}</Text>
       </Touchable>
       <Touchable
-        aria-label={messages.comments.count(post.commentCount)}
+        aria-label={getPostWording(post).comments.count(post.commentCount)}
         onPress={onPressComments}
         style={styles.button}
       >

@@ -7,12 +7,16 @@ import { useApiQuery } from '../../services/useApiQuery';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
 import { SignInPrompt } from '../auth/SignInPrompt';
+import { messages as thoughtMessages } from '../thoughts/messages';
 import { CommentThread } from './comments/CommentThread';
 import { GUEST_PROMPT } from './guestPrompt';
 import { messages } from './messages';
 import { openCommunity } from './navigation';
 import { removeListedPost, updateListedPost } from './postCache';
+import { PostCard } from './PostCard';
 import { PostSkeleton } from './PostSkeleton';
 import { useLivePost } from './useLivePost';
 
@@ -47,6 +51,14 @@ function PostLoader({ postId }: { postId: string }): ReactElement {
     return error ? <ErrorState onRetry={() => void refetch()} /> : <PostSkeleton />;
   }
 
-  if (post && !isUnavailable) return <CommentThread post={post} isLive={isLive} />;
-  return <Screen title={messages.post}>{renderFallback()}</Screen>;
+  if (!post || isUnavailable) return <Screen title={messages.post}>{renderFallback()}</Screen>;
+  if (post.text !== null) return <CommentThread post={post} isLive={isLive} />;
+  return (
+    <Screen title={thoughtMessages.wording.post}>
+      <PostCard post={post} onPressComments={() => showToast(thoughtMessages.locked.replies)} />
+      <Text color="muted" align="center">
+        {thoughtMessages.locked.replies}
+      </Text>
+    </Screen>
+  );
 }

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getListCache } from '../../services/listCache';
 import { createQueryFilter } from '../../services/queryKeys';
 
-const POST_LIST_NAMES = ['listPosts', 'listBookPosts'] as const;
+const POST_LIST_NAMES = ['listPosts', 'listBookPosts', 'listThoughts'] as const;
 
 /** Matches every query that holds posts. */
 export const POST_QUERY_FILTERS = [...POST_LIST_NAMES, 'getPost' as const].map((name) =>

@@ -3,8 +3,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useReader } from '../../services/hooks';
 import { useApiList } from '../../services/useApiList';
 import type { ListProps } from '../../ui/List';
-import { messages as authMessages } from '../auth/messages';
-import { openSignIn } from '../auth/openSignIn';
+import { createSignInEmptyState } from '../auth/SignInPrompt';
 import { GUEST_PROMPT } from './guestPrompt';
 import { messages } from './messages';
 import { PostCard } from './PostCard';
@@ -23,10 +22,7 @@ export function useBookPostListProps(
 ): ListProps<Post> {
   const isGuest = useReader() === null;
   const posts = useApiList('listBookPosts', { bookId }, { enabled: enabled && !isGuest });
-  if (isGuest) {
-    const action = { label: authMessages.signIn, onPress: openSignIn };
-    return { ...ROW_PROPS, items: [], empty: { ...GUEST_PROMPT, action } };
-  }
+  if (isGuest) return { ...ROW_PROPS, items: [], empty: createSignInEmptyState(GUEST_PROMPT) };
   return {
     ...ROW_PROPS,
     ...posts,

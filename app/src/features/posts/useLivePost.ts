@@ -3,7 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '../../services/hooks';
 import { createQueryFilter } from '../../services/queryKeys';
 import { useLiveTopic } from '../../services/useLiveTopic';
-import { waitForPendingFetches } from '../../services/waitForPendingFetches';
+import {
+  invalidateAfterPendingFetches,
+  waitForPendingFetches,
+} from '../../services/waitForPendingFetches';
 import { cacheComment, listCachedComments, removeCachedComment } from './comments/commentCache';
 
 /** Keeps a cached post and its comments current. Returns true while events are arriving. */
@@ -15,10 +18,7 @@ export function useLivePost(postId: string): boolean {
     createQueryFilter('listComments', { postId }),
   ];
 
-  async function refetchPost(): Promise<void> {
-    await waitForPendingFetches(queryClient, filters);
-    await Promise.all(filters.map((filter) => queryClient.invalidateQueries(filter)));
-  }
+  const refetchPost = (): Promise<void> => invalidateAfterPendingFetches(queryClient, filters);
 
   async function removeComment(commentId: string): Promise<void> {
     const comment = listCachedComments(queryClient, postId).find(({ id }) => id === commentId);
@@ -33,7 +33,7 @@ export function useLivePost(postId: string): boolean {
       cacheComment(queryClient, event.comment);
     } else if (event.type === 'comment.removed') {
       await removeComment(event.commentId);
-    } else if (event.type === 'post.removed' || event.type === 'post.restored') {
+    } else if (event.type.startsWith('post.')) {
       // The server decides what remains: a hidden post is still returned to its author.
       await refetchPost();
     }

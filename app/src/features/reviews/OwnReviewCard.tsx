@@ -16,6 +16,7 @@ import { StarRating } from '../../ui/StarRating';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
+import { SpoilerCover } from '../spoilers/SpoilerCover';
 import { messages } from './messages';
 import { removeCachedReview } from './reviewCache';
 import { ReviewSheet } from './ReviewSheet';
@@ -81,7 +82,9 @@ function SavedReviewCard({ review, onEdit }: { review: Review; onEdit: () => voi
           onPress={confirmDeletion}
         />
       </Row>
-      <Text variant="prose">{review.text}</Text>
+      <SpoilerCover item={review}>
+        <Text variant="prose">{review.text}</Text>
+      </SpoilerCover>
       {review.hidden && <Banner tone="accent" icon={EyeOff} message={messages.hidden} />}
     </Card>
   );

@@ -6,6 +6,7 @@ import { Text } from '../../ui/Text';
 import { FollowButton } from '../follows/FollowButton';
 import { ContentMenu } from '../moderation/ContentMenu';
 import { AuthorLink } from '../readers/AuthorLink';
+import { SpoilerCover } from '../spoilers/SpoilerCover';
 import { ReviewDetails } from './ReviewDetails';
 
 export function ReviewRow({ review }: { review: Review }): ReactElement {
@@ -19,7 +20,9 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
         <FollowButton author={author} />
         <ContentMenu targetType="review" targetId={review.id} author={author} />
       </Row>
-      <Text variant="prose">{review.text}</Text>
+      <SpoilerCover item={review}>
+        <Text variant="prose">{review.text}</Text>
+      </SpoilerCover>
     </Column>
   );
 }

@@ -22,6 +22,7 @@ import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/toast';
 import { typography } from '../../ui/tokens';
 import { openSignIn } from '../auth/openSignIn';
+import { SpoilerSwitch } from '../spoilers/SpoilerSwitch';
 import { messages } from './messages';
 import { cacheOwnReview } from './reviewCache';
 
@@ -46,7 +47,7 @@ export function ReviewSheet({ bookId, review, onClose }: ReviewSheetProps): Reac
 
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(reviewDraftSchema),
-    defaultValues: { text: review?.text ?? '', rating },
+    defaultValues: { text: review?.text ?? '', isSpoiler: review?.isSpoiler ?? false, rating },
   });
   const { isDirty, errors } = formState;
   const {
@@ -109,6 +110,7 @@ export function ReviewSheet({ bookId, review, onClose }: ReviewSheetProps): Reac
           onChange={ratingField.onChange}
         />
       </Field>
+      <SpoilerSwitch control={control} name="isSpoiler" />
     </Sheet>
   );
 }

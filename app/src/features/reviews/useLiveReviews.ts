@@ -4,7 +4,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '../../services/hooks';
 import { createQueryFilter } from '../../services/queryKeys';
 import { useLiveTopic } from '../../services/useLiveTopic';
-import { waitForPendingFetches } from '../../services/waitForPendingFetches';
+import {
+  invalidateAfterPendingFetches,
+  waitForPendingFetches,
+} from '../../services/waitForPendingFetches';
 import { cacheListedReview, cacheOwnReview, removeCachedReview } from './reviewCache';
 
 const LIVE_ENDPOINT_NAMES = ['getBook', 'getOwnReview', 'listReviews'] as const;
@@ -34,9 +37,6 @@ export function useLiveReviews(bookId: string): boolean {
     onEvent(event) {
       if (event.type === 'review.saved' || event.type === 'review.removed') void applyEvent(event);
     },
-    async onSubscribed() {
-      await waitForPendingFetches(queryClient, filters);
-      await Promise.all(filters.map((filter) => queryClient.invalidateQueries(filter)));
-    },
+    onSubscribed: () => void invalidateAfterPendingFetches(queryClient, filters),
   });
 }

@@ -13,13 +13,14 @@ import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Row';
 import { TextField } from '../../../ui/TextField';
 import { layout } from '../../../ui/tokens';
-import { messages } from '../messages';
+import type { PostWording } from '../wording';
 import { cacheComment } from './commentCache';
 
 const COUNTER_MIN_LENGTH = MAX_COMMENT_LENGTH * 0.8;
 
 interface CommentComposerProps {
   postId: string;
+  wording: PostWording;
   inputRef: Ref<TextInput>;
   onSent: (commentId: string) => void;
 }
@@ -29,7 +30,12 @@ function createDraft(text = ''): { text: string; idempotencyKey: string } {
   return { text, idempotencyKey: createUuid() };
 }
 
-export function CommentComposer({ postId, inputRef, onSent }: CommentComposerProps): ReactElement {
+export function CommentComposer({
+  postId,
+  wording,
+  inputRef,
+  onSent,
+}: CommentComposerProps): ReactElement {
   const queryClient = useQueryClient();
   const [draft, setDraft] = useState(createDraft);
   const { issues } = v.safeParse(commentTextSchema, draft.text);
@@ -53,8 +59,8 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
           ref={inputRef}
           multiline
           hideLabel
-          label={messages.comments.fieldLabel}
-          placeholder={messages.comments.fieldLabel}
+          label={wording.comments.fieldLabel}
+          placeholder={wording.comments.fieldLabel}
           value={draft.text}
           error={hasText ? issues?.[0].message : undefined}
           maxCharacters={isNearLimit ? MAX_COMMENT_LENGTH : undefined}
@@ -65,7 +71,7 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
       <IconButton
         icon={SendHorizontal}
         color="action"
-        label={messages.comments.send}
+        label={wording.comments.send}
         disabled={issues !== undefined || createComment.isPending}
         onPress={() => createComment.mutate({ postId, ...draft })}
       />

@@ -5,10 +5,15 @@ import { useApiMutation } from '../../../services/useApiMutation';
 import { useConfirm } from '../../../ui/confirm';
 import { ContentMenu } from '../../moderation/ContentMenu';
 import { createDeletionCallbacks } from '../deletionCallbacks';
-import { messages } from '../messages';
+import type { PostWording } from '../wording';
 import { removeCachedComment } from './commentCache';
 
-export function CommentMenu({ comment }: { comment: PostComment }): ReactElement {
+export interface CommentProps {
+  comment: PostComment;
+  wording: PostWording;
+}
+
+export function CommentMenu({ comment, wording }: CommentProps): ReactElement {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const deleteComment = useApiMutation(
@@ -17,7 +22,7 @@ export function CommentMenu({ comment }: { comment: PostComment }): ReactElement
   );
 
   async function requestDeletion(): Promise<void> {
-    if (await confirm({ ...messages.comments.deleteConfirmation, destructive: true })) {
+    if (await confirm({ ...wording.comments.deleteConfirmation, destructive: true })) {
       deleteComment.mutate({ commentId: comment.id });
     }
   }
@@ -25,6 +30,7 @@ export function CommentMenu({ comment }: { comment: PostComment }): ReactElement
   return (
     <ContentMenu
       targetType="comment"
+      kind={wording.commentKind}
       targetId={comment.id}
       author={comment.author}
       onDelete={requestDeletion}

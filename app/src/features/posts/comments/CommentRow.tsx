@@ -1,4 +1,3 @@
-import type { PostComment } from '@reading-habit/core/posts/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { Column } from '../../../ui/Column';
@@ -7,10 +6,9 @@ import { Row } from '../../../ui/Row';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { AuthorLink } from '../../readers/AuthorLink';
-import { messages } from '../messages';
-import { CommentMenu } from './CommentMenu';
+import { CommentMenu, type CommentProps } from './CommentMenu';
 
-export function CommentRow({ comment }: { comment: PostComment }): ReactElement {
+export function CommentRow({ comment, wording }: CommentProps): ReactElement {
   return (
     <Column role="article" gap="xs">
       <Row>
@@ -19,12 +17,12 @@ export function CommentRow({ comment }: { comment: PostComment }): ReactElement 
             {formatRelativeTime(comment.createdAt)}
           </Text>
         </AuthorLink>
-        <CommentMenu key={comment.id} comment={comment} />
+        <CommentMenu key={comment.id} comment={comment} wording={wording} />
       </Row>
       <Text selectable variant="prose">
         {comment.text}
       </Text>
-      {comment.hidden && <Tag tone="accent" icon={EyeOff} label={messages.comments.hidden} />}
+      {comment.hidden && <Tag tone="accent" icon={EyeOff} label={wording.comments.hidden} />}
     </Column>
   );
 }

@@ -15,6 +15,7 @@ import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { messages } from '../messages';
 import { PostCard } from '../PostCard';
+import { getPostWording } from '../wording';
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 
@@ -25,6 +26,7 @@ interface CommentThreadProps {
 
 /** A post above its latest comments, which read oldest first. Earlier pages load at the top. */
 export function CommentThread({ post, isLive }: CommentThreadProps): ReactElement {
+  const wording = getPostWording(post);
   const listRef = useRef<FlashListRef<PostComment>>(null);
   const inputRef = useRef<TextInput>(null);
   const [sentCommentId, setSentCommentId] = useState<string>();
@@ -48,14 +50,14 @@ export function CommentThread({ post, isLive }: CommentThreadProps): ReactElemen
       />
       <Row>
         <Text variant="heading" headingLevel={2}>
-          {messages.comments.title}
+          {wording.comments.title}
         </Text>
-        {isLive && <Tag icon={Radio} label={messages.comments.live} />}
+        {isLive && <Tag icon={Radio} label={wording.comments.live} />}
       </Row>
       {hasMore && (
         <Button
           variant="text"
-          label={messages.comments.showEarlier}
+          label={wording.comments.showEarlier}
           loading={isLoadingMore}
           onPress={onLoadMore}
         />
@@ -65,15 +67,22 @@ export function CommentThread({ post, isLive }: CommentThreadProps): ReactElemen
 
   return (
     <Screen
-      title={messages.post}
+      title={wording.post}
       scroll={false}
-      footer={<CommentComposer postId={post.id} inputRef={inputRef} onSent={setSentCommentId} />}
+      footer={
+        <CommentComposer
+          wording={wording}
+          postId={post.id}
+          inputRef={inputRef}
+          onSent={setSentCommentId}
+        />
+      }
     >
       <List
         {...listState}
         ref={listRef}
         items={comments}
-        renderItem={(comment) => <CommentRow comment={comment} />}
+        renderItem={(comment) => <CommentRow comment={comment} wording={wording} />}
         getKey={(comment) => comment.id}
         gap="lg"
         header={header}
@@ -83,7 +92,7 @@ export function CommentThread({ post, isLive }: CommentThreadProps): ReactElemen
             <Skeleton width="80%" height={20} />
           </SkeletonGroup>
         }
-        empty={{ icon: MessageCircle, ...messages.comments.empty }}
+        empty={{ icon: MessageCircle, ...wording.comments.empty }}
         offlineMessage={messages.offline}
       />
     </Screen>

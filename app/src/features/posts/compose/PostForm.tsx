@@ -12,6 +12,7 @@ import { Screen } from '../../../ui/Screen';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { typography } from '../../../ui/tokens';
 import { PhotoPicker } from '../../photos/PhotoPicker';
+import { SpoilerSwitch } from '../../spoilers/SpoilerSwitch';
 import { messages } from '../messages';
 import { BookField } from './BookField';
 import type { PostDraft } from './postDraft';
@@ -65,6 +66,7 @@ export function PostForm({ initialDraft }: { initialDraft: PostDraft }): ReactEl
         maxCharacters={MAX_POST_LENGTH}
         style={styles.text}
       />
+      <SpoilerSwitch control={control} name="isSpoiler" />
       <BookField book={bookField.value} onChange={bookField.onChange} />
       <Field label={messages.compose.photosLabel(MAX_POST_PHOTOS)}>
         <PhotoPicker upload={upload} />

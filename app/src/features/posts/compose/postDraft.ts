@@ -10,6 +10,7 @@ const DRAFT_RECORD = { collection: 'posts', key: 'draft' };
 export interface PostFormValues {
   type: PostType;
   text: string;
+  isSpoiler: boolean;
   book: BookSummary | null;
   /** Stored with the draft, so that a resend after a restart is still recognised as a retry. */
   idempotencyKey: string;
@@ -33,7 +34,14 @@ async function restorePhoto(photo: PickedPhoto): Promise<PickedPhoto[]> {
 export async function readPostDraft(storage: RecordStorage): Promise<PostDraft> {
   const draft = await storage.readRecord<PostDraft>(DRAFT_RECORD.collection, DRAFT_RECORD.key);
   if (!draft) {
-    return { type: 'experience', text: '', book: null, photos: [], idempotencyKey: createUuid() };
+    return {
+      type: 'experience',
+      text: '',
+      isSpoiler: false,
+      book: null,
+      photos: [],
+      idempotencyKey: createUuid(),
+    };
   }
   return { ...draft, photos: (await Promise.all(draft.photos.map(restorePhoto))).flat() };
 }

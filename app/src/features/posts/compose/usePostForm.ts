@@ -26,6 +26,7 @@ import {
 const formSchema = v.object({
   type: v.picklist(POST_TYPES),
   text: postTextSchema,
+  isSpoiler: v.boolean(),
   book: v.nullable(bookSummarySchema),
   idempotencyKey: v.string(),
 });

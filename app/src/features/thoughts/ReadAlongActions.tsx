@@ -1,0 +1,25 @@
+import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Row';
+import { LeaveThoughtButton } from './LeaveThoughtButton';
+import { messages } from './messages';
+import { openReadAlong } from './navigation';
+
+/** Leads from a log entry to its book's thoughts. A private book has none. */
+export function ReadAlongActions({ bookId }: { bookId: string }): ReactElement | null {
+  if (isPrivateBookId(bookId)) return null;
+  return (
+    <Row align="stretch">
+      <Button
+        grow
+        variant="quiet"
+        icon={MessagesSquare}
+        label={messages.title}
+        onPress={() => openReadAlong(bookId)}
+      />
+      <LeaveThoughtButton grow bookId={bookId} />
+    </Row>
+  );
+}
