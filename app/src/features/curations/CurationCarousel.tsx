@@ -26,42 +26,45 @@ export function CurationCarousel({ curations }: { curations: CurationSummary[] }
   const isSwiping = useRef(false);
 
   return (
-    <Carousel
-      data={curations}
-      keyExtractor={({ id }) => id}
-      loop={false}
-      itemSize={itemWidth}
-      snapMode="nearest"
-      snapMomentum={0.1}
-      style={[styles.carousel, { height }]}
-      contentContainerStyle={styles.content}
-      onConfigurePanGesture={configurePanGesture}
-      onScrollStart={() => {
-        isSwiping.current = true;
-      }}
-      onSnapToItem={(index) => {
-        isSwiping.current = false;
-        setCurrentIndex(index);
-      }}
-      renderItem={({ item, index }) => (
-        <View style={styles.item}>
-          <CurationCard
-            curation={item}
-            // The carousel hides the other cards from assistive technology.
-            tabIndex={index === currentIndex ? 0 : -1}
-            onPress={() => {
-              if (!isSwiping.current) openCuration(item.id);
-            }}
-          />
-        </View>
-      )}
-    />
+    <View style={styles.container}>
+      <Carousel
+        data={curations}
+        keyExtractor={({ id }) => id}
+        loop={false}
+        itemSize={itemWidth}
+        snapMode="nearest"
+        snapMomentum={0.1}
+        style={[styles.carousel, { height }]}
+        contentContainerStyle={styles.content}
+        onConfigurePanGesture={configurePanGesture}
+        onScrollStart={() => {
+          isSwiping.current = true;
+        }}
+        onSnapToItem={(index) => {
+          isSwiping.current = false;
+          setCurrentIndex(index);
+        }}
+        renderItem={({ item, index }) => (
+          <View style={styles.item}>
+            <CurationCard
+              curation={item}
+              // The carousel hides the other cards from assistive technology.
+              tabIndex={index === currentIndex ? 0 : -1}
+              onPress={() => {
+                if (!isSwiping.current) openCuration(item.id);
+              }}
+            />
+          </View>
+        )}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Extends under the Screen's margins, so that cards slide to the display's edges.
-  carousel: { marginHorizontal: -spacing.lg, paddingLeft: spacing.lg },
+  container: { marginHorizontal: -spacing.lg },
+  carousel: { width: '100%', paddingLeft: spacing.lg },
   content: { overflow: 'visible' },
   item: { paddingRight: spacing.md },
 });
