@@ -98,6 +98,7 @@ export function BooksField({ control, scrollableRef }: BooksFieldProps): ReactEl
         />
       )}
       <BookPickerSheet
+        catalogueOnly
         visible={isPickerOpen}
         title={messages.editor.addBook}
         excludedBookIds={bookIds}
