@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+export function pressButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true }).click();
 }
 
 /** Screens under the current one stay in the document, hidden. */

@@ -1,9 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { createAuthoredContent, reportTarget } from '../support/moderation';
 import { expect, test } from './fixtures';
+import { pressButton } from './locators';
 
-const pressButton = (scope: Page | Locator, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true }).click();
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 const getArticle = (page: Page, hasText: string) => page.getByRole('article').filter({ hasText });
 
