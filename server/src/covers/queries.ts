@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { MINUTE_MS } from '@reading-habit/core/dates';
-import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Transaction } from '../transaction';
 import { COVER_SOURCE } from './coverUrl';

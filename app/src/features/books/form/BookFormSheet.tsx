@@ -21,7 +21,7 @@ interface BookFormSheetProps {
   notice: ReactNode;
   hasDescription?: boolean;
   /** Reports its own failure. The form keeps its values until it is unmounted. */
-  onSave: (fields: CatalogueBookFields) => Promise<unknown> | void;
+  onSave: (fields: CatalogueBookFields) => unknown;
   isSaving?: boolean;
   onClose: () => void;
 }
