@@ -7,6 +7,7 @@ import { catalogueEditingEndpoints } from './catalogueEditing/contract';
 import { challengeEndpoints } from './challenges/contract';
 import { coverEndpoints } from './covers/contract';
 import { curationEndpoints } from './curations/contract';
+import { deletionEndpoints } from './deletion/contract';
 import { exportEndpoints } from './exports/contract';
 import { followEndpoints } from './follows/contract';
 import { legalEndpoints } from './legal/contract';
@@ -35,6 +36,7 @@ export const contract = {
   ...challengeEndpoints,
   ...coverEndpoints,
   ...curationEndpoints,
+  ...deletionEndpoints,
   ...exportEndpoints,
   ...followEndpoints,
   ...legalEndpoints,

@@ -8,6 +8,7 @@ import { catalogueEditingHandlers } from './catalogueEditing/handlers';
 import { challengeHandlers } from './challenges/handlers';
 import { coverHandlers } from './covers/handlers';
 import { curationHandlers } from './curations/handlers';
+import { deletionHandlers } from './deletion/handlers';
 import { exportHandlers } from './exports/handlers';
 import { followHandlers } from './follows/handlers';
 import type { Handlers } from './http/handler';
@@ -37,6 +38,7 @@ export const handlers: Handlers<Contract> = {
   ...challengeHandlers,
   ...coverHandlers,
   ...curationHandlers,
+  ...deletionHandlers,
   ...exportHandlers,
   ...followHandlers,
   ...legalHandlers,

@@ -24,6 +24,8 @@ export interface AccountTables {
     createdAt: number;
     suspendedAt: number | null;
     deletionRequestedAt: number | null;
+    /** What erasure does with the user's posts and comments. */
+    postErasureMode: Generated<'anonymise' | 'delete'>;
   };
 }
 

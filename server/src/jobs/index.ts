@@ -1,6 +1,7 @@
 import { deleteExpiredAuthRowsJob } from '../auth/jobs';
 import { failExpiredRunsJob } from '../challenges/jobs';
 import { deleteExpiredCoverRequestsJob } from '../covers/jobs';
+import { eraseAccountsJob } from '../deletion/jobs';
 import { resumeImportsJob } from '../imports/jobs';
 import { checkPushReceiptsJob, pruneNotificationsJob } from '../notifications/jobs';
 import { deleteExpiredPhotosJob } from '../photos/jobs';
@@ -16,4 +17,5 @@ export const jobs: Job[] = [
   sweepAwardsJob,
   pruneNotificationsJob,
   checkPushReceiptsJob,
+  eraseAccountsJob,
 ];

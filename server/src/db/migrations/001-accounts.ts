@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { notNull, primaryKey, referenceParent, zeroByDefault } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
@@ -18,6 +18,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('createdAt', 'bigint', notNull)
     .addColumn('suspendedAt', 'bigint')
     .addColumn('deletionRequestedAt', 'bigint')
+    .addColumn('postErasureMode', 'text', (column) => column.notNull().defaultTo('anonymise'))
+    .execute();
+  await db.schema
+    .createIndex('usersAwaitingErasure')
+    .on('users')
+    .column('id')
+    .where(sql.ref('deletionRequestedAt'), 'is not', null)
     .execute();
 
   await db.schema

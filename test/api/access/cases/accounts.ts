@@ -12,6 +12,7 @@ export const accountCases: AccessCases = {
   signIn: { createInput: ({ email }) => ({ email, code: '123456' }), expectedStatus: 400 },
   signOut: { createInput: () => ({ everywhere: true }), expectedStatus: 204 },
   getAccount: { expectedStatus: 200 },
+  requestDeletion: { expectedStatus: 202 },
   updateAccount: {
     createInput: async (owner) => ({ avatarPhotoId: await uploadPhoto(owner) }),
     expectedStatus: 404,
