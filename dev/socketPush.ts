@@ -13,7 +13,7 @@ async function deliverMessage(context: Context, message: PushMessage): Promise<P
   if (!device) return { token, status: 'unregistered' };
 
   console.log(`Push ${JSON.stringify(message)}`);
-  await context.liveBus.send({
+  context.liveBus.send({
     kind: 'event',
     topic: `user:${device.userId}`,
     event: { type: 'push.delivered', message },

@@ -34,6 +34,7 @@ const settingsSchema = v.object({
   ),
   DATA_DIR: v.optional(v.string(), 'data'),
   DATABASE_URL: v.optional(createUrlSetting(['postgres', 'postgresql'])),
+  DATABASE_TIMEOUT_MS: v.optional(createIntegerSetting(100, 3_600_000), '30000'),
   CATALOGUE_FILE: v.optional(v.string(), BUNDLED_CATALOGUE_FILE),
   TRUST_PROXY: v.optional(createIntegerSetting(0, 10)),
   RATE_LIMIT_FACTOR: v.optional(
@@ -58,6 +59,8 @@ export interface Config {
   dataDirectory: string;
   /** Null selects SQLite. */
   databaseUrl: string | null;
+  /** How long PostgreSQL may stay silent before its connection counts as lost. */
+  databaseTimeoutMs: number;
   catalogueFile: string;
   /** Null when books have only their drawn covers. */
   coverService: CoverService | null;
@@ -83,6 +86,7 @@ export function parseConfig(environment: Environment): Config {
     sessionSecret: settings.SESSION_SECRET,
     dataDirectory: path.resolve(settings.DATA_DIR),
     databaseUrl: settings.DATABASE_URL ?? null,
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
     catalogueFile: path.resolve(settings.CATALOGUE_FILE),
     coverService: parseCoverService(environment),
     trustedProxyCount: settings.TRUST_PROXY ?? 0,

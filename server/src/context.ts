@@ -7,6 +7,7 @@ import { openPostgresDatabase } from './db/postgres';
 import { openSqliteDatabase } from './db/sqlite';
 import { createRateLimiters, type RateLimiters } from './http/rateLimit';
 import { createLocalBus, type LiveBus } from './live/bus';
+import { PostgresBus } from './live/PostgresBus';
 import type { Ports } from './ports';
 import { runTransaction, type Transaction } from './transaction';
 
@@ -31,6 +32,9 @@ export async function openContext(config: Config, ports: Ports): Promise<Context
   const database = config.databaseUrl
     ? await openPostgresDatabase(config.databaseUrl, logger)
     : await openSqliteDatabase(config.dataDirectory);
+  const liveBus = config.databaseUrl
+    ? await PostgresBus.open(config.databaseUrl, config.databaseTimeoutMs, logger)
+    : createLocalBus();
   const backgroundTasks = new BackgroundTasks(logger);
 
   const context: Context = {
@@ -41,11 +45,12 @@ export async function openContext(config: Config, ports: Ports): Promise<Context
     transaction: (work) => runTransaction(context, database, work),
     tokenCodec: createTokenCodec(config.sessionSecret),
     rateLimiters: createRateLimiters(config.rateLimitFactor),
-    liveBus: createLocalBus(),
+    liveBus,
     backgroundTasks,
     pendingCovers: new Map(),
     async close() {
       await backgroundTasks.close();
+      await liveBus.close();
       await database.close();
     },
   };

@@ -4,6 +4,8 @@ import { ApiError } from '@reading-habit/core/errors';
 import type { Context } from '../context';
 import { createId } from '../db/ids';
 import { prepareQuery } from '../db/preparedQuery';
+import type { RevocationMessage } from '../live/bus';
+import { notifyOnCommit } from '../live/notifyPayloads';
 import type { Transaction } from '../transaction';
 
 const SESSION_TTL_MS = 400 * DAY_MS;
@@ -57,5 +59,9 @@ export async function revokeAuthSessions(
   let deletion = tx.db.deleteFrom('authSessions').where('userId', '=', userId);
   if (authSessionId) deletion = deletion.where('id', '=', authSessionId);
   await deletion.execute();
-  tx.afterCommit(({ liveBus }) => liveBus.send({ kind: 'revocation', userId, authSessionId }));
+
+  const message: RevocationMessage = { kind: 'revocation', userId, authSessionId };
+  // Other servers must close the sockets even if this process dies right after the commit.
+  if (tx.db.engine === 'postgres') await notifyOnCommit(tx.db, message);
+  tx.afterCommit(({ liveBus }) => liveBus.send(message));
 }

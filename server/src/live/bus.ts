@@ -15,18 +15,29 @@ export interface RevocationMessage {
   authSessionId?: string;
 }
 
-export type BusMessage = EventMessage | RevocationMessage;
+/** Messages may have been lost, so every socket must authenticate and subscribe again. */
+export interface ResetMessage {
+  kind: 'reset';
+}
+
+export type BusMessage = EventMessage | RevocationMessage | ResetMessage;
 
 /** Carries committed changes from the code that made them to the code that holds the sockets. */
 export interface LiveBus {
-  send(message: BusMessage): void | Promise<void>;
+  /** False while the messages of other processes cannot arrive. */
+  readonly isConnected: boolean;
+  send(message: BusMessage): void;
   addListener(listener: (message: BusMessage) => void): void;
+  /** Resolves once the queued messages are sent. */
+  close(): Promise<void>;
 }
 
 export function createLocalBus(): LiveBus {
   const emitter = new EventEmitter();
   return {
+    isConnected: true,
     send: (message) => void emitter.emit('message', message),
     addListener: (listener) => emitter.on('message', listener),
+    close: async () => void emitter.removeAllListeners(),
   };
 }

@@ -12,6 +12,7 @@ import { Heartbeat } from './heartbeat';
 import { LiveHub, sendMessage, type Connection } from './hub';
 
 const GOING_AWAY_CLOSE_CODE = 1001;
+const TRY_AGAIN_CLOSE_CODE = 1013;
 
 /** Errors that close the socket. After any other, it stays usable. */
 const CLOSE_CODE_BY_ERROR: Partial<Record<ErrorCode, number>> = {
@@ -25,6 +26,11 @@ export interface LiveServer {
   close(): void;
 }
 
+/** The app then authenticates, subscribes and refetches, which covers any message that it missed. */
+function requestReconnect(socket: WebSocket): void {
+  socket.close(TRY_AGAIN_CLOSE_CODE, 'Live events interrupted');
+}
+
 export function createLiveServer(context: Context): LiveServer {
   const { rateLimitFactor, trustedProxyCount } = context.config;
   const connectLimiter = createRateLimiter(LIVE_LIMITS.maxConnectsPerMinute, rateLimitFactor);
@@ -35,7 +41,8 @@ export function createLiveServer(context: Context): LiveServer {
 
   context.liveBus.addListener((message) => {
     if (message.kind === 'event') hub.broadcastEvent(message);
-    else hub.closeRevokedConnections(message);
+    else if (message.kind === 'revocation') hub.closeRevokedConnections(message);
+    else server.clients.forEach(requestReconnect);
   });
 
   function reportError(connection: Connection, error: unknown): void {
@@ -67,6 +74,7 @@ export function createLiveServer(context: Context): LiveServer {
     socket.on('close', () => enqueueStep(() => hub.removeConnection(connection)));
     // On a protocol error, such as an oversized message, ws closes the socket itself.
     socket.on('error', (error) => context.logger.debug({ err: error }, 'WebSocket protocol error'));
+    if (!context.liveBus.isConnected) requestReconnect(socket);
   }
 
   return {
