@@ -1,5 +1,6 @@
-import type { Note } from '../log/rows';
+import type { Note, ReadingSession } from '../log/rows';
 import {
+  buildSearchIndex,
   matchesFilter,
   matchesSearch,
   parseSearchTerms,
@@ -8,23 +9,26 @@ import {
 } from './query';
 import { createRead } from './testReads';
 
-const read = {
-  ...createRead(
-    { tags: ['Book club'], rating: 3.5, format: 'ebook', finishedAt: '2026-12-31' },
-    { title: 'The Snowman', authors: ['Jo Nesbø'] },
-  ),
-  notes: [{ text: 'Reminds me of 傭兵と小説家' } as Note],
-};
+const read = createRead(
+  { tags: ['Book club'], rating: 3.5, format: 'ebook', finishedAt: '2026-12-31' },
+  { title: 'The Snowman', authors: ['Jo Nesbø'] },
+);
+const note = { bookId: read.book.id, text: 'Reminds me of 傭兵と小説家' } as Note;
+const session = { entryId: read.entry.id, note: 'Couldn’t stop mid-flight' } as ReadingSession;
 
 test.each([
   ['SNOW', true],
   ['nesbo', true],
   ['club', true],
   ['小説', true],
+  ["couldn't", true],
+  ['mid-flight', true],
   ['nesbo, snowman', true],
   ['nesbo leopard', false],
 ])('searching for %j matches: %s', (text, isMatch) => {
-  expect(matchesSearch(read, parseSearchTerms(text))).toBe(isMatch);
+  const indexedText = buildSearchIndex([read], [note], [session]).get(read.entry.id);
+
+  expect(matchesSearch(indexedText, parseSearchTerms(text))).toBe(isMatch);
 });
 
 test.each<[LogFilter, boolean]>([

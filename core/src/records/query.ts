@@ -1,4 +1,4 @@
-import { foldText } from '../books/text';
+import { foldLetters, foldText } from '../books/text';
 import type { LogEntry, Note, ReadingSession } from '../log/rows';
 import { getPageCount } from '../log/rules';
 import type { BookFormat } from './fields';
@@ -15,20 +15,20 @@ export interface LogFilter {
 export const LOG_SORTS = ['recent', 'title', 'author', 'rating', 'shortest', 'longest'] as const;
 export type LogSort = (typeof LOG_SORTS)[number];
 
-export interface SearchableRead extends Read {
-  notes: readonly Note[];
-  sessions: readonly ReadingSession[];
-}
-
 const LEADING_ARTICLE_PATTERN = /^(the|an|a) /;
 
-// Rows are immutable, so each is folded once and not on every keystroke.
+// Rows are immutable, so each is folded once and not after every edit of the log.
 const foldedTextByRow = new WeakMap<object, string>();
 
 function foldRowText(row: object, getText: () => string): string {
-  const foldedText = foldedTextByRow.get(row) ?? foldText(getText());
+  // Other punctuation can stay, because no search term spans it.
+  const foldedText = foldedTextByRow.get(row) ?? foldLetters(getText()).replaceAll("'", '');
   foldedTextByRow.set(row, foldedText);
   return foldedText;
+}
+
+function appendText(textById: Map<string, string>, id: string, text: string): void {
+  textById.set(id, `${textById.get(id) ?? ''} ${text}`);
 }
 
 export function matchesFilter(
@@ -47,18 +47,43 @@ export function parseSearchTerms(text: string): string[] {
   return foldText(text).split(' ').filter(Boolean);
 }
 
-/** True when each term occurs in the title, an author, the series, a tag or a note. */
-export function matchesSearch(
-  { entry, book, notes, sessions }: SearchableRead,
-  terms: readonly string[],
-): boolean {
-  const texts = [
-    foldRowText(book, () => [book.title, ...book.authors, book.series?.name].join(' ')),
-    foldRowText(entry, () => entry.tags.join(' ')),
-    ...notes.map((note) => foldRowText(note, () => note.text)),
-    ...sessions.map((session) => foldRowText(session, () => session.note ?? '')),
-  ];
-  return terms.every((term) => texts.some((text) => text.includes(term)));
+/** Returns, by entry id, the folded title, authors, series, tags, notes and session notes. */
+export function buildSearchIndex(
+  reads: readonly Read[],
+  notes: readonly Note[],
+  sessions: readonly ReadingSession[],
+): Map<string, string> {
+  const noteTextByBookId = new Map<string, string>();
+  for (const note of notes) {
+    appendText(
+      noteTextByBookId,
+      note.bookId,
+      foldRowText(note, () => note.text),
+    );
+  }
+  const index = new Map<string, string>();
+  for (const { entry, book } of reads) {
+    const texts = [
+      foldRowText(book, () => [book.title, ...book.authors, book.series?.name].join(' ')),
+      foldRowText(entry, () => entry.tags.join(' ')),
+      noteTextByBookId.get(book.id),
+    ];
+    index.set(entry.id, texts.join(' '));
+  }
+  for (const session of sessions) {
+    const { entryId, note } = session;
+    if (note)
+      appendText(
+        index,
+        entryId,
+        foldRowText(session, () => note),
+      );
+  }
+  return index;
+}
+
+export function matchesSearch(indexedText: string | undefined, terms: readonly string[]): boolean {
+  return terms.every((term) => indexedText?.includes(term));
 }
 
 function getTitleKey({ book }: Read): string {

@@ -3,11 +3,11 @@ import { BOOK_FIELD_DEFAULTS } from '../books/fields';
 import { ENTRY_DEFAULTS, type LogEntry } from '../log/rows';
 import type { Read } from './rules';
 
-/** For unit tests: a read in progress of a book that has 300 pages, with no sessions or notes. */
+/** For unit tests: a read in progress of a book that has 300 pages, with no sessions. */
 export function createRead(
   entryFields: Partial<LogEntry> = {},
   bookFields: Partial<BookSummary> = {},
-): Read & { sessions: []; notes: [] } {
+): Read & { sessions: [] } {
   return {
     entry: {
       ...ENTRY_DEFAULTS,
@@ -28,6 +28,5 @@ export function createRead(
       ...bookFields,
     },
     sessions: [],
-    notes: [],
   };
 }

@@ -11,6 +11,7 @@ import {
   type RowKind,
 } from '@reading-habit/core/log/rows';
 import { parseEntryId, sortReads } from '@reading-habit/core/log/rules';
+import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import type { Read } from '@reading-habit/core/records/rules';
 import { compareShallow, computed, makeObservable, type IComputedValue } from 'mobx';
 import type { LogReplica } from './sync/LogReplica';
@@ -34,6 +35,10 @@ export class LogView {
   private readonly wantList = this.createStatusList('want');
   private readonly finishedList = this.createStatusList('finished');
   private readonly droppedList = this.createStatusList('dropped');
+  /** Unchanged by an edit of an entry, which therefore recomputes nothing that reads `sessions`. */
+  private readonly entryIds = computed(() => this.entries.map(({ id }) => id), {
+    equals: compareShallow,
+  });
 
   constructor(protected readonly replica: LogReplica) {
     makeObservable(this, {
@@ -71,9 +76,14 @@ export class LogView {
 
   /** Every session of the entries in the log, in no particular order. */
   get sessions(): ReadingSession[] {
-    return this.entries
-      .flatMap((entry) => this.replica.tables.sessions.listByParent(entry.id))
-      .filter((session) => !session.deleted);
+    const entryIds = new Set(this.entryIds.get());
+    return this.replica.tables.sessions
+      .listAll()
+      .filter((session) => !session.deleted && entryIds.has(session.entryId));
+  }
+
+  get notes(): Note[] {
+    return this.replica.tables.notes.listAll().filter((note) => !note.deleted);
   }
 
   /** Most recently active first. */
@@ -101,7 +111,8 @@ export class LogView {
   }
 
   getBook(bookId: string): BookSummary | undefined {
-    return this.getPrivateBook(bookId) ?? this.replica.books.get(bookId);
+    const privateBook = isPrivateBookId(bookId) ? this.getPrivateBook(bookId) : undefined;
+    return privateBook ?? this.replica.books.get(bookId);
   }
 
   /** Omits an entry whose book has not reached this device yet. */

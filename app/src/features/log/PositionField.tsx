@@ -33,14 +33,12 @@ export function getSavedPositionText(unit: ProgressUnit, entry: LogEntry): strin
 /** Takes a page, a percent, or hours and minutes. */
 export function PositionField<Values extends FieldValues, Output>({
   unit,
-  placeholder,
   ...props
 }: Omit<FormFieldProps<Values, Output>, 'label'> & { unit: ProgressUnit }): ReactElement {
   const Input = unit === 'audioMinutes' ? DurationField : FormField;
   return (
     <Input
       label={messages.positionLabels[unit]}
-      placeholder={placeholder || '0'}
       inputMode="numeric"
       enterKeyHint="done"
       {...props}

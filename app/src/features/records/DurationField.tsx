@@ -23,7 +23,8 @@ export function DurationField<Values extends FieldValues, Output = Values>({
 }: FormFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const { hours, minutes } = splitDurationText(field.value);
-  const placeholders = splitDurationText(placeholder ?? '');
+  // Typing only minutes adopts the placeholder's hours. After that, an empty input means 0.
+  const placeholders = splitDurationText(field.value ? '' : (placeholder ?? ''));
   const inputProps = { hideLabel: true, inputMode: 'numeric', ...props } as const;
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={fieldState.error?.message}>
@@ -49,7 +50,9 @@ export function DurationField<Values extends FieldValues, Output = Values>({
             value={minutes}
             placeholder={placeholders.minutes || '0'}
             maxLength={2}
-            onChangeText={(text) => field.onChange(joinDurationText(hours, text))}
+            onChangeText={(text) =>
+              field.onChange(joinDurationText(hours || placeholders.hours, text))
+            }
           />
         </Column>
         <Text color="muted" aria-hidden>

@@ -1,9 +1,10 @@
 import type { LogEntry } from '@reading-habit/core/log/rows';
 import { sortReadsBy } from '@reading-habit/core/records/query';
 import type { Read } from '@reading-habit/core/records/rules';
+import type { FlashListRef } from '@shopify/flash-list';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Column } from '../../ui/Column';
 import { List, type ListProps } from '../../ui/List';
 import { spacing } from '../../ui/tokens';
@@ -37,6 +38,8 @@ export const EntryList = observer(function EntryList({
     () => computed(() => sortReadsBy(logStore.attachBooks(entries), sort)),
     [logStore, entries, sort],
   ).get();
+  const listRef = useRef<FlashListRef<Read>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [scrollKey, sort]);
   const isWall = layout === 'covers';
   const columnCount = isWall
     ? Math.floor((width + COLUMN_GAP) / (MIN_COVER_WIDTH + COLUMN_GAP))
@@ -48,9 +51,11 @@ export const EntryList = observer(function EntryList({
     <Column grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       {columnCount > 0 && (
         <List
-          key={[scrollKey, sort, columnCount].join()}
+          key={columnCount}
+          ref={listRef}
           items={reads}
-          getKey={({ entry }) => entry.id}
+          // With new keys, the list cannot hold its position on a row that has moved.
+          getKey={({ entry }) => [scrollKey, sort, entry.id].join()}
           renderItem={(read) =>
             isWall ? <CoverTile {...read} width={coverWidth} /> : <EntryCard {...read} />
           }

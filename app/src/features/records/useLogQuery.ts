@@ -1,11 +1,12 @@
 import { ENTRY_STATUSES, type EntryStatus, type LogEntry } from '@reading-habit/core/log/rows';
 import {
+  buildSearchIndex,
   matchesFilter,
   matchesSearch,
   parseSearchTerms,
   type LogFilter,
 } from '@reading-habit/core/records/query';
-import { computed } from 'mobx';
+import { computed, type IComputedValue } from 'mobx';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { LogStore } from '../log/LogStore';
 
@@ -23,20 +24,19 @@ export interface LogQuery {
   clearQuery: () => void;
 }
 
-function findMatches(logStore: LogStore, searchText: string, filter: LogFilter): EntriesByStatus {
+function findMatches(
+  entriesByStatus: EntriesByStatus,
+  searchIndex: IComputedValue<Map<string, string>>,
+  searchText: string,
+  filter: LogFilter,
+): EntriesByStatus {
   const terms = parseSearchTerms(searchText);
-  const { entriesByStatus } = logStore;
-  if (terms.length === 0 && !Object.values(filter).some(Boolean)) return entriesByStatus;
+  // The index is built, and kept up to date, only while there is something to search for.
+  const textByEntryId = terms.length > 0 ? searchIndex.get() : undefined;
+  if (!textByEntryId && !Object.values(filter).some(Boolean)) return entriesByStatus;
 
-  function isMatch(entry: LogEntry): boolean {
-    if (!matchesFilter(entry, filter)) return false;
-    if (terms.length === 0) return true;
-    const book = logStore.getBook(entry.bookId);
-    const notes = logStore.listNotes(entry.bookId);
-    const sessions = logStore.listSessions(entry.id);
-    return book !== undefined && matchesSearch({ entry, book, notes, sessions }, terms);
-  }
-
+  const isMatch = (entry: LogEntry): boolean =>
+    matchesFilter(entry, filter) && matchesSearch(textByEntryId?.get(entry.id), terms);
   const lists = ENTRY_STATUSES.map((status) => [status, entriesByStatus[status].filter(isMatch)]);
   return Object.fromEntries(lists) as EntriesByStatus;
 }
@@ -47,9 +47,16 @@ export function useLogQuery(logStore: LogStore): LogQuery {
   const [filter, setFilter] = useState<LogFilter>({});
   // Deferred, so that a typed character appears before a long log is searched.
   const deferredText = useDeferredValue(searchText);
+  const searchIndex = useMemo(
+    () =>
+      computed(() =>
+        buildSearchIndex(logStore.attachBooks(logStore.entries), logStore.notes, logStore.sessions),
+      ),
+    [logStore],
+  );
   const matches = useMemo(
-    () => computed(() => findMatches(logStore, deferredText, filter)),
-    [logStore, deferredText, filter],
+    () => computed(() => findMatches(logStore.entriesByStatus, searchIndex, deferredText, filter)),
+    [logStore, searchIndex, deferredText, filter],
   ).get();
 
   return {

@@ -2,7 +2,7 @@ import { getYear, listYears, type Period } from '@reading-habit/core/statistics/
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { SCROLL_REGION_PROPS } from '../../ui/keyboardAccess';
@@ -51,60 +51,61 @@ const PeriodStatistics = observer(function PeriodStatistics({
   ]);
 
   return (
-    <ScrollView
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-      {...SCROLL_REGION_PROPS}
-    >
-      <ScrollingRow>
-        <Row role="radiogroup" aria-label={messages.period} style={styles.periods}>
-          {(['all', ...years] as const).map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={option === 'all' ? messages.allTime : String(option)}
-              selected={option === period}
-              onPress={() => setPeriod(option)}
+    <View style={styles.container}>
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...SCROLL_REGION_PROPS}
+      >
+        <ScrollingRow>
+          <Row role="radiogroup" aria-label={messages.period} style={styles.periods}>
+            {(['all', ...years] as const).map((option) => (
+              <Chip
+                key={option}
+                role="radio"
+                label={option === 'all' ? messages.allTime : String(option)}
+                selected={option === period}
+                onPress={() => setPeriod(option)}
+              />
+            ))}
+          </Row>
+        </ScrollingRow>
+        <SummaryCard logStore={logStore} {...chartProps} />
+        {hasReading ? (
+          <>
+            <TotalsChart metric="bookCount" {...chartProps} />
+            <HeatMap today={today} {...chartProps} />
+            {period !== 'all' && (
+              <YearInReviewCard year={period} finishedReads={statistics.finishedReads} />
+            )}
+            <TotalsChart metric="pageCount" {...chartProps} />
+            <TotalsChart metric="minutes" {...chartProps} />
+            <PaceCard {...chartProps} />
+            <RankingCard
+              title={messages.subjects}
+              ranking={statistics.subjects}
+              formatName={formatSubject}
             />
-          ))}
-        </Row>
-      </ScrollingRow>
-      <SummaryCard logStore={logStore} {...chartProps} />
-      {hasReading ? (
-        <>
-          <TotalsChart metric="bookCount" {...chartProps} />
-          <HeatMap today={today} {...chartProps} />
-          {period !== 'all' && (
-            <YearInReviewCard year={period} finishedReads={statistics.finishedReads} />
-          )}
-          <TotalsChart metric="pageCount" {...chartProps} />
-          <TotalsChart metric="minutes" {...chartProps} />
-          <PaceCard {...chartProps} />
-          <RankingCard
-            title={messages.subjects}
-            ranking={statistics.subjects}
-            formatName={formatSubject}
+            <RankingCard title={messages.authors} ranking={statistics.authors} />
+            <RatingsChart {...chartProps} />
+          </>
+        ) : (
+          <EmptyState
+            icon={ChartColumn}
+            title={messages.emptyTitle}
+            message={messages.emptyMessage}
+            action={{ label: messages.openLog, onPress: openLog }}
           />
-          <RankingCard title={messages.authors} ranking={statistics.authors} />
-          <RatingsChart {...chartProps} />
-        </>
-      ) : (
-        <EmptyState
-          icon={ChartColumn}
-          title={messages.emptyTitle}
-          message={messages.emptyMessage}
-          action={{ label: messages.openLog, onPress: openLog }}
-        />
-      )}
-    </ScrollView>
+        )}
+      </ScrollView>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   // Extends under the Screen's margins, so that the scroll indicator is at the display's edge.
-  scrollView: { flex: 1, marginHorizontal: -spacing.lg },
+  container: { flex: 1, marginHorizontal: -spacing.lg },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   periods: { marginVertical: -spacing.sm },
 });

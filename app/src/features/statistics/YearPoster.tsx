@@ -40,7 +40,7 @@ export function YearPoster({
   const { bookCount, pageCount, minutes } = statistics.totals;
   return (
     // Android can capture only a view that is not collapsed into its parent.
-    <View ref={ref} collapsable={false} style={[styles.poster, { width }]}>
+    <View ref={ref} collapsable={false} style={{ width }}>
       <View style={styles.top}>
         <Column accessible role="heading" aria-level={2} align="center">
           <Text style={styles.heading}>{messages.reviewHeading}</Text>
@@ -95,7 +95,6 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  poster: { backgroundColor: posterColors.ink },
   top: {
     gap: spacing.md,
     paddingTop: spacing.xl,
@@ -110,7 +109,12 @@ const styles = StyleSheet.create({
     lineHeight: 68,
     color: posterColors.ink,
   },
-  bottom: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  bottom: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+    backgroundColor: posterColors.ink,
+  },
   figure: { ...typography.display, color: posterColors.paper },
   label: { ...typography.caption, color: posterColors.label },
   highlight: { paddingVertical: 6, borderTopWidth: 1, borderTopColor: posterColors.line },

@@ -51,7 +51,7 @@ export const messages = {
   heatMap: 'Minutes a day',
   heatMapAllTime: 'Minutes a day, last 12 months',
   heatMapSummary: (dayCount: number, date: string, duration: string): string =>
-    `You read on ${formatCount(dayCount, 'day')}. The longest was ${date}: ${duration}.`,
+    `You read on ${formatCount(dayCount, 'day')}. Most on ${date}: ${duration}.`,
   less: 'Less',
   more: 'More',
 

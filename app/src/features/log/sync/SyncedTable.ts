@@ -105,13 +105,14 @@ export class SyncedTable<Row extends SyncedRow> {
     if (previous) {
       const siblings = this.listByParent(getParentId(previous)).filter((row) => row.id !== id);
       this.rowsByParentId.set(getParentId(previous), siblings);
-      this.visibleRows.delete(id);
     }
     const current = this.selectNewerRow(id);
     if (current) {
       const siblings = this.listByParent(getParentId(current));
       this.rowsByParentId.set(getParentId(current), [...siblings, current]);
       this.visibleRows.set(id, current);
+    } else {
+      this.visibleRows.delete(id);
     }
     this.visibleRowsAtom.reportChanged();
   }
