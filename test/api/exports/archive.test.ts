@@ -1,25 +1,13 @@
 import { EXCLUDED_TABLES, EXPORTED_TABLES } from '@reading-habit/server/exports/archiveTables';
-import { strFromU8, unzipSync } from 'fflate';
+import { downloadArchive } from '../../support/downloadArchive';
 import { createCsv, importFile } from '../../support/imports';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createJpeg } from '../../support/testPhotos';
-import type { TestReader } from '../../support/testServer';
 
 /** Each engine has its own tables for the catalogue's search index. */
 const SEARCH_INDEX_PATTERN = /^search(Documents|Words)/;
 
 const server = setUpTestServer();
-
-async function downloadArchive(reader: TestReader) {
-  const files = unzipSync(new Uint8Array(await reader.api.exportArchive()));
-  return {
-    files,
-    allText: Object.values(files)
-      .map((file) => strFromU8(file))
-      .join(),
-    readRows: (tableName: string) => JSON.parse(strFromU8(files[`data/${tableName}.json`])),
-  };
-}
 
 test('every table is either in EXPORTED_TABLES or in EXCLUDED_TABLES', async () => {
   const tables = await server.context.db.introspection.getTables();

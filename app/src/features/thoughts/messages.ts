@@ -25,7 +25,7 @@ export const messages = {
   openUnlocked: 'Read',
 
   position: (percent: number, page: number | null): string =>
-    page ? `At ${percent}% · page ${formatNumber(page)}` : `At ${percent}%`,
+    page ? `At ${percent}% · near page ${formatNumber(page)}` : `At ${percent}%`,
   locked: {
     /** The book's title stands between these two. */
     beforeTitle: 'A thought on ',
