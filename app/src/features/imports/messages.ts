@@ -7,7 +7,7 @@ export const messages = {
   openSubtitle: 'From Goodreads, StoryGraph or a sheet',
   guestMessage: 'Sign in to import your library from another app.',
 
-  heading: 'Bring your books with you',
+  heading: 'Bring your books over',
   introduction:
     'Shelves, dates, re-reads and ratings come along. Reviews and notes stay private, and you can undo an import at any time.',
   sourcesLabel: 'Where your books are now',

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { BookCover } from '../../ui/BookCover';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
-import { formatLocalDate } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { StarRating } from '../../ui/StarRating';
 import { Text } from '../../ui/Text';
@@ -10,7 +9,7 @@ import { joinDetails } from '../books/bookText';
 import { BookHeading } from './BookHeading';
 import { EntryProgress } from './EntryProgress';
 import type { EntryViewProps } from './entryProps';
-import { messages } from './messages';
+import { formatEndDate } from './logText';
 import { openEntry } from './navigation';
 
 export const EntryCard = memo(function EntryCard({ entry, book }: EntryViewProps): ReactElement {
@@ -27,7 +26,7 @@ export const EntryCard = memo(function EntryCard({ entry, book }: EntryViewProps
               {entry.rating !== null && <StarRating value={entry.rating} />}
               {entry.finishedAt !== null && (
                 <Text variant="captionStrong" color="action">
-                  {messages.finishedOn(formatLocalDate(entry.finishedAt))}
+                  {formatEndDate(entry.status, entry.finishedAt)}
                 </Text>
               )}
             </Row>

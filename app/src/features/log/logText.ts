@@ -1,15 +1,21 @@
-import type { LogEntry, ReadingSession } from '@reading-habit/core/log/rows';
+import type { EntryStatus, LogEntry, ReadingSession } from '@reading-habit/core/log/rows';
 import { getPageCount } from '@reading-habit/core/log/rules';
 import type { Read } from '@reading-habit/core/records/rules';
 import { formatDuration, formatLocalDate } from '../../ui/format';
 import { joinDetails } from '../books/bookText';
 import { messages } from './messages';
 
+/** An imported dropped read can have the date on which it ended. */
+export function formatEndDate(status: EntryStatus, finishedAt: string): string {
+  const date = formatLocalDate(finishedAt);
+  return status === 'dropped' ? messages.droppedOn(date) : messages.finishedOn(date);
+}
+
 /** Formats "Started 2 Jan 2027 · Finished 8 Jan 2027". Empty when neither date is known. */
-export function formatEntryDates({ startedAt, finishedAt }: LogEntry): string {
+export function formatEntryDates({ status, startedAt, finishedAt }: LogEntry): string {
   return joinDetails([
     startedAt && messages.startedOn(formatLocalDate(startedAt)),
-    finishedAt && messages.finishedOn(formatLocalDate(finishedAt)),
+    finishedAt && formatEndDate(status, finishedAt),
   ]);
 }
 

@@ -64,6 +64,7 @@ export const messages = {
   },
   startedOn: (date: string): string => `Started ${date}`,
   finishedOn: (date: string): string => `Finished ${date}`,
+  droppedOn: (date: string): string => `Dropped ${date}`,
   otherReads: 'Other reads',
 
   progressOf: (title: string): string => `Progress in ${title}`,
