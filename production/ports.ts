@@ -4,6 +4,7 @@ import type { Environment } from '@reading-habit/server/settings';
 import { createDiskPhotoStore } from './diskPhotoStore';
 import { createExpoPush } from './expoPush';
 import { createRecommender } from './recommenders/createRecommender';
+import { createS3PhotoStore, hasS3Settings } from './s3PhotoStore';
 import { createSmtpMailer } from './smtpMailer';
 
 /** The real ports that work with no settings. The dev entry point hands these in too. */
@@ -14,7 +15,9 @@ export function createCommonPorts(
   return {
     clock: { now: Date.now },
     recommender: createRecommender(environment),
-    photoStore: createDiskPhotoStore(config.dataDirectory),
+    photoStore: hasS3Settings(environment)
+      ? createS3PhotoStore(environment)
+      : createDiskPhotoStore(config.dataDirectory),
   };
 }
 

@@ -55,5 +55,5 @@ export function listErrorCodes(endpoint: Endpoint): ErrorCode[] {
   const codes: ErrorCode[] = ['invalid_input', 'unauthorized', 'rate_limited'];
   if (endpoint.method !== 'GET') codes.push('payload_too_large', 'unsupported_media_type');
   if (endpoint.access !== 'guest' && endpoint.access !== 'reader') codes.push('forbidden');
-  return [...codes, ...(endpoint.errors ?? [])];
+  return [...codes, ...(endpoint.errors ?? []), 'database_unavailable', 'storage_unavailable'];
 }

@@ -20,6 +20,8 @@ export const ERROR_STATUS = {
   unsupported_media_type: 415,
   rate_limited: 429,
   internal_error: 500,
+  database_unavailable: 503,
+  storage_unavailable: 503,
   mail_unavailable: 503,
   recommender_unavailable: 503,
 } as const;
