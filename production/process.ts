@@ -2,7 +2,10 @@ import { existsSync } from 'node:fs';
 import { OperatorError, type Environment } from '@reading-habit/server/settings';
 
 function exitWithError(error: unknown): never {
-  console.error(error instanceof OperatorError ? error.message : error);
+  // A failed system call, such as a write to a read-only directory, names its path and cause.
+  const isCorrectable =
+    error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+  console.error(isCorrectable ? error.message : error);
   process.exit(1);
 }
 
