@@ -47,6 +47,7 @@ const settingsSchema = v.object({
   ),
   CONTACT_EMAIL: v.optional(v.pipe(v.string(), v.rfcEmail('must be an email address'))),
   MAIL_FROM: v.optional(v.string()),
+  SHUTDOWN_TIMEOUT_MS: v.optional(createIntegerSetting(0, 3_600_000), '22000'),
   LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
 });
 
@@ -68,6 +69,8 @@ export interface Config {
   rateLimitFactor: number;
   /** The operator's address, shown to readers. Null only where no mail is sent. */
   contactEmail: string | null;
+  /** How long shutdown waits for the requests in progress. */
+  shutdownTimeoutMs: number;
   logLevel: (typeof LOG_LEVELS)[number];
 }
 
@@ -93,6 +96,7 @@ export function parseConfig(environment: Environment): Config {
     rateLimitFactor: settings.RATE_LIMIT_FACTOR,
     contactEmail:
       settings.CONTACT_EMAIL ?? settings.MAIL_FROM?.match(SENDER_ADDRESS_PATTERN)?.[1] ?? null,
+    shutdownTimeoutMs: settings.SHUTDOWN_TIMEOUT_MS,
     logLevel: settings.LOG_LEVEL,
   };
 }

@@ -6,6 +6,7 @@ import { loadConfiguredCatalogue } from './catalogue/loadFile';
 import type { Config } from './config';
 import { openContext, type Context } from './context';
 import { storeCoverService } from './covers/queries';
+import { drainHttpServer } from './drainHttpServer';
 import { createHttpApp, type WebApp } from './http/app';
 import { createLiveServer } from './live/liveServer';
 import type { Ports } from './ports';
@@ -55,7 +56,7 @@ export async function startServer(
     context,
     async close() {
       liveServer.close();
-      await once(httpServer.close(), 'close');
+      await drainHttpServer(httpServer, config.shutdownTimeoutMs);
       await context.close();
     },
   };

@@ -1,6 +1,7 @@
 import type { LiveEvent, Topic } from '@reading-habit/core/live/contract';
 import type { Context } from './context';
 import type { Database, Db } from './db/database';
+import { isDiskError } from './outages';
 
 /**
  * All that code inside a transaction may use. It must await nothing but its own queries, because
@@ -28,9 +29,12 @@ export async function runTransaction<Result>(
   const publish: Transaction['publish'] = (topic, event, excludedUserIds = []) =>
     afterCommit(({ liveBus }) => liveBus.send({ kind: 'event', topic, event, excludedUserIds }));
 
-  const result = await database.runTransaction((db) =>
-    work({ db, now: context.clock.now(), publish, afterCommit }),
-  );
+  const result = await database
+    .runTransaction((db) => work({ db, now: context.clock.now(), publish, afterCommit }))
+    .catch((error: unknown) => {
+      if (isDiskError(error)) context.hasDiskFailed = true;
+      throw error;
+    });
   for (const sideEffect of sideEffects) {
     context.backgroundTasks.start('afterCommit', () => sideEffect(context));
   }

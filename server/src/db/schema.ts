@@ -19,6 +19,7 @@ import type { ReminderTables } from '../reminders/tables';
 import type { ReviewTables } from '../reviews/tables';
 import type { RewardTables } from '../rewards/tables';
 import type { RoadmapTables } from '../roadmaps/tables';
+import type { SystemTables } from '../system/tables';
 import type { ThoughtTables } from '../thoughts/tables';
 
 /**
@@ -46,4 +47,5 @@ export type Schema = AccountTables &
   ReviewTables &
   RewardTables &
   RoadmapTables &
+  SystemTables &
   ThoughtTables;

@@ -168,5 +168,6 @@ export const EXCLUDED_TABLES: Partial<Record<keyof Schema, string>> = {
   importBatches: 'Holds rows only on their way into the log',
   importWrites: 'Is bookkeeping about log rows that are exported',
   nicknameTerms: 'Is an index over the nickname, which is exported',
+  diskProbe: 'Belongs to no account',
   jobSchedule: 'Belongs to no account',
 };

@@ -1,6 +1,7 @@
 import { ApiError } from '@reading-habit/core/errors';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { toOutageError } from '../outages';
 import { RateLimitError } from './rateLimit';
 
 /** Express and its body parsers set `status`, and `limit` for an oversized body. */
@@ -21,7 +22,10 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   if (status < 500) return new ApiError('invalid_input', `Malformed request: ${message}`);
 
   logger.error({ err: error }, 'Request failed');
-  return new ApiError('internal_error', 'The server failed to process the request');
+  return (
+    toOutageError(error) ??
+    new ApiError('internal_error', 'The server failed to process the request')
+  );
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {

@@ -6,8 +6,7 @@ import { runImport } from './runner';
 /** Completes the imports and undos that a stopped server left unfinished. */
 export const resumeImportsJob: Job = {
   name: 'resumeImports',
-  // Shorter than the scheduler's period, so that the job is due at every check.
-  intervalMs: MINUTE_MS / 2,
+  intervalMs: MINUTE_MS,
   async run(context) {
     for (const key of await listActiveImports(context.db)) await runImport(context, key);
   },

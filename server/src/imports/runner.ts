@@ -3,6 +3,7 @@ import type { ImportError } from '@reading-habit/core/imports/contract';
 import type { Updateable } from 'kysely';
 import { lockUser } from '../accounts/queries';
 import type { Context } from '../context';
+import { toOutageError } from '../outages';
 import type { Transaction } from '../transaction';
 import { messages } from './messages';
 import type { ImportKey } from './queries';
@@ -71,6 +72,8 @@ export async function runImport(context: Context, key: ImportKey): Promise<void>
   } catch (cause) {
     // The account is being deleted, and the import with it.
     if (hasErrorCode(cause, 'unauthorized')) return;
+    // The import stays active, and `resumeImportsJob` continues it after the outage.
+    if (toOutageError(cause)) throw cause;
     let error: ImportError = { code: 'internal_error', message: messages.internalError };
     if (hasErrorCode(cause, 'limit_exceeded'))
       error = { code: 'limit_exceeded', message: cause.message };

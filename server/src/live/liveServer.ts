@@ -13,12 +13,16 @@ import { LiveHub, sendMessage, type Connection } from './hub';
 
 const GOING_AWAY_CLOSE_CODE = 1001;
 const TRY_AGAIN_CLOSE_CODE = 1013;
+/** How long shutdown waits for a client to answer the close frame. */
+const CLOSE_TIMEOUT_MS = 1000;
 
 /** Errors that close the socket. After any other, it stays usable. */
 const CLOSE_CODE_BY_ERROR: Partial<Record<ErrorCode, number>> = {
   unauthorized: UNAUTHORIZED_CLOSE_CODE,
   rate_limited: 1008,
   internal_error: 1011,
+  database_unavailable: TRY_AGAIN_CLOSE_CODE,
+  storage_unavailable: TRY_AGAIN_CLOSE_CODE,
 };
 
 export interface LiveServer {
@@ -70,6 +74,8 @@ export function createLiveServer(context: Context): LiveServer {
         await handleClientMessage(context, hub, connection, data.toString());
       }),
     );
+    // ws answers each ping frame, and would buffer the answers to a client that does not read.
+    socket.on('ping', () => enqueueStep(() => messageLimiter.consume(connectionId)));
     socket.on('pong', () => heartbeat.recordPong(socket));
     socket.on('close', () => enqueueStep(() => hub.removeConnection(connection)));
     // On a protocol error, such as an oversized message, ws closes the socket itself.
@@ -87,6 +93,10 @@ export function createLiveServer(context: Context): LiveServer {
       heartbeat.stop();
       server.close();
       for (const socket of server.clients) socket.close(GOING_AWAY_CLOSE_CODE, 'Server stopping');
+      setTimeout(
+        () => server.clients.forEach((socket) => socket.terminate()),
+        CLOSE_TIMEOUT_MS,
+      ).unref();
     },
   };
 }

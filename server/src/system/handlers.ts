@@ -1,11 +1,11 @@
 import type { systemEndpoints } from '@reading-habit/core/system/contract';
-import { sql } from 'kysely';
 import type { Handlers } from '../http/handler';
+import { checkHealth } from './health';
 import { getOpenApiDocument } from './openApi';
 
 export const systemHandlers: Handlers<typeof systemEndpoints> = {
   async getHealth(context) {
-    await sql`select 1`.execute(context.db);
+    await checkHealth(context);
     return { status: 'ok' };
   },
 

@@ -6,5 +6,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .createTable('jobSchedule')
     .addColumn('name', 'text', primaryKey)
     .addColumn('nextRunAt', 'bigint', notNull)
+    .addColumn('leaseId', 'text')
+    .addColumn('leaseExpiresAt', 'bigint')
     .execute();
+
+  await db.schema.createTable('diskProbe').addColumn('padding', 'text', notNull).execute();
 }
