@@ -5,6 +5,7 @@ import { bookDetailEndpoints } from './bookDetail/contract';
 import { bookEndpoints } from './books/contract';
 import { catalogueEditingEndpoints } from './catalogueEditing/contract';
 import { challengeEndpoints } from './challenges/contract';
+import { companionEndpoints } from './companions/contract';
 import { coverEndpoints } from './covers/contract';
 import { curationEndpoints } from './curations/contract';
 import { deletionEndpoints } from './deletion/contract';
@@ -18,7 +19,9 @@ import { notificationEndpoints } from './notifications/contract';
 import { photoEndpoints } from './photos/contract';
 import { postEndpoints } from './posts/contract';
 import { readerEndpoints } from './readers/contract';
+import { readerSuggestionEndpoints } from './readerSuggestions/contract';
 import { reminderEndpoints } from './reminders/contract';
+import { rerouteEndpoints } from './reroute/contract';
 import { reviewEndpoints } from './reviews/contract';
 import { rewardEndpoints } from './rewards/contract';
 import { roadmapEndpoints } from './roadmaps/contract';
@@ -34,6 +37,7 @@ export const contract = {
   ...bookDetailEndpoints,
   ...catalogueEditingEndpoints,
   ...challengeEndpoints,
+  ...companionEndpoints,
   ...coverEndpoints,
   ...curationEndpoints,
   ...deletionEndpoints,
@@ -47,7 +51,9 @@ export const contract = {
   ...photoEndpoints,
   ...postEndpoints,
   ...readerEndpoints,
+  ...readerSuggestionEndpoints,
   ...reminderEndpoints,
+  ...rerouteEndpoints,
   ...reviewEndpoints,
   ...rewardEndpoints,
   ...roadmapEndpoints,

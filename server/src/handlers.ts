@@ -6,6 +6,7 @@ import { bookDetailHandlers } from './bookDetail/handlers';
 import { bookHandlers } from './books/handlers';
 import { catalogueEditingHandlers } from './catalogueEditing/handlers';
 import { challengeHandlers } from './challenges/handlers';
+import { companionHandlers } from './companions/handlers';
 import { coverHandlers } from './covers/handlers';
 import { curationHandlers } from './curations/handlers';
 import { deletionHandlers } from './deletion/handlers';
@@ -20,7 +21,9 @@ import { notificationHandlers } from './notifications/handlers';
 import { photoHandlers } from './photos/handlers';
 import { postHandlers } from './posts/handlers';
 import { readerHandlers } from './readers/handlers';
+import { readerSuggestionHandlers } from './readerSuggestions/handlers';
 import { reminderHandlers } from './reminders/handlers';
+import { rerouteHandlers } from './reroute/handlers';
 import { reviewHandlers } from './reviews/handlers';
 import { rewardHandlers } from './rewards/handlers';
 import { roadmapHandlers } from './roadmaps/handlers';
@@ -36,6 +39,7 @@ export const handlers: Handlers<Contract> = {
   ...bookDetailHandlers,
   ...catalogueEditingHandlers,
   ...challengeHandlers,
+  ...companionHandlers,
   ...coverHandlers,
   ...curationHandlers,
   ...deletionHandlers,
@@ -49,7 +53,9 @@ export const handlers: Handlers<Contract> = {
   ...photoHandlers,
   ...postHandlers,
   ...readerHandlers,
+  ...readerSuggestionHandlers,
   ...reminderHandlers,
+  ...rerouteHandlers,
   ...reviewHandlers,
   ...rewardHandlers,
   ...roadmapHandlers,

@@ -1,5 +1,6 @@
 import type { ReportTarget } from '@reading-habit/core/moderation/contract';
 import { insertBook } from './insertBook';
+import { publishRoadmap } from './roadmaps';
 import { createJpeg } from './testPhotos';
 import type { TestServer } from './testServer';
 
@@ -25,14 +26,16 @@ export async function createAuthoredContent(server: TestServer) {
   });
   const comment = await author.api.createComment({ postId: hostPost.id, text: 'A comment' });
   const review = await author.api.saveReview({ bookId, text: 'A review', rating: 2 });
+  const { roadmapId } = await publishRoadmap(author, [bookId]);
   const targets = {
     post: { targetType: 'post', targetId: post.id },
     comment: { targetType: 'comment', targetId: comment.id },
     review: { targetType: 'review', targetId: review.id },
     profile: { targetType: 'profile', targetId: author.id },
+    roadmap: { targetType: 'roadmap', targetId: roadmapId },
   } as const;
   await author.api.followReader({ userId: host.id });
-  return { author, host, bookId, avatar, photo, hostPost, post, targets };
+  return { author, host, bookId, avatar, photo, hostPost, post, roadmapId, targets };
 }
 
 /** Reports `target` from new accounts, one after another, and returns those readers. */

@@ -4,7 +4,7 @@ export const AUTO_HIDE_REPORTER_COUNT = 3;
 export const MAX_REASON_LENGTH = 500;
 
 /** A new type needs an entry in the server's `REPORT_TARGETS` and a name in the app's messages. */
-export const REPORT_TARGET_TYPES = ['post', 'comment', 'review', 'profile'] as const;
+export const REPORT_TARGET_TYPES = ['post', 'comment', 'review', 'profile', 'roadmap'] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
 export type ReportStatus = 'open' | 'hidden' | 'dismissed';

@@ -57,6 +57,8 @@ export const postSchema = v.object({
   /** A catalogue book. At most one of `book` and `privateBook` is set. */
   book: v.nullable(bookSummarySchema),
   privateBook: v.nullable(sharedPrivateBookSchema),
+  /** For `getSharedRoadmap`, which decides whether the viewer may see it. */
+  roadmapId: v.nullable(v.string()),
   photos: v.array(photoSchema),
   ...likeStateSchema.entries,
   commentCount: v.number(),
@@ -85,6 +87,8 @@ const newPostSchema = v.object({
   bookId: v.nullish(idSchema),
   /** Must be true when `bookId` is a hand-added book. */
   sharePrivateBook: v.optional(v.boolean(), false),
+  /** A published roadmap, by any reader. */
+  roadmapId: v.nullish(idSchema),
   photoIds: v.optional(photoIdsSchema, []),
   idempotencyKey: v.optional(idempotencyKeySchema),
 });

@@ -15,6 +15,9 @@ const MAX_ROADMAP_BODY_BYTES = 512 * 1024;
 
 export const roadmapTitleSchema = createTextSchema(1, MAX_ROADMAP_TITLE_LENGTH);
 
+/** Must be true for a request that would show other readers a private book's title and authors. */
+export const sharePrivateBooksSchema = v.optional(v.boolean());
+
 const stepInputSchema = v.object({
   bookId: idSchema,
   reason: v.nullish(createTextSchema(0, MAX_REASON_LENGTH)),
@@ -51,6 +54,9 @@ export const roadmapSchema = v.object({
   sourceBookId: v.nullable(v.string()),
   steps: v.array(trackedStepSchema),
   completionPercent: v.number(),
+  isPublished: v.boolean(),
+  /** Moderation hid it from other readers. */
+  hidden: v.boolean(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -107,7 +113,7 @@ export const roadmapEndpoints = {
     output: roadmapSchema,
     maxBodyBytes: MAX_ROADMAP_BODY_BYTES,
     status: 201,
-    errors: ['not_found', 'duplicate_book', 'limit_exceeded'],
+    errors: ['not_found', 'duplicate_book', 'limit_exceeded', 'confirmation_required'],
   },
   listRoadmaps: {
     summary: "List the reader's roadmaps, newest first",
@@ -135,19 +141,24 @@ export const roadmapEndpoints = {
       roadmapId: idSchema,
       title: v.optional(roadmapTitleSchema),
       steps: v.optional(stepInputsSchema),
+      sharePrivateBooks: sharePrivateBooksSchema,
     }),
     output: roadmapSchema,
     maxBodyBytes: MAX_ROADMAP_BODY_BYTES,
-    errors: ['not_found', 'duplicate_book'],
+    errors: ['not_found', 'duplicate_book', 'confirmation_required'],
   },
   appendRoadmapStep: {
     summary: 'Add a book to the end of a roadmap',
     method: 'POST',
     path: '/roadmaps/:roadmapId/steps',
     access: 'reader',
-    input: v.object({ roadmapId: idSchema, bookId: idSchema }),
+    input: v.object({
+      roadmapId: idSchema,
+      bookId: idSchema,
+      sharePrivateBooks: sharePrivateBooksSchema,
+    }),
     output: roadmapSchema,
-    errors: ['not_found', 'duplicate_book', 'limit_exceeded'],
+    errors: ['not_found', 'duplicate_book', 'limit_exceeded', 'confirmation_required'],
   },
   deleteRoadmap: {
     summary: 'Delete a roadmap. The reading log is unchanged',

@@ -4,6 +4,7 @@ import type { BlockTables } from '../blocks/tables';
 import type { BookTables } from '../books/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { ChallengeTables } from '../challenges/tables';
+import type { CompanionTables } from '../companions/tables';
 import type { CoverTables } from '../covers/tables';
 import type { CurationTables } from '../curations/tables';
 import type { FollowTables } from '../follows/tables';
@@ -32,6 +33,7 @@ export type Schema = AccountTables &
   BookTables &
   CatalogueTables &
   ChallengeTables &
+  CompanionTables &
   CoverTables &
   CurationTables &
   FollowTables &

@@ -42,7 +42,19 @@ export const EXPORTED_TABLES: Partial<Record<keyof Schema, ExportedTable>> = {
         .where('deletedAt', 'is', null),
   },
   roadmaps: {
-    select: selectOwnRows('roadmaps', ['id', 'title', 'sourceBookId', 'createdAt', 'updatedAt']),
+    select: selectOwnRows('roadmaps', [
+      'id',
+      'title',
+      'sourceBookId',
+      'publishedAt',
+      'hidden',
+      'createdAt',
+      'updatedAt',
+    ]),
+  },
+  companions: {
+    select: selectOwnRows('companions', ['roadmapId', 'createdAt']),
+    keyColumns: ['roadmapId'],
   },
   roadmapSteps: {
     select: (db, userId) =>
@@ -92,6 +104,7 @@ export const EXPORTED_TABLES: Partial<Record<keyof Schema, ExportedTable>> = {
       'text',
       'bookId',
       'privateBook',
+      'roadmapId',
       'percent',
       'isSpoiler',
       'likeCount',

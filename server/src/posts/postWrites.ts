@@ -2,6 +2,7 @@ import { ApiError, createNotFoundError } from '@reading-habit/core/errors';
 import type { NewPost, Post } from '@reading-habit/core/posts/contract';
 import { lockUser } from '../accounts/queries';
 import { findVisibleBooks, getVisibleBook } from '../books/queries';
+import { getSharedRoadmapRow } from '../companions/sharedRoadmaps';
 import { createId } from '../db/ids';
 import { publishNotificationsChanged } from '../notifications/writes';
 import { attachPhotos, detachPhotos } from '../photos/queries';
@@ -63,7 +64,8 @@ export async function findRepeatedPostId(
 }
 
 async function insertPost(tx: Transaction, userId: string, input: NewPost): Promise<string> {
-  const { type, text, photoIds, idempotencyKey } = input;
+  const { type, text, photoIds, roadmapId, idempotencyKey } = input;
+  if (roadmapId) await getSharedRoadmapRow(tx.db, { roadmapId, viewerId: userId });
   const id = createId();
   const bookColumns = await resolveBookColumns(tx, userId, input);
   const photos = await attachPostPhotos(tx, id, { ownerId: userId, photoIds });
@@ -77,6 +79,7 @@ async function insertPost(tx: Transaction, userId: string, input: NewPost): Prom
       text,
       isSpoiler: input.isSpoiler ? 1 : 0,
       photos,
+      roadmapId,
       ...bookColumns,
       createdAt: tx.now,
     })

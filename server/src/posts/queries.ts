@@ -79,6 +79,7 @@ export function toPost(row: VisiblePostRow, booksById: Map<string, BookSummary>)
     isSpoiler: row.isSpoiler === 1,
     book: row.bookId ? (booksById.get(row.bookId) ?? null) : null,
     privateBook: row.privateBook ? (JSON.parse(row.privateBook) as SharedPrivateBook) : null,
+    roadmapId: author.id === null ? null : row.roadmapId,
     photos: arePhotosServed ? parsePostPhotos(row) : [],
     likeCount: row.likeCount,
     isLiked: row.likedAt !== null,

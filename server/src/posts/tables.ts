@@ -22,6 +22,8 @@ export interface PostTables {
     isSpoiler: Generated<0 | 1>;
     /** JSON `{title, authors}`, copied from a hand-added book when it was shared. */
     privateBook: string | null;
+    /** Not a foreign key: it outlives the roadmap, so the post can say that it is gone. */
+    roadmapId: string | null;
     /** JSON array of `{id, width, height}`, copied from `photos` so that a feed needs no join. */
     photos: string | null;
     likeCount: Generated<number>;

@@ -3,7 +3,8 @@ import type { Handlers } from '../http/handler';
 import { generateAlternatives, generateSteps } from './generation';
 import { getRoadmap, listRoadmaps } from './queries';
 import { getRelatedBooks } from './relatedBooks';
-import { createRoadmap, deleteRoadmap, replaceSteps, updateRoadmapRow } from './writes';
+import { replaceSteps } from './steps';
+import { createRoadmap, deleteRoadmap, updateRoadmapRow } from './writes';
 
 export const roadmapHandlers: Handlers<typeof roadmapEndpoints> = {
   generateRoadmap: async (context, { input, viewer }) => ({
@@ -28,17 +29,19 @@ export const roadmapHandlers: Handlers<typeof roadmapEndpoints> = {
   updateRoadmap: (context, { input, viewer }) =>
     context.transaction(async (tx) => {
       const key = { roadmapId: input.roadmapId, userId: viewer.id };
-      await updateRoadmapRow(tx, key, { title: input.title });
-      if (input.steps) await replaceSteps(tx, key, input.steps);
+      const { title, steps, sharePrivateBooks } = input;
+      const roadmap = await updateRoadmapRow(tx, key, { title });
+      if (steps) await replaceSteps(tx, roadmap, { steps, sharePrivateBooks });
       return getRoadmap(tx.db, key);
     }),
 
   appendRoadmapStep: (context, { input, viewer }) =>
     context.transaction(async (tx) => {
       const key = { roadmapId: input.roadmapId, userId: viewer.id };
-      await updateRoadmapRow(tx, key);
+      const { bookId, sharePrivateBooks } = input;
+      const roadmap = await updateRoadmapRow(tx, key);
       const { steps } = await getRoadmap(tx.db, key);
-      await replaceSteps(tx, key, [...steps, { bookId: input.bookId }]);
+      await replaceSteps(tx, roadmap, { steps: [...steps, { bookId }], sharePrivateBooks });
       return getRoadmap(tx.db, key);
     }),
 

@@ -1,3 +1,5 @@
+import type { Generated, Selectable } from 'kysely';
+
 export interface RoadmapTables {
   roadmaps: {
     id: string;
@@ -6,6 +8,10 @@ export interface RoadmapTables {
     idempotencyKey: string | null;
     title: string;
     sourceBookId: string | null;
+    /** Null while the roadmap is private. */
+    publishedAt: number | null;
+    hidden: Generated<0 | 1>;
+    companionCount: Generated<number>;
     createdAt: number;
     updatedAt: number;
   };
@@ -16,8 +22,12 @@ export interface RoadmapTables {
     position: number;
     reason: string | null;
     isRelated: 0 | 1;
+    /** When the book entered the roadmap. Reordering keeps it. */
+    addedAt: Generated<number>;
+    /** Copied from the roadmap, so that one index lists a book's published roadmaps. */
+    publishedAt: number | null;
   };
 }
 
-export type RoadmapRow = RoadmapTables['roadmaps'];
-export type RoadmapStepRow = RoadmapTables['roadmapSteps'];
+export type RoadmapRow = Selectable<RoadmapTables['roadmaps']>;
+export type RoadmapStepRow = Selectable<RoadmapTables['roadmapSteps']>;

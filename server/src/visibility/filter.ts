@@ -33,7 +33,7 @@ export type ContentTableName = {
 }[keyof Schema];
 
 /** These vanish when their author requests deletion. Other content stays, as "deleted reader". */
-const TABLES_ERASED_WITH_AUTHOR: ContentTableName[] = ['reviews'];
+const TABLES_ERASED_WITH_AUTHOR: ContentTableName[] = ['reviews', 'roadmaps'];
 
 /** A SQL predicate. It binds `viewerId` without inspecting it, so it works in `prepareQuery`. */
 export function isVisibleTo(

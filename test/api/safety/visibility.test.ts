@@ -14,6 +14,7 @@ const ROUTES_BY_TYPE = {
   comment: ['comments', 'commentCount'],
   review: ['reviews', 'reviewCount', 'averageRating'],
   profile: ['profileLink', 'search', 'followers', 'followerCount', 'avatar'],
+  roadmap: ['roadmapLink', 'bookRoadmaps'],
 };
 const ALL_ROUTES = Object.values(ROUTES_BY_TYPE).flat();
 
@@ -40,7 +41,7 @@ async function isFound(request: Promise<unknown>) {
 
 /** Returns the routes by which the author's content does not reach the reader. */
 async function listClosedRoutes({ api }: TestReader) {
-  const { author, host, bookId, post, hostPost, photo, avatar } = content;
+  const { author, host, bookId, post, hostPost, photo, avatar, roadmapId } = content;
   const book = await api.getBook({ bookId });
   const followers = await api.listRelatedReaders({ userId: host.id, relation: 'followers' });
   const isOpenByRoute = {
@@ -58,6 +59,8 @@ async function listClosedRoutes({ api }: TestReader) {
     followers: followers.items.length > 0,
     followerCount: (await api.getProfile({ userId: host.id })).counts.followers !== 0,
     avatar: await isFound(api.getPhoto({ photoId: avatar.id })),
+    roadmapLink: await isFound(api.getSharedRoadmap({ roadmapId })),
+    bookRoadmaps: (await api.listBookRoadmaps({ bookId })).items.length > 0,
   };
   return ALL_ROUTES.filter((route) => !isOpenByRoute[route]);
 }

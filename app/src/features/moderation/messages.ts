@@ -10,6 +10,7 @@ const TARGET_NAMES: Record<ContentKind, string> = {
   comment: 'Comment',
   review: 'Review',
   profile: 'Profile',
+  roadmap: 'Roadmap',
   thought: 'Thought',
   reply: 'Reply',
 };

@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { notNull, primaryKey, referenceParent } from './columns';
+import { notNull, primaryKey, referenceParent, zeroByDefault } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
@@ -11,6 +11,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('sourceBookId', 'text', (column) =>
       column.references('books.id').onDelete('set null'),
     )
+    .addColumn('publishedAt', 'bigint')
+    .addColumn('hidden', 'integer', zeroByDefault)
+    .addColumn('companionCount', 'integer', zeroByDefault)
     .addColumn('createdAt', 'bigint', notNull)
     .addColumn('updatedAt', 'bigint', notNull)
     .addUniqueConstraint('roadmapsIdempotencyKey', ['userId', 'idempotencyKey'])
@@ -28,6 +31,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('position', 'integer', notNull)
     .addColumn('reason', 'text')
     .addColumn('isRelated', 'integer', notNull)
+    .addColumn('addedAt', 'bigint', zeroByDefault)
+    .addColumn('publishedAt', 'bigint')
     .addPrimaryKeyConstraint('roadmapStepsKey', ['roadmapId', 'bookId'])
     .execute();
 

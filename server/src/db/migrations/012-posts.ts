@@ -35,6 +35,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('commentCount', 'integer', zeroByDefault)
     .addColumn('hidden', 'integer', zeroByDefault)
     .addColumn('createdAt', 'bigint', notNull)
+    .addColumn('roadmapId', 'text')
     .addColumn('privateBook', 'text')
     .addColumn('photos', 'text')
     .addColumn('text', 'text', notNull)

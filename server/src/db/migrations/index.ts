@@ -17,6 +17,7 @@ import * as notifications from './015-notifications';
 import * as covers from './016-covers';
 import * as imports from './017-imports';
 import * as thoughts from './018-thoughts';
+import * as companions from './019-companions';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
 export const migrations: Record<string, Migration> = {
@@ -38,4 +39,5 @@ export const migrations: Record<string, Migration> = {
   '016-covers': covers,
   '017-imports': imports,
   '018-thoughts': thoughts,
+  '019-companions': companions,
 };

@@ -3,6 +3,7 @@ import { accountCases } from './accounts';
 import { bookCases } from './books';
 import { catalogueEditingCases } from './catalogueEditing';
 import { challengeCases } from './challenges';
+import { companionCases } from './companions';
 import { curationCases } from './curations';
 import { importCases } from './imports';
 import { logCases } from './log';
@@ -21,6 +22,7 @@ export const accessCases: AccessCases = {
   ...bookCases,
   ...catalogueEditingCases,
   ...challengeCases,
+  ...companionCases,
   ...curationCases,
   ...importCases,
   ...logCases,

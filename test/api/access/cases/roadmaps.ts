@@ -3,7 +3,7 @@ import { PRIVATE_TEXT, type AccessCases } from '../accessCase';
 
 const ROADMAP = { idempotencyKey: 'same-key', title: 'Deserts', steps: [{ bookId: 'dune' }] };
 
-async function createRoadmap(owner: TestReader) {
+export async function createRoadmap(owner: TestReader) {
   const { id } = await owner.api.createRoadmap({ ...ROADMAP, title: PRIVATE_TEXT });
   return { roadmapId: id };
 }
