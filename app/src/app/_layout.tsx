@@ -3,6 +3,7 @@ import { ProfileSetUpRedirect } from '../features/accounts/ProfileSetUpRedirect'
 import { FinishedBookProvider } from '../features/log/FinishedBookProvider';
 import { NotificationListener } from '../features/notifications/NotificationListener';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
+import { RerouteHost } from '../features/reroute/RerouteHost';
 import { CelebrationHost } from '../features/rewards/CelebrationHost';
 import { ThemedUiProvider } from '../features/settings/ThemedUiProvider';
 import { RootStack } from '../navigation/RootStack';
@@ -19,6 +20,7 @@ export default function RootLayout(): ReactElement {
           <FinishedBookProvider>
             <RootStack />
           </FinishedBookProvider>
+          <RerouteHost />
           <CelebrationHost />
           <ProfileSetUpRedirect />
           <ReminderScheduler />

@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { ComposeScreen } from '../features/posts/compose/ComposeScreen';
 
 export default function ComposeRoute(): ReactElement {
-  const { bookId } = useLocalSearchParams<{ bookId?: string }>();
-  return <ComposeScreen bookId={bookId} />;
+  const { bookId, roadmapId } = useLocalSearchParams<{ bookId?: string; roadmapId?: string }>();
+  return <ComposeScreen bookId={bookId} roadmapId={roadmapId} />;
 }

@@ -62,14 +62,12 @@ export function estimateDaysLeft(
 }
 
 /**
- * Returns the date on which each of `books` ends if they are read in order from `today`. A book
- * with no page count is taken to be as long as the others' mean. Empty if none has one.
+ * Returns the pages left to the end of each of `books`, if they are read in order. A book with no
+ * page count is taken to be as long as the others' mean. Empty if none has one.
  */
-export function estimateArrivals<Book extends BookPosition>(
+export function accumulateRemainingPages<Book extends BookPosition>(
   books: readonly Book[],
-  pace: Pace,
-  today: LocalDate,
-): { book: Book; date: LocalDate }[] {
+): { book: Book; pageCount: number }[] {
   const knownPageCounts = books.flatMap(({ pageCount }) => pageCount ?? []);
   if (knownPageCounts.length === 0) return [];
   const meanPageCount = sumNumbers(knownPageCounts) / knownPageCounts.length;
@@ -77,6 +75,18 @@ export function estimateArrivals<Book extends BookPosition>(
   let remainingPageCount = 0;
   return books.map((book) => {
     remainingPageCount += Math.max(0, (book.pageCount ?? meanPageCount) - book.currentPage);
-    return { book, date: addDays(today, estimateDayCount(remainingPageCount, pace)) };
+    return { book, pageCount: remainingPageCount };
   });
+}
+
+/** Returns the date on which each of `books` ends if they are read in order from `today`. */
+export function estimateArrivals<Book extends BookPosition>(
+  books: readonly Book[],
+  pace: Pace,
+  today: LocalDate,
+): { book: Book; date: LocalDate }[] {
+  return accumulateRemainingPages(books).map(({ book, pageCount }) => ({
+    book,
+    date: addDays(today, estimateDayCount(pageCount, pace)),
+  }));
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
 import { CorrectBookButton } from '../catalogueEditing/CorrectBookButton';
+import { BookRoadmaps } from '../companions/BookRoadmaps';
 import { WantToReadButton } from '../log/WantToReadButton';
 import { WritePostButton } from '../posts/WritePostButton';
 import { PrivateBookActions } from '../privateBooks/PrivateBookActions';
@@ -43,7 +44,7 @@ export const BookScreen = observer(function BookScreen({
       )}
       <BookActions book={book} />
       <BookAbout book={book} description={detail?.description} />
-      {isPrivate && <WritePostButton bookId={bookId} />}
+      {isPrivate ? <WritePostButton bookId={bookId} /> : <BookRoadmaps bookId={bookId} />}
     </>
   );
 

@@ -18,6 +18,7 @@ import { formatLocalDate } from '../../ui/format';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { showErrorToast, showToast } from '../../ui/toast';
+import { ChallengeFitCard } from '../pace/ChallengeFitCard';
 import type { ChallengeStore } from './ChallengeStore';
 import { messages } from './messages';
 
@@ -84,6 +85,7 @@ export const JoinChallengeSheet = observer(function JoinChallengeSheet({
           subtitle={messages.join.rewardDetail}
         />
       </View>
+      <ChallengeFitCard dayCount={length} />
       {!isOnline && <Banner icon={WifiOff} message={messages.join.offline} />}
     </Sheet>
   );

@@ -15,6 +15,7 @@ import { BookRow } from '../books/BookRow';
 import { joinDetails } from '../books/bookText';
 import { FinishedProgress } from '../books/FinishedProgress';
 import { ReadingStatusTag } from '../books/ReadingStatusTag';
+import { SaveAsRoadmapButton } from '../roadmaps/SaveAsRoadmapButton';
 import { messages } from './messages';
 import { openCurationEditor } from './navigation';
 import { useCoverSource } from './useCoverSource';
@@ -54,6 +55,7 @@ export function CurationScreen({ curation }: { curation: Curation }): ReactEleme
       </Column>
       {note ? <Text variant="prose">{note}</Text> : null}
       <FinishedProgress books={books} />
+      {books.length > 0 && <SaveAsRoadmapButton title={title} books={books} />}
       <Divider />
       {books.map((book) => (
         <BookRow key={book.id} book={book} trailing={<ReadingStatusTag bookId={book.id} />} />

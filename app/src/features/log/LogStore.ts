@@ -49,6 +49,7 @@ export class LogStore extends LogView {
   readonly privateBookEditor: PrivateBookEditor;
   readonly recordEditor: RecordEditor;
   private readonly scheduler: SyncScheduler;
+  private readonly dropListeners = new Set<(bookId: string) => void>();
 
   private constructor(
     replica: LogReplica,
@@ -120,8 +121,16 @@ export class LogStore extends LogView {
     );
   }
 
-  setStatus(entryId: string, status: EntryStatus): Promise<void> {
-    return this.commitEdit(() => this.prepareStatus(this.requireEntry(entryId), status));
+  async setStatus(entryId: string, status: EntryStatus): Promise<void> {
+    await this.commitEdit(() => this.prepareStatus(this.requireEntry(entryId), status));
+    const entry = this.getEntry(entryId);
+    if (entry?.status === 'dropped') this.dropListeners.forEach((notify) => notify(entry.bookId));
+  }
+
+  /** Reports each drop made on this device, once it is stored. Returns the unsubscribe function. */
+  subscribeToDrops(listener: (bookId: string) => void): () => void {
+    this.dropListeners.add(listener);
+    return () => void this.dropListeners.delete(listener);
   }
 
   setProgress(entryId: string, progress: Position): Promise<void> {

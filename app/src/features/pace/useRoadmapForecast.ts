@@ -1,11 +1,10 @@
 import { countDaysBetween, type LocalDate } from '@reading-habit/core/dates';
-import { getPageCount, isOpenRead } from '@reading-habit/core/log/rules';
-import { estimateArrivals, type BookPosition } from '@reading-habit/core/pace/rules';
+import { estimateArrivals } from '@reading-habit/core/pace/rules';
 import type { Step } from '@reading-habit/core/roadmaps/contract';
 import { useReader } from '../../services/hooks';
 import { formatLocalDate, type DateStyle } from '../../ui/format';
-import { useTrackedSteps } from '../roadmaps/progress';
 import { messages } from './messages';
+import { listRemainingBooks } from './remainingBooks';
 import { usePace } from './usePace';
 
 /** A date further away than this is shown with its year. */
@@ -28,17 +27,11 @@ function formatArrivalDate(date: LocalDate, today: LocalDate, style: DateStyle):
 /** Is empty with too little history. The caller must be a MobX observer. */
 export function useRoadmapForecast(steps: readonly Step[]): RoadmapForecast {
   const logStore = useReader()?.logStore;
-  const remainingSteps = useTrackedSteps(steps).filter(({ status }) => status !== 'done');
   const estimate = usePace();
   if (!logStore || !estimate) return NO_FORECAST;
 
   const { pace, today } = estimate;
-  const positions = remainingSteps.map(({ book }): BookPosition & { bookId: string } => {
-    const entry = logStore.listReads(book.id).find(isOpenRead);
-    const pageCount = entry ? getPageCount(entry, book) : book.pageCount;
-    return { bookId: book.id, pageCount, currentPage: entry?.currentPage ?? 0 };
-  });
-  const arrivals = estimateArrivals(positions, pace, today);
+  const arrivals = estimateArrivals(listRemainingBooks(steps, logStore), pace, today);
   const lastDate = arrivals.at(-1)?.date;
   return {
     arrivalTextByBookId: new Map(

@@ -9,6 +9,7 @@ import { List } from '../../ui/List';
 import { AdSlot } from '../ads/AdSlot';
 import { hasAdAfterPost } from '../ads/placement';
 import { openSearch } from '../log/navigation';
+import { ReaderSuggestions } from '../readerSuggestions/ReaderSuggestions';
 import { messages } from './messages';
 import { openCompose } from './navigation';
 import { PostCard } from './PostCard';
@@ -38,6 +39,7 @@ function renderFeedItem(post: Post, index: number): ReactElement {
 
 export function Feed({ feed }: { feed: FeedName }): ReactElement {
   const posts = useApiList('listPosts', { feed });
+  const isEmpty = posts.items.length === 0 && !posts.isLoading && !posts.isError;
   return (
     <List
       {...posts}
@@ -45,6 +47,7 @@ export function Feed({ feed }: { feed: FeedName }): ReactElement {
       getKey={(post) => post.id}
       skeleton={<PostSkeleton count={3} />}
       empty={EMPTY_STATES[feed]}
+      footer={feed === 'friends' && isEmpty && <ReaderSuggestions />}
       offlineMessage={messages.offline}
     />
   );

@@ -6,6 +6,7 @@ import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { spacing } from '../../ui/tokens';
+import { AttachedRoadmap } from '../companions/AttachedRoadmap';
 import { FollowButton } from '../follows/FollowButton';
 import { AuthorLink } from '../readers/AuthorLink';
 import { openPost } from './navigation';
@@ -39,6 +40,7 @@ export const PostCard = memo(function PostCard({
       </Row>
       {post.hidden && <Banner tone="accent" icon={EyeOff} message={getPostWording(post).hidden} />}
       <PostContent post={post} isExpanded={isExpanded} hideBook={hideBook} />
+      {post.roadmapId ? <AttachedRoadmap roadmapId={post.roadmapId} /> : null}
       <Row key={`${post.id}:footer`} justify="space-between" style={styles.footer}>
         <PostReactions post={post} onPressComments={onPressComments} />
         <PostMenu post={post} onDeleted={onDeleted} />

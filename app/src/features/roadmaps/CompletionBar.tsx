@@ -1,5 +1,5 @@
-import type { Roadmap } from '@reading-habit/core/roadmaps/contract';
-import { countDoneSteps } from '@reading-habit/core/roadmaps/rules';
+import type { TrackedStep } from '@reading-habit/core/roadmaps/contract';
+import { calculateCompletionPercent, countDoneSteps } from '@reading-habit/core/roadmaps/rules';
 import type { ReactElement } from 'react';
 import { Column } from '../../ui/Column';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -7,8 +7,13 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { messages } from './messages';
 
-export function CompletionBar({ roadmap }: { roadmap: Roadmap }): ReactElement {
-  const { title, steps, completionPercent } = roadmap;
+interface CompletionBarProps {
+  title: string;
+  steps: TrackedStep[];
+}
+
+export function CompletionBar({ title, steps }: CompletionBarProps): ReactElement {
+  const completionPercent = calculateCompletionPercent(steps);
   return (
     <Column gap="xs">
       <ProgressBar percent={completionPercent} label={messages.completion.label(title)} />

@@ -2,20 +2,20 @@ import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import { findNextStep } from '@reading-habit/core/roadmaps/rules';
 import Route from 'lucide-react-native/icons/route';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { getCoverTitle } from '../../ui/coverText';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { BookRow } from '../books/BookRow';
-import { openBook } from '../books/navigation';
 import type { LogStore } from '../log/LogStore';
 import { openEntry, openSearch } from '../log/navigation';
 import { saveEdit } from '../log/saveEdit';
 import { messages } from './messages';
 import { openNewRoadmap } from './navigation';
 import { trackSteps } from './progress';
-import { useRoadmapList } from './queries';
+import { openStepBook, startStepBook } from './stepBooks';
+import { useMyRoadmaps } from './useMyRoadmaps';
 
 interface NextBookOfferProps {
   logStore: LogStore;
@@ -30,17 +30,11 @@ export const NextBookOffer = observer(function NextBookOffer({
   finishedBookId,
   onAccept,
 }: NextBookOfferProps): ReactElement {
-  const { items, isLoading, isError, hasMore, isLoadingMore, isOffline, onLoadMore } =
-    useRoadmapList();
+  const { items, isLoading } = useMyRoadmaps();
   const [offer] = items.flatMap(({ title, steps }) => {
     const step = findNextStep(trackSteps(steps, logStore), finishedBookId);
     return step ? [{ roadmapTitle: title, ...step }] : [];
   });
-
-  const needsNextPage = !offer && hasMore && !isLoadingMore && !isError && !isOffline;
-  useEffect(() => {
-    if (needsNextPage) onLoadMore();
-  }, [needsNextPage, onLoadMore]);
 
   function acceptOffer(navigate: () => unknown): void {
     onAccept();
@@ -52,7 +46,7 @@ export const NextBookOffer = observer(function NextBookOffer({
     else openNewRoadmap({ sourceBookId: finishedBookId });
   }
 
-  if (!offer && (isLoading || isLoadingMore)) return <SkeletonRows count={1} />;
+  if (!offer && isLoading) return <SkeletonRows count={1} />;
   if (!offer) {
     return (
       <Button
@@ -65,13 +59,13 @@ export const NextBookOffer = observer(function NextBookOffer({
 
   const { roadmapTitle, book, status } = offer;
   const formatLabel = status === 'reading' ? messages.detail.continue : messages.detail.start;
-  const startBook = (): unknown => saveEdit(() => logStore.startReading(book).then(openEntry));
+  const startBook = (): unknown => saveEdit(() => startStepBook(logStore, book).then(openEntry));
   return (
     <Card>
       <BookRow
         book={book}
         overline={messages.nextBook.nextIn(roadmapTitle)}
-        onPress={() => acceptOffer(() => openBook(book.id))}
+        onPress={() => acceptOffer(() => openStepBook(logStore, book))}
       />
       <Button
         label={formatLabel(getCoverTitle(book.title))}

@@ -9,6 +9,7 @@ import { openEntry } from '../log/navigation';
 import { saveEdit } from '../log/saveEdit';
 import { messages } from './messages';
 import { openNewRoadmap } from './navigation';
+import { startStepBook } from './stepBooks';
 
 /** Starts or continues the current step. After the last one, it builds on from that book. */
 export const NextStepButton = observer(function NextStepButton({
@@ -35,7 +36,7 @@ export const NextStepButton = observer(function NextStepButton({
   return (
     <Button
       label={messages.detail.start(title)}
-      onPress={() => saveEdit(() => logStore.startReading(book))}
+      onPress={() => saveEdit(() => startStepBook(logStore, book))}
     />
   );
 });

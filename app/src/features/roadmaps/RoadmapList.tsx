@@ -7,12 +7,12 @@ import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { messages } from './messages';
 import { openNewRoadmap } from './navigation';
-import { useRoadmapList } from './queries';
 import { RoadmapCard } from './RoadmapCard';
+import { useMyRoadmaps } from './useMyRoadmaps';
 
 /** My roadmaps, for a signed-in reader. It scrolls by itself. */
 export function RoadmapList(): ReactElement {
-  const list = useRoadmapList();
+  const list = useMyRoadmaps();
   return (
     <List
       {...list}

@@ -1,14 +1,14 @@
-import { hasErrorCode } from '@reading-habit/core/errors';
 import type { Roadmap } from '@reading-habit/core/roadmaps/contract';
 import { MAX_ROADMAP_STEPS } from '@reading-habit/core/roadmaps/rules';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
-import { showSaveError, useApiMutation } from '../../services/useApiMutation';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { Tag } from '../../ui/Tag';
-import { showErrorToast, showToast } from '../../ui/toast';
+import { showToast } from '../../ui/toast';
+import { useSharingMutation } from '../companions/useSharingMutation';
 import { CoverStack } from './CoverStack';
+import { showAddStepError } from './errorToasts';
 import { messages } from './messages';
 import { useCacheRoadmap, useRoadmapList } from './queries';
 
@@ -21,14 +21,13 @@ interface RoadmapPickerProps {
 export function RoadmapPicker({ bookId, onAdded }: RoadmapPickerProps): ReactElement {
   const list = useRoadmapList();
   const cacheRoadmap = useCacheRoadmap();
-  const mutation = useApiMutation('appendRoadmapStep', {
-    onSuccess(roadmap) {
-      cacheRoadmap(roadmap);
-      showToast(messages.picker.added(roadmap.title));
-      onAdded();
-    },
-    onError: showAppendError,
-  });
+  const mutation = useSharingMutation('appendRoadmapStep', onSuccess, showAddStepError);
+
+  function onSuccess(roadmap: Roadmap): void {
+    cacheRoadmap(roadmap);
+    showToast(messages.picker.added(roadmap.title));
+    onAdded();
+  }
 
   function appendBook(roadmapId: string): void {
     if (!mutation.isPending) mutation.mutate({ roadmapId, bookId });
@@ -61,10 +60,4 @@ export function RoadmapPicker({ bookId, onAdded }: RoadmapPickerProps): ReactEle
 function getUnavailableLabel({ steps }: Roadmap, bookId: string): string | null {
   if (steps.some((step) => step.bookId === bookId)) return messages.picker.alreadyAdded;
   return steps.length >= MAX_ROADMAP_STEPS ? messages.picker.full : null;
-}
-
-function showAppendError(error: Error): void {
-  if (hasErrorCode(error, 'duplicate_book')) showErrorToast(messages.errors.duplicateBook);
-  else if (hasErrorCode(error, 'limit_exceeded')) showErrorToast(messages.errors.tooManySteps);
-  else showSaveError();
 }

@@ -1,4 +1,5 @@
 import type { Roadmap } from '@reading-habit/core/roadmaps/contract';
+import { calculateCompletionPercent } from '@reading-habit/core/roadmaps/rules';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { observer } from 'mobx-react-lite';
@@ -9,35 +10,37 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { openBook } from '../books/navigation';
-import { useRoadmapForecast } from '../pace/useRoadmapForecast';
+import { PublicationControl } from '../companions/PublicationControl';
+import { PublishedBanner } from '../companions/PublishedBanner';
 import { CompletionBar } from './CompletionBar';
 import { DeleteRoadmapButton } from './DeleteRoadmapButton';
 import { messages } from './messages';
 import { openRoadmapEditor } from './navigation';
 import { NextStepButton } from './NextStepButton';
-import { useTrackedRoadmap } from './progress';
+import { useTrackedSteps } from './progress';
+import { RoadmapSteps } from './RoadmapSteps';
 import { RoadmapTotals } from './RoadmapTotals';
-import { StepCard } from './StepCard';
-import { StepRail, StepRailItem } from './StepRail';
 
-export const RoadmapScreen = observer(function RoadmapScreen(props: {
+export const RoadmapScreen = observer(function RoadmapScreen({
+  roadmap,
+}: {
   roadmap: Roadmap;
 }): ReactElement {
-  const roadmap = useTrackedRoadmap(props.roadmap);
-  const { id, title, steps } = roadmap;
-  const { arrivalTextByBookId } = useRoadmapForecast(steps);
+  const { id, title } = roadmap;
+  const steps = useTrackedSteps(roadmap.steps);
   return (
     <Screen
       title={title}
       hideTitle
       actions={
         <>
-          <DeleteRoadmapButton roadmapId={id} />
+          <DeleteRoadmapButton roadmap={roadmap} />
           <IconButton
             icon={Pencil}
             label={messages.editRoadmap}
             onPress={() => openRoadmapEditor(id)}
           />
+          <PublicationControl roadmap={roadmap} />
         </>
       }
       footer={<NextStepButton steps={steps} />}
@@ -48,22 +51,12 @@ export const RoadmapScreen = observer(function RoadmapScreen(props: {
         </Text>
         <RoadmapTotals steps={steps} />
       </Column>
-      <CompletionBar roadmap={roadmap} />
-      {roadmap.completionPercent === 100 && (
+      <CompletionBar title={title} steps={steps} />
+      {roadmap.isPublished && <PublishedBanner roadmap={roadmap} />}
+      {calculateCompletionPercent(steps) === 100 && (
         <Banner tone="action" icon={Trophy} message={messages.detail.complete} />
       )}
-      <StepRail>
-        {steps.map((step, index) => (
-          <StepRailItem key={step.bookId} step={step} index={index}>
-            <StepCard
-              step={step}
-              status={step.status}
-              detail={arrivalTextByBookId.get(step.bookId)}
-              onPress={() => openBook(step.bookId)}
-            />
-          </StepRailItem>
-        ))}
-      </StepRail>
+      <RoadmapSteps roadmap={roadmap} onPressBook={(book) => openBook(book.id)} />
     </Screen>
   );
 });

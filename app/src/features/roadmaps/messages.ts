@@ -10,6 +10,7 @@ export const messages = {
   editRoadmap: 'Edit roadmap',
   buildFromBook: 'Build roadmap from this book',
   buildByHand: 'Build one by hand',
+  saveAsRoadmap: 'Save as a roadmap',
   signIn: {
     title: 'Plan what to read next',
     message: 'Sign in to build roadmaps and follow them book by book.',
@@ -40,6 +41,8 @@ export const messages = {
     reading: (title: string): string => `Reading ${title}`,
     next: (title: string): string => `Next: ${title}`,
     complete: 'Complete',
+    published: 'Published',
+    joined: (nickname: string): string => `Joined · by ${nickname}`,
   },
 
   picker: {
@@ -99,7 +102,7 @@ export const messages = {
   },
 
   detail: {
-    notFound: { title: 'Roadmap not found', message: 'It may have been deleted.' },
+    notFound: { title: 'Roadmap not found', message: 'It may have been deleted or made private.' },
     openLog: 'Open your reading log',
     complete: 'You’ve finished every book on this roadmap.',
     start: (title: string): string => `Start ${title}`,
@@ -108,6 +111,8 @@ export const messages = {
     delete: 'Delete roadmap',
     deleteTitle: 'Delete this roadmap?',
     deleteMessage: 'Your reading log stays as it is.',
+    deletePublishedMessage:
+      'Its link stops working and its companions are removed. Your reading log stays as it is.',
     deleted: 'Roadmap deleted',
   },
 

@@ -1,5 +1,5 @@
-import type { Roadmap, Step, TrackedStep } from '@reading-habit/core/roadmaps/contract';
-import { calculateCompletionPercent, getStepStatus } from '@reading-habit/core/roadmaps/rules';
+import type { Step, TrackedStep } from '@reading-habit/core/roadmaps/contract';
+import { getStepStatus } from '@reading-habit/core/roadmaps/rules';
 import { useReader } from '../../services/hooks';
 import type { LogView } from '../log/LogView';
 
@@ -13,10 +13,4 @@ export function trackSteps(steps: readonly Step[], logStore: LogView | undefined
 
 export function useTrackedSteps(steps: readonly Step[]): TrackedStep[] {
   return trackSteps(steps, useReader()?.logStore);
-}
-
-/** Replaces the server's statuses and completion, which miss edits that have not synced. */
-export function useTrackedRoadmap(roadmap: Roadmap): Roadmap {
-  const steps = useTrackedSteps(roadmap.steps);
-  return { ...roadmap, steps, completionPercent: calculateCompletionPercent(steps) };
 }

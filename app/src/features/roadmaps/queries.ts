@@ -5,17 +5,14 @@ import { getListCache } from '../../services/listCache';
 import { createQueryFilter } from '../../services/queryKeys';
 import { useApiList, type ApiList } from '../../services/useApiList';
 import { useApiQuery } from '../../services/useApiQuery';
+import { invalidateSharedRoadmaps } from '../companions/queries';
+import type { RoadmapQueryState } from './RoadmapUnavailable';
 
 export function useRoadmapList(): ApiList<Roadmap> {
   return useApiList('listRoadmaps', {}, { persist: true });
 }
 
-interface RoadmapQuery {
-  roadmap: Roadmap | undefined;
-  isNotFound: boolean;
-  isError: boolean;
-  refetch(): void;
-}
+type RoadmapQuery = RoadmapQueryState & { roadmap: Roadmap | undefined };
 
 /** Prefers the list's copy while it is newer, so a roadmap that was never opened shows offline. */
 export function useRoadmap(roadmapId: string): RoadmapQuery {
@@ -35,6 +32,7 @@ export function useCacheRoadmap(): (roadmap: Roadmap) => void {
   const queryClient = useQueryClient();
   return (roadmap) => {
     getListCache(queryClient, 'listRoadmaps').upsertItem(roadmap);
+    void invalidateSharedRoadmaps(queryClient);
     // Only a fetch updates the copy on the device, so inactive queries are refetched too.
     for (const filter of [
       createQueryFilter('listRoadmaps'),

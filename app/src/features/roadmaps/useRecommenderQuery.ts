@@ -8,8 +8,10 @@ import { useCallEndpoint } from '../../services/useCallEndpoint';
 /** Longer than the server's limit, so that its last-moment response still arrives. */
 const REQUEST_TIMEOUT_MS = RECOMMENDER_TIMEOUT_MS + 5000;
 
+type RecommenderEndpointName = 'generateRoadmap' | 'suggestAlternatives' | 'suggestReroutes';
+
 /** Unlike `useApiQuery`, it never retries or refetches a result by itself: each request is slow. */
-export function useRecommenderQuery<Name extends 'generateRoadmap' | 'suggestAlternatives'>(
+export function useRecommenderQuery<Name extends RecommenderEndpointName>(
   name: Name,
   input: ApiInput<Name>,
 ): UseQueryResult<ApiOutput<Name>> {

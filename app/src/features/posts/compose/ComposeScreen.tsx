@@ -12,10 +12,12 @@ import { PostForm } from './PostForm';
 interface ComposeScreenProps {
   /** Replaces the book of the stored draft. */
   bookId?: string;
+  /** Replaces the roadmap of the stored draft. */
+  roadmapId?: string;
 }
 
-export function ComposeScreen({ bookId }: ComposeScreenProps): ReactElement {
-  if (useReader()) return <DraftLoader bookId={bookId} />;
+export function ComposeScreen(props: ComposeScreenProps): ReactElement {
+  if (useReader()) return <DraftLoader {...props} />;
   return (
     <Screen title={messages.compose.title}>
       <SignInPrompt {...GUEST_PROMPT} />
@@ -23,7 +25,7 @@ export function ComposeScreen({ bookId }: ComposeScreenProps): ReactElement {
   );
 }
 
-function DraftLoader({ bookId = '' }: ComposeScreenProps): ReactElement {
+function DraftLoader({ bookId = '', roadmapId }: ComposeScreenProps): ReactElement {
   const { storage } = useBackend();
   const bookQuery = useApiQuery('getBook', { bookId }, { enabled: bookId !== '' });
   const [draft, setDraft] = useState<PostDraft>();
@@ -39,5 +41,6 @@ function DraftLoader({ bookId = '' }: ComposeScreenProps): ReactElement {
       </Screen>
     );
   }
-  return <PostForm initialDraft={{ ...draft, book: bookQuery.data ?? draft.book }} />;
+  const book = bookQuery.data ?? draft.book;
+  return <PostForm initialDraft={{ ...draft, book, roadmapId: roadmapId ?? draft.roadmapId }} />;
 }

@@ -11,6 +11,7 @@ import { FormField } from '../../../ui/FormField';
 import { Screen } from '../../../ui/Screen';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { typography } from '../../../ui/tokens';
+import { RoadmapField } from '../../companions/RoadmapField';
 import { PhotoPicker } from '../../photos/PhotoPicker';
 import { SpoilerSwitch } from '../../spoilers/SpoilerSwitch';
 import { messages } from '../messages';
@@ -26,6 +27,7 @@ export function PostForm({ initialDraft }: { initialDraft: PostDraft }): ReactEl
     usePostForm(initialDraft);
   const { field: typeField } = useController({ control, name: 'type' });
   const { field: bookField } = useController({ control, name: 'book' });
+  const { field: roadmapField } = useController({ control, name: 'roadmapId' });
 
   return (
     <Screen
@@ -67,6 +69,9 @@ export function PostForm({ initialDraft }: { initialDraft: PostDraft }): ReactEl
         style={styles.text}
       />
       <SpoilerSwitch control={control} name="isSpoiler" />
+      {roadmapField.value ? (
+        <RoadmapField roadmapId={roadmapField.value} onRemove={() => roadmapField.onChange(null)} />
+      ) : null}
       <BookField book={bookField.value} onChange={bookField.onChange} />
       <Field label={messages.compose.photosLabel(MAX_POST_PHOTOS)}>
         <PhotoPicker upload={upload} />

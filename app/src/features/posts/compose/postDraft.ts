@@ -12,6 +12,7 @@ export interface PostFormValues {
   text: string;
   isSpoiler: boolean;
   book: BookSummary | null;
+  roadmapId?: string | null;
   /** Stored with the draft, so that a resend after a restart is still recognised as a retry. */
   idempotencyKey: string;
 }

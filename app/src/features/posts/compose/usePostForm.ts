@@ -28,6 +28,7 @@ const formSchema = v.object({
   text: postTextSchema,
   isSpoiler: v.boolean(),
   book: v.nullable(bookSummarySchema),
+  roadmapId: v.nullish(v.string()),
   idempotencyKey: v.string(),
 });
 

@@ -1,9 +1,10 @@
-import { hasErrorCode } from '@reading-habit/core/errors';
 import type { Roadmap } from '@reading-habit/core/roadmaps/contract';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { showSaveError, useApiMutation } from '../../../services/useApiMutation';
-import { showErrorToast, showToast } from '../../../ui/toast';
+import { useApiMutation } from '../../../services/useApiMutation';
+import { showToast } from '../../../ui/toast';
+import { useSharingMutation } from '../../companions/useSharingMutation';
+import { showCreateError } from '../errorToasts';
 import { messages } from '../messages';
 import { useCacheRoadmap } from '../queries';
 import type { RoadmapContent } from './draft';
@@ -14,21 +15,18 @@ export interface SaveTarget {
   sourceBookId?: string;
 }
 
-function showCreateError(error: Error): void {
-  if (hasErrorCode(error, 'limit_exceeded')) showErrorToast(messages.errors.tooManyRoadmaps);
-  else showSaveError();
-}
-
 export function useSaveRoadmap(
   { roadmapId, sourceBookId }: SaveTarget,
   onSaved: (roadmap: Roadmap) => void,
 ): { saveRoadmap: (content: RoadmapContent) => void; isSaving: boolean } {
-  const [idempotencyKey] = useState(() => createUuid());
+  const [idempotencyKey, setIdempotencyKey] = useState(() => createUuid());
   const cacheRoadmap = useCacheRoadmap();
   const creation = useApiMutation('createRoadmap', { onSuccess, onError: showCreateError });
-  const update = useApiMutation('updateRoadmap', { onSuccess });
+  const update = useSharingMutation('updateRoadmap', onSuccess);
 
   function onSuccess(roadmap: Roadmap): void {
+    // With the same key, another save would overwrite this roadmap instead of creating one.
+    setIdempotencyKey(createUuid());
     cacheRoadmap(roadmap);
     showToast(messages.builder.saved);
     onSaved(roadmap);
