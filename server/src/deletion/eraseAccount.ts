@@ -1,3 +1,4 @@
+import { eraseCompanionships } from '../companions/membership';
 import { eraseLog } from '../log/eraseLog';
 import { erasePosts } from '../posts/erasePosts';
 import { lockReader } from '../readers/locks';
@@ -35,6 +36,7 @@ export async function eraseAccount(tx: Transaction, userId: string): Promise<voi
   await eraseLog(tx, userId);
   await deleteReviews(tx, userId);
   await erasePosts(tx, userId, user.postErasureMode);
+  await eraseCompanionships(tx, userId);
   await anonymiseReports(tx, userId);
   await expirePhotos(tx, userId);
   await tx.db.deleteFrom('users').where('id', '=', userId).execute();

@@ -129,3 +129,24 @@ test('a reader cannot join more than MAX_JOINED_ROADMAPS', async () => {
   const expected = { code: 'limit_exceeded' };
   await expect(publisher.api.joinRoadmap(roadmap)).rejects.toMatchObject(expected);
 });
+
+describe('account deletion', () => {
+  test("hides a companion's step at once", async () => {
+    await companion.api.requestDeletion();
+
+    expect(await findCompanion()).toBeUndefined();
+  });
+
+  test('corrects companionCount with the next job run', async () => {
+    await companion.api.requestDeletion();
+    await server.runJobs();
+
+    expect(await getCompanionCount()).toBe(1);
+  });
+
+  test("removes a publisher's roadmap from its companions at once", async () => {
+    await publisher.api.requestDeletion();
+
+    expect(await viewer.api.getJoinedRoadmaps()).toEqual({ roadmaps: [] });
+  });
+});

@@ -77,6 +77,15 @@ describe('in a published roadmap', () => {
     ]);
   });
 
+  test("a copy keeps the book after the publisher's account is erased", async () => {
+    const copy = await reader.api.copyRoadmap(roadmap);
+
+    await publisher.api.requestDeletion();
+    await server.runJobs();
+
+    expect(await reader.api.getRoadmap({ roadmapId: copy.id })).toEqual(copy);
+  });
+
   test('a companion passes the step by finishing their own copy', async () => {
     const [{ book }] = (await reader.api.joinRoadmap(roadmap)).steps;
 

@@ -48,7 +48,7 @@ const privacy: LegalDocument = {
     },
     {
       heading: 'What stays private',
-      text: 'Other readers never see your email address. Your log, notes, roadmaps and hand-added books stay private unless you share them. Your progress counts, without your name, towards a book’s reader count, its average progress and recommendations.',
+      text: 'Other readers never see your email address. Your log, notes, roadmaps and hand-added books stay private unless you share them. Joining a roadmap shows your step to the others who join it. Your progress counts, without your name, towards a book’s reader count, its average progress and recommendations.',
     },
     {
       heading: 'What others see',
