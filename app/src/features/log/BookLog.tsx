@@ -39,6 +39,8 @@ export const BookLog = observer(function BookLog({
   const status = isSelectionKept
     ? selection.status
     : (ENTRY_STATUSES.find(hasMatches) ?? 'reading');
+  const isEmptiedByQuery =
+    logStore.entriesByStatus[status].length > 0 || (hasEntries && query.matchCount === 0);
 
   const noMatchesState: EmptyStateProps = {
     ...recordMessages.noMatches,
@@ -68,7 +70,7 @@ export const BookLog = observer(function BookLog({
         entries={matches[status]}
         scrollKey={status + query.key}
         header={logStore.rejectedCount > 0 && <RejectedRows logStore={logStore} />}
-        empty={hasEntries && query.matchCount === 0 ? noMatchesState : noEntriesState}
+        empty={isEmptiedByQuery ? noMatchesState : noEntriesState}
       />
     </>
   );

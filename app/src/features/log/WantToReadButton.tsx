@@ -31,7 +31,12 @@ export const WantToReadButton = observer(function WantToReadButton({
     );
   }
   const hasHistory =
-    entry.currentPage > 0 || entry.percent > 0 || logStore.listSessions(entry.id).length > 0;
+    entry.currentPage > 0 ||
+    entry.percent > 0 ||
+    entry.rating !== null ||
+    entry.tags.length > 0 ||
+    logStore.listSessions(entry.id).length > 0 ||
+    logStore.listNotes(entry.bookId).length > 0;
   if (entry.status !== 'want' || hasHistory) {
     return (
       <IconButton
