@@ -10,6 +10,7 @@ import { ApiError } from '@reading-habit/core/errors';
 import type { Request, RequestHandler, Response } from 'express';
 import { authenticateToken, type Viewer } from '../auth/sessions';
 import type { Context } from '../context';
+import { isForeignKeyViolation } from '../db/errors';
 import { handlers } from '../handlers';
 import { getClientAddress } from './clientAddress';
 import type { FileResponse } from './handler';
@@ -68,7 +69,14 @@ export function createRouteHandler(context: Context, name: EndpointName): Reques
     await rateLimiter.consume(viewer?.id ?? clientAddress);
     const { input, file } = await readInput(request, response);
 
-    const result = await handler(context, { input, viewer, file, clientAddress });
+    let result: unknown;
+    try {
+      result = await handler(context, { input, viewer, file, clientAddress });
+    } catch (error) {
+      // Responds with 401 instead of 500 if the viewer's account was erased during the request.
+      if (isForeignKeyViolation(error)) await authenticateRequest(context, request);
+      throw error;
+    }
 
     response.status(getSuccessStatus(endpoint));
     if (endpoint.download) await sendFile(response, endpoint.download, result as FileResponse);

@@ -1,9 +1,11 @@
 import { createNotFoundError } from '@reading-habit/core/errors';
 import type { photoEndpoints } from '@reading-habit/core/photos/contract';
 import { PHOTO_VARIANTS } from '@reading-habit/core/photos/rules';
+import { createInvalidTokenError } from '../auth/sessions';
 import type { Handlers } from '../http/handler';
 import { encodePhoto } from './encodePhoto';
 import { getPhotoFileName } from './fileNames';
+import { deletePhotos } from './jobs';
 import { insertUnattachedPhoto } from './queries';
 import { isPhotoVisible } from './visibility';
 
@@ -22,6 +24,11 @@ export const photoHandlers: Handlers<typeof photoEndpoints> = {
         context.photoStore.writeFile(getPhotoFileName(photo.id, variant), variants[variant]),
       ),
     );
+    // An erasure of the account during those writes found no files to delete.
+    if (!(await isPhotoVisible(context.db, photo.id, viewer.id))) {
+      await deletePhotos(context, [photo.id]);
+      throw createInvalidTokenError();
+    }
     return photo;
   },
 

@@ -27,7 +27,7 @@ async function claimExpiredPhotos(tx: Transaction): Promise<string[]> {
 }
 
 /** Deletes the rows last, so that the next run retries after a failure of the store. */
-async function deletePhotos(context: Context, photoIds: string[]): Promise<void> {
+export async function deletePhotos(context: Context, photoIds: string[]): Promise<void> {
   for (const photoId of photoIds) {
     for (const variant of PHOTO_VARIANTS) {
       await context.photoStore.deleteFile(getPhotoFileName(photoId, variant));
