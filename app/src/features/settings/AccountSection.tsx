@@ -4,6 +4,7 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactElement } from 'react';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
+import { DeletionRow } from '../deletion/DeletionRow';
 import { messages } from './messages';
 import { SettingsSection } from './SettingsSection';
 import { useSignOut } from './useSignOut';
@@ -23,6 +24,8 @@ export function AccountSection({ email }: { email: string }): ReactElement {
         showChevron={false}
         onPress={signOutEverywhere}
       />
+      <Divider />
+      <DeletionRow />
     </SettingsSection>
   );
 }
