@@ -12,6 +12,7 @@ const PREFERRED_PORT = 8081;
 const POLL_INTERVAL_MS = 250;
 
 export interface Metro {
+  port: number;
   /** Proxies to Metro, so that the web app shares the API's origin as it does in production. */
   webApp: WebApp;
   waitUntilReady(): Promise<void>;
@@ -27,10 +28,17 @@ async function isResponding(url: string): Promise<boolean> {
 }
 
 /** Starts Expo's bundler on the dev app. */
-export async function startMetro(): Promise<Metro> {
+export async function startMetro(hostType: 'localhost' | 'lan'): Promise<Metro> {
   const port = await getPort({ port: PREFERRED_PORT });
   const url = `http://localhost:${port}`;
-  const args = [require.resolve('expo/bin/cli'), 'start', '--localhost', '--port', String(port)];
+  const args = [
+    require.resolve('expo/bin/cli'),
+    'start',
+    '--host',
+    hostType,
+    '--port',
+    String(port),
+  ];
   const child = spawn(process.execPath, args, {
     cwd: path.join(__dirname, 'app'),
     // Metro's stdout announces its own address, which has no API behind it.
@@ -42,6 +50,7 @@ export async function startMetro(): Promise<Metro> {
 
   const proxy = createProxyMiddleware({ target: url });
   return {
+    port,
     webApp: {
       handleRequest: proxy,
       handleUpgrade: (request, socket, head) => proxy.upgrade(request, socket as Socket, head),
