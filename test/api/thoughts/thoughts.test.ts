@@ -1,4 +1,3 @@
-import { erasePosts } from '@reading-habit/server/posts/erasePosts';
 import { insertBook } from '../../support/insertBook';
 import { createReaders, reportTarget } from '../../support/moderation';
 import { setUpTestServer } from '../../support/setUpTestServer';
@@ -24,6 +23,11 @@ async function createBookWithThoughts(percents: number[]) {
 
 async function getCounts({ api }: TestReader, bookId: string) {
   return (await api.getThoughtSummary({ bookId })).counts;
+}
+
+async function eraseAccount({ api }: TestReader, input = { erasePosts: false }) {
+  await api.requestDeletion(input);
+  await server.runJobs();
 }
 
 function hideThought({ postId }: Fixture) {
@@ -113,10 +117,7 @@ test('concurrent thoughts at one percent are all counted', async () => {
 describe.each<[string, (fixture: Fixture) => Promise<unknown>]>([
   ['deleted', ({ author, postId }) => author.api.deletePost({ postId })],
   ['hidden', hideThought],
-  [
-    'erased',
-    ({ author }) => server.context.transaction((tx) => erasePosts(tx, author.id, 'delete')),
-  ],
+  ['erased', ({ author }) => eraseAccount(author, { erasePosts: true })],
 ])('a thought that is %s', (_name, removeThought) => {
   test('leaves the list and the summary', async () => {
     const fixture = await createThoughtFixture(server);
@@ -180,11 +181,21 @@ test("a blocked reader's thoughts leave the list and the summary", async () => {
 test('an anonymised thought stays locked, as "deleted reader"', async () => {
   const { author, viewer, bookId } = await createThoughtFixture(server);
 
-  await server.context.transaction((tx) => erasePosts(tx, author.id, 'anonymise'));
+  await eraseAccount(author);
 
   expect((await viewer.api.listThoughts({ bookId })).items).toMatchObject([
     { text: null, author: { id: null, nickname: 'deleted reader' } },
   ]);
+});
+
+test('erasing an account deletes its reveals', async () => {
+  const { viewer, postId } = await createThoughtFixture(server);
+  await viewer.api.revealThought({ thoughtId: postId });
+
+  await eraseAccount(viewer);
+
+  const reveals = server.context.db.selectFrom('thoughtReveals').where('postId', '=', postId);
+  expect(await reveals.selectAll().execute()).toEqual([]);
 });
 
 test("an edit sets and clears a review's spoiler flag", async () => {

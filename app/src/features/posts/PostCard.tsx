@@ -1,4 +1,3 @@
-import type { Post } from '@reading-habit/core/posts/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
