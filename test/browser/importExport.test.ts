@@ -28,7 +28,7 @@ async function chooseFile(page: Page, name: string, buffer: Buffer) {
   await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer });
 }
 
-test('a reader imports a library, exports it and undoes the import', async ({
+test('a reader imports a library, sees its statistics, exports it and undoes the import', async ({
   server,
   openApp,
 }) => {
@@ -56,6 +56,14 @@ test('a reader imports a library, exports it and undoes the import', async ({
     await pressButton(page, 'Open my log');
     await expect(page.getByRole('button', { name: /Neverwhere/ })).toContainText('3 Apr 2021');
     await expect(page.getByRole('button', { name: /Loud Seas/ })).toBeVisible();
+  });
+
+  await test.step('statistics count the undated book only in all time', async () => {
+    await page.getByRole('tab', { name: 'Statistics' }).click();
+    await page.getByRole('radio', { name: '2021' }).click();
+    await expect(page.getByRole('img', { name: 'April: 1 book. June: 1 book' })).toBeVisible();
+    await page.getByRole('radio', { name: 'All time' }).click();
+    await expect(page.getByRole('heading', { name: 'All time: 3 books' })).toBeVisible();
   });
 
   await test.step('Settings exports them', async () => {
