@@ -1,10 +1,9 @@
 import type { LogEntry } from '@reading-habit/core/log/rows';
 import { sortReadsBy } from '@reading-habit/core/records/query';
 import type { Read } from '@reading-habit/core/records/rules';
-import type { FlashListRef } from '@shopify/flash-list';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Column } from '../../ui/Column';
 import { List, type ListProps } from '../../ui/List';
 import { spacing } from '../../ui/tokens';
@@ -38,8 +37,6 @@ export const EntryList = observer(function EntryList({
     () => computed(() => sortReadsBy(logStore.attachBooks(entries), sort)),
     [logStore, entries, sort],
   ).get();
-  const listRef = useRef<FlashListRef<Read>>(null);
-  useEffect(() => listRef.current?.scrollToTop(), [scrollKey, sort]);
   const isWall = layout === 'covers';
   const columnCount = isWall
     ? Math.floor((width + COLUMN_GAP) / (MIN_COVER_WIDTH + COLUMN_GAP))
@@ -51,11 +48,9 @@ export const EntryList = observer(function EntryList({
     <Column grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       {columnCount > 0 && (
         <List
-          key={columnCount}
-          ref={listRef}
+          key={[scrollKey, sort, columnCount].join()}
           items={reads}
-          // With new keys, the list cannot hold its position on a row that has moved.
-          getKey={({ entry }) => [scrollKey, sort, entry.id].join()}
+          getKey={({ entry }) => entry.id}
           renderItem={(read) =>
             isWall ? <CoverTile {...read} width={coverWidth} /> : <EntryCard {...read} />
           }
