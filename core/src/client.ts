@@ -40,13 +40,13 @@ export type ApiClient = {
 
 type InputFields = Record<string, unknown>;
 
-interface EncodedRequest {
+export interface EncodedRequest {
   path: string;
   headers: Record<string, string>;
   body?: RequestOptions['file'] | string;
 }
 
-function encodeRequest(
+export function encodeRequest(
   endpoint: Endpoint,
   input: InputFields,
   file: RequestOptions['file'],
