@@ -21,6 +21,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .columns(['bookId', 'createdAt', 'id'])
     .where(sql.ref('deletedAt'), 'is', null)
     .execute();
+  await db.schema
+    .createIndex('reviewsByUser')
+    .on('reviews')
+    .columns(['userId', 'createdAt', 'id'])
+    .where(sql.ref('deletedAt'), 'is', null)
+    .execute();
 
   await db.schema
     .createTable('reviewTotals')

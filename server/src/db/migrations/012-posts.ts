@@ -7,6 +7,7 @@ const referenceAuthor: ColumnBuilderCallback = (column) =>
 // The columns after `id` let the visibility filter run on the index alone.
 const INDEXES = [
   { name: 'postsByUser', table: 'posts', columns: ['userId', 'createdAt', 'id', 'hidden'] },
+  { name: 'postAuthorsByTime', table: 'posts', columns: ['createdAt', 'id', 'hidden', 'userId'] },
   {
     name: 'commentsByPost',
     table: 'comments',
