@@ -1,4 +1,5 @@
 import { createFixedRecommender } from '../support/fixedRecommender';
+import { insertBook } from '../support/insertBook';
 import { setUpTestServer } from '../support/setUpTestServer';
 import type { TestReader } from '../support/testServer';
 
@@ -32,6 +33,15 @@ test.each([
 
 test("suggestions omit the roadmap's books", async () => {
   const { steps } = await reader.api.suggestReroutes({ ...drop, reason: 'notForMe' });
+
+  expect(steps).toMatchObject([{ bookId: NEW_STEP.bookId }]);
+});
+
+test('suggestions for tooHeavy omit a longer book', async () => {
+  const longerBookId = await insertBook(server, { pageCount: 900 });
+  server.context.recommender = createFixedRecommender([longerBookId, NEW_STEP.bookId]);
+
+  const { steps } = await reader.api.suggestReroutes({ ...drop, reason: 'tooHeavy' });
 
   expect(steps).toMatchObject([{ bookId: NEW_STEP.bookId }]);
 });

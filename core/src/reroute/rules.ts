@@ -1,3 +1,5 @@
+import type { BookSummary } from '../books/contract';
+
 export const DROP_REASONS = ['tooHeavy', 'notForMe'] as const;
 export type DropReason = (typeof DROP_REASONS)[number];
 
@@ -5,6 +7,11 @@ export interface Reroute {
   droppedBookId: string;
   reason: DropReason;
   newBookId: string;
+}
+
+/** False only when both page counts are known and `book` is not the shorter one. */
+export function canLeadUpTo(book: BookSummary, droppedBook: BookSummary): boolean {
+  return (book.pageCount ?? 0) < (droppedBook.pageCount ?? Infinity);
 }
 
 /**

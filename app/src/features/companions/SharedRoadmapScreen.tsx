@@ -4,6 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { useIsOnline } from '../../services/hooks';
 import { Banner } from '../../ui/Banner';
 import { Column } from '../../ui/Column';
 import { formatTimestamp } from '../../ui/format';
@@ -36,11 +37,12 @@ export const SharedRoadmapScreen = observer(function SharedRoadmapScreen({
   const { id, title, author, isJoined } = roadmap;
   const steps = useTrackedSteps(roadmap.steps);
   const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   return (
     <Screen
       hideTitle
       title={title}
-      onRefresh={() => invalidateSharedRoadmaps(queryClient)}
+      onRefresh={() => isOnline && invalidateSharedRoadmaps(queryClient)}
       actions={
         <>
           <ShareRoadmapMenu roadmap={roadmap} />

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
 import { useApiQuery } from '../../services/useApiQuery';
 import { Banner } from '../../ui/Banner';
-import { showToast } from '../../ui/toast';
+import { showErrorToast } from '../../ui/toast';
 import { openBook } from '../books/navigation';
 import { RoadmapSteps } from '../roadmaps/RoadmapSteps';
 import { openStepBook } from '../roadmaps/stepBooks';
@@ -21,7 +21,7 @@ export function SharedSteps({ roadmap }: { roadmap: SharedRoadmap }): ReactEleme
 
   function openSharedBook(book: BookSummary): void {
     if (isJoined && logStore) void openStepBook(logStore, book);
-    else if (isPrivateBookId(book.id)) showToast(messages.privateBook);
+    else if (isPrivateBookId(book.id)) showErrorToast(messages.privateBook);
     else openBook(book.id);
   }
 

@@ -7,7 +7,7 @@ export const messages = {
   publishedOn: (date: string): string => `Published ${date}`,
   companionCount: (count: number): string => formatCount(count, 'companion'),
   hidden: 'This roadmap was hidden after reports. Only you can see it.',
-  privateBook: 'This book was added by hand. Join or copy the roadmap to log it.',
+  privateBook: 'Join or copy to open this book',
   retry: 'Try again',
 
   sharing: {

@@ -5,7 +5,7 @@ export const messages = {
   introduction: (roadmapTitle: string): string =>
     `It’s part of ${roadmapTitle}. We can find another way, and the rest of the path stays.`,
   roadmapLabel: 'Roadmap to reroute',
-  keep: 'Leave the roadmap as it is',
+  keep: 'Keep the roadmap as it is',
   back: 'Choose another reason',
   done: 'Roadmap rerouted',
   offline:
