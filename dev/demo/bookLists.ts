@@ -6,11 +6,14 @@ import type { Timeline } from './Timeline';
 
 export function scheduleRoadmaps(timeline: Timeline, accounts: DemoAccounts): void {
   for (const roadmap of ROADMAPS) {
-    const { author, daysAgo, title, sourceBookId } = roadmap;
+    const { author, daysAgo, title, sourceBookId, companions } = roadmap;
     timeline.addDaysAgo(daysAgo, async () => {
       const api = accounts.getApi(author);
       const steps = roadmap.steps ?? (await api.generateRoadmap({ bookId: sourceBookId })).steps;
-      await api.createRoadmap({ title, sourceBookId, steps });
+      const { id: roadmapId } = await api.createRoadmap({ title, sourceBookId, steps });
+      if (!companions) return;
+      await api.publishRoadmap({ roadmapId });
+      for (const handle of companions) await accounts.getApi(handle).joinRoadmap({ roadmapId });
     });
   }
 }

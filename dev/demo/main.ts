@@ -4,6 +4,8 @@ import { FEATURED_ACCOUNTS, getEmail } from './content/readers';
 import { prepareDemoDirectory } from './prepareDirectory';
 
 const DATA_DIRECTORY = '.data/demo';
+/** The demo ignores these, so that it never reads or writes another installation's data. */
+const STORAGE_SETTING_PATTERN = /^(DATABASE_URL|CATALOGUE_FILE|S3_\w+)$/;
 
 runEntryPoint(async (environment) => {
   console.log(`Preparing the sample community in ${DATA_DIRECTORY}`);
@@ -13,6 +15,8 @@ runEntryPoint(async (environment) => {
   for (const { handle, description } of FEATURED_ACCOUNTS) {
     console.log(`  ${getEmail(handle)}  ${description}`);
   }
-  // Settings meant for another database must not reach the demo's.
-  await runDevServer({ ...environment, DATABASE_URL: '', CATALOGUE_FILE: '' }, DATA_DIRECTORY);
+  const settings = Object.entries(environment).filter(
+    ([name]) => !STORAGE_SETTING_PATTERN.test(name),
+  );
+  await runDevServer(Object.fromEntries(settings), DATA_DIRECTORY);
 });

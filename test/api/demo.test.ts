@@ -56,6 +56,14 @@ describe('seedDemo', () => {
     ]);
   });
 
+  test('joins Mara to a shared roadmap', async () => {
+    const { roadmaps } = await mara.api.getJoinedRoadmaps();
+
+    expect(roadmaps).toMatchObject([
+      { title: 'Le Guin, from Earthsea outward', companionCount: 5 },
+    ]);
+  });
+
   test('gives the editor three published curations and a draft', async () => {
     const { api } = await server.signIn('ines@example.com');
 

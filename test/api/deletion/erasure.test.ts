@@ -15,6 +15,7 @@ const EXEMPT_TABLES = [
   'coverService',
   'curationBooks',
   'deferredRecords',
+  'diskProbe',
   'jobSchedule',
   'mergedRecords',
   'searchWords',
@@ -94,6 +95,18 @@ function setUpErasure(input: { erasePosts?: boolean }) {
       reviewCount: 1,
       averageRating: 5,
     });
+  });
+
+  test("the friend's roadmap has one companion left", async () => {
+    const { companionCount } = await server.guest.getSharedRoadmap(account.friendRoadmap);
+
+    expect(companionCount).toBe(1);
+  });
+
+  test("the friend's copy of a roadmap keeps its hand-added book", async () => {
+    const roadmap = await account.friend.api.getRoadmap({ roadmapId: account.copiedRoadmap.id });
+
+    expect(roadmap.steps).toEqual(account.copiedRoadmap.steps);
   });
 
   test('the friend has no follower left', async () => {

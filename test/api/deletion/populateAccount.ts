@@ -49,8 +49,31 @@ async function populateLog({ server, reader, friend }: Fixture) {
   });
 }
 
-async function populateRoadmaps({ reader }: Fixture) {
-  await reader.api.createRoadmap({ title: ERASED_TEXT, steps: [{ bookId, reason: ERASED_TEXT }] });
+async function createSharedRoadmap({ api }: TestReader, text: string, stepBookId: string) {
+  const steps = [{ bookId: stepBookId, reason: text }];
+  const { id: roadmapId } = await api.createRoadmap({ title: text, steps });
+  await api.publishRoadmap({ roadmapId, sharePrivateBooks: true });
+  return { roadmapId };
+}
+
+async function populateRoadmaps({ reader, friend }: Fixture) {
+  const ownRoadmap = await createSharedRoadmap(reader, ERASED_TEXT, bookId);
+  await friend.api.joinRoadmap(ownRoadmap);
+  await friend.api.createReport({
+    targetType: 'roadmap',
+    targetId: ownRoadmap.roadmapId,
+    reason: 'Spam',
+  });
+
+  const friendRoadmap = await createSharedRoadmap(friend, 'London below', bookId);
+  for (const { api } of [reader, friend]) await api.joinRoadmap(friendRoadmap);
+
+  const sharedBook = createPrivateBookChange(reader.id);
+  await reader.api.syncLog({ cursor: 0, privateBooks: [sharedBook] });
+  const copiedRoadmap = await friend.api.copyRoadmap(
+    await createSharedRoadmap(reader, 'Cornwall', sharedBook.id),
+  );
+  return { friendRoadmap, copiedRoadmap };
 }
 
 async function populateRelations({ server, reader, friend }: Fixture) {
@@ -128,12 +151,21 @@ export async function populateAccount(server: TestServer) {
     status: 'published',
   });
   await populateLog(fixture);
-  await populateRoadmaps(fixture);
+  const roadmaps = await populateRoadmaps(fixture);
   await populateRelations(fixture);
   const content = await populateContent(fixture, postPhotoId);
   await populateModeration(fixture, content);
 
   const photoIds = [avatarPhotoId, postPhotoId, unattachedPhotoId];
   const personalValues = [reader.id, reader.email, reader.nickname, ERASED_TEXT, ...photoIds];
-  return { reader, friend, moderator, ...content, photoIds, coverPhotoId, personalValues };
+  return {
+    reader,
+    friend,
+    moderator,
+    ...content,
+    ...roadmaps,
+    photoIds,
+    coverPhotoId,
+    personalValues,
+  };
 }
