@@ -3,9 +3,11 @@ import { createCheckedClient } from '../support/checkedClient';
 import { setUpTestServer } from '../support/setUpTestServer';
 import type { TestServer } from '../support/testServer';
 
+type Client = Pick<TestServer, 'guest' | 'smtp'>;
+
 const server = setUpTestServer();
 
-async function requestCode(email: string, { guest, smtp }: TestServer = server) {
+async function requestCode(email: string, { guest, smtp }: Client = server) {
   await guest.requestSignInCode({ email });
   const code = smtp.getLatestCode(email);
   return {
@@ -14,7 +16,7 @@ async function requestCode(email: string, { guest, smtp }: TestServer = server) 
   };
 }
 
-async function failSignIn(credentials, attemptCount: number, { guest }: TestServer = server) {
+async function failSignIn(credentials, attemptCount: number, { guest }: Client = server) {
   for (let attempt = 0; attempt < attemptCount; attempt++) {
     await expect(guest.signIn(credentials)).rejects.toMatchObject({ code: 'invalid_code' });
   }
@@ -116,10 +118,29 @@ describe('sessions', () => {
 });
 
 describe('default sign-in limits', () => {
-  const limitedServer = setUpTestServer({ settings: { RATE_LIMIT_FACTOR: '1' } });
+  const limitedServer = setUpTestServer({ settings: { RATE_LIMIT_FACTOR: '1', TRUST_PROXY: '1' } });
   beforeEach(() => limitedServer.clock.advanceBy(DAY_MS));
 
-  test('an address gets eight codes an hour', async () => {
+  function createClient(clientAddress: string): Client {
+    const guest = createCheckedClient({
+      baseUrl: limitedServer.url,
+      fetch: (url, init) =>
+        fetch(url, { ...init, headers: { ...init.headers, 'X-Forwarded-For': clientAddress } }),
+    });
+    return { guest, smtp: limitedServer.smtp };
+  }
+
+  async function exhaustCodes(email: string, codeCount: number, client: Client) {
+    for (let codeIndex = 0; codeIndex < codeCount; codeIndex++) {
+      await failSignIn((await requestCode(email, client)).invalid, 5, client);
+    }
+  }
+
+  async function signIn(email: string, client: Client) {
+    return client.guest.signIn((await requestCode(email, client)).valid);
+  }
+
+  test('a client gets eight codes an hour for one address', async () => {
     const email = 'flooded@example.test';
     await Promise.all(Array.from({ length: 8 }, () => requestCode(email, limitedServer)));
 
@@ -128,14 +149,42 @@ describe('default sign-in limits', () => {
     await expect(requestCode(email, limitedServer)).resolves.toHaveProperty('valid');
   });
 
-  test('new codes give an address no more than 30 attempts a day', async () => {
-    const email = 'guessed@example.test';
-    for (let codeIndex = 0; codeIndex < 6; codeIndex++) {
-      await failSignIn((await requestCode(email, limitedServer)).invalid, 5, limitedServer);
+  test('an address gets twelve codes an hour across all clients', async () => {
+    const email = 'flooded@example.test';
+    for (let index = 1; index <= 12; index++) {
+      await requestCode(email, createClient(`192.0.2.${index}`));
     }
-    const { valid } = await requestCode(email, limitedServer);
 
-    await expect(limitedServer.guest.signIn(valid)).rejects.toMatchObject({ status: 429 });
+    await expect(requestCode(email, limitedServer)).rejects.toMatchObject({ status: 429 });
+  });
+
+  test('new codes give a client no more than 20 attempts a day on one address', async () => {
+    const email = 'guessed@example.test';
+    await exhaustCodes(email, 4, limitedServer);
+
+    await expect(signIn(email, limitedServer)).rejects.toMatchObject({ status: 429 });
+  });
+
+  test('new codes give an address no more than 30 attempts a day across all clients', async () => {
+    const email = 'guessed@example.test';
+    await exhaustCodes(email, 3, createClient('192.0.2.1'));
+    await exhaustCodes(email, 3, createClient('192.0.2.2'));
+
+    await expect(signIn(email, limitedServer)).rejects.toMatchObject({ status: 429 });
+  });
+
+  test('a client that guesses until it is limited does not lock the owner out', async () => {
+    const email = 'owner@example.test';
+    await expect(exhaustCodes(email, 6, createClient('192.0.2.1'))).rejects.toThrow();
+
+    await expect(signIn(email, limitedServer)).resolves.toHaveProperty('token');
+  });
+
+  test('attempts made without a requested code do not count against the address', async () => {
+    const email = 'owner@example.test';
+    await failSignIn({ email, code: '123456' }, 31, limitedServer);
+
+    await expect(signIn(email, limitedServer)).resolves.toHaveProperty('token');
   });
 
   test('a client gets 120 attempts an hour across all addresses', async () => {

@@ -4,7 +4,7 @@ import { findOrCreateUser } from '../accounts/queries';
 import type { Handlers } from '../http/handler';
 import { authMessages } from './messages';
 import { createAuthSession, revokeAuthSessions } from './sessions';
-import { issueSignInCode, redeemSignInCode } from './signInCodes';
+import { consumeCodeAttempt, issueSignInCode, redeemSignInCode } from './signInCodes';
 import { enforceSignInLimits } from './signInLimits';
 
 export const authHandlers: Handlers<typeof authEndpoints> = {
@@ -33,7 +33,9 @@ export const authHandlers: Handlers<typeof authEndpoints> = {
     const { email } = input;
     const claims = await context.transaction(async (tx) => {
       await enforceSignInLimits(tx, config, 'submitCode', { email, clientAddress });
-      // Throwing here would roll back the attempt counters.
+      // A failure returns null, because throwing would roll back the attempt counters.
+      if (!(await consumeCodeAttempt(tx, config.sessionSecret, email))) return null;
+      await enforceSignInLimits(tx, config, 'compareCode', { email, clientAddress });
       if (!(await redeemSignInCode(tx, config.sessionSecret, input))) return null;
 
       const user = await findOrCreateUser(tx, email);

@@ -26,24 +26,32 @@ export async function issueSignInCode(
   return code;
 }
 
-/** Counts the attempt, and deletes the code if it matches. Commit even when this returns false. */
+/** Locks the code of `email` and uses one of its attempts. Returns false without a usable code. */
+export async function consumeCodeAttempt(
+  tx: Transaction,
+  secret: string,
+  email: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await tx.db
+    .updateTable('signInCodes')
+    .set((eb) => ({ attemptCount: eb('attemptCount', '+', 1) }))
+    .where('emailHash', '=', computeKeyedHash(secret, email))
+    .where('attemptCount', '<', MAX_ATTEMPTS_PER_CODE)
+    .where('expiresAt', '>', tx.now)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** Deletes the stored code and returns true if `code` matches. `consumeCodeAttempt` must pass first. */
 export async function redeemSignInCode(
   tx: Transaction,
   secret: string,
   { email, code }: { email: string; code: string },
 ): Promise<boolean> {
-  const emailHash = computeKeyedHash(secret, email);
-  // The update locks the row, so concurrent attempts are counted one after another.
-  const storedCode = await tx.db
-    .updateTable('signInCodes')
-    .set((eb) => ({ attemptCount: eb('attemptCount', '+', 1) }))
-    .where('emailHash', '=', emailHash)
-    .where('attemptCount', '<', MAX_ATTEMPTS_PER_CODE)
-    .where('expiresAt', '>', tx.now)
-    .returning('codeHash')
+  const { numDeletedRows } = await tx.db
+    .deleteFrom('signInCodes')
+    .where('emailHash', '=', computeKeyedHash(secret, email))
+    .where('codeHash', '=', computeKeyedHash(secret, email, code))
     .executeTakeFirst();
-  if (storedCode?.codeHash !== computeKeyedHash(secret, email, code)) return false;
-
-  await tx.db.deleteFrom('signInCodes').where('emailHash', '=', emailHash).execute();
-  return true;
+  return numDeletedRows > 0;
 }

@@ -6,14 +6,18 @@ import { computeKeyedHash } from './keyedHash';
 import type { AuthTables } from './tables';
 import { authMessages } from './messages';
 
+/** One client's share of an email's limit is below the whole, so it cannot lock the owner out. */
 const SIGN_IN_LIMITS = {
   requestCode: [
-    { scope: 'clientAddress', maxCount: 60, windowMs: HOUR_MS },
-    { scope: 'email', maxCount: 8, windowMs: HOUR_MS },
+    { scopes: ['clientAddress'], maxCount: 60, windowMs: HOUR_MS },
+    { scopes: ['clientAddress', 'email'], maxCount: 8, windowMs: HOUR_MS },
+    { scopes: ['email'], maxCount: 12, windowMs: HOUR_MS },
   ],
-  submitCode: [
-    { scope: 'clientAddress', maxCount: 120, windowMs: HOUR_MS },
-    { scope: 'email', maxCount: 30, windowMs: DAY_MS },
+  submitCode: [{ scopes: ['clientAddress'], maxCount: 120, windowMs: HOUR_MS }],
+  /** A submission while the email has a usable code. No other submission can succeed. */
+  compareCode: [
+    { scopes: ['clientAddress', 'email'], maxCount: 20, windowMs: DAY_MS },
+    { scopes: ['email'], maxCount: 30, windowMs: DAY_MS },
   ],
 } as const;
 
@@ -46,8 +50,9 @@ export async function enforceSignInLimits(
   action: keyof typeof SIGN_IN_LIMITS,
   requester: { email: string; clientAddress: string },
 ): Promise<void> {
-  for (const { scope, maxCount, windowMs } of SIGN_IN_LIMITS[action]) {
-    const keyHash = computeKeyedHash(config.sessionSecret, action, scope, requester[scope]);
+  for (const { scopes, maxCount, windowMs } of SIGN_IN_LIMITS[action]) {
+    const keyParts = scopes.flatMap((scope) => [scope, requester[scope]]);
+    const keyHash = computeKeyedHash(config.sessionSecret, action, ...keyParts);
     const counter = await incrementCounter(tx, keyHash, windowMs);
     if (counter.requestCount > Math.ceil(maxCount * config.rateLimitFactor)) {
       const retryAfterMs = counter.expiresAt - tx.now;
