@@ -95,6 +95,16 @@ test("the account takes the device's time zone", async () => {
   expect((await reader.api.getAccount()).timeZone).toBe('Asia/Tokyo');
 });
 
+test('the account refreshes in a time zone that the server does not know', async () => {
+  device.timeZone = 'America/Unlisted';
+  const { reader } = await startSignedIn();
+  await reader.api.updateAccount({ bio: 'Edited elsewhere' });
+
+  await device.reader.accountStore.refreshAccount();
+
+  expect(await waitUntil(() => device.reader.accountStore.account.bio)).toBe('Edited elsewhere');
+});
+
 test('points awarded on the server reach the account', async () => {
   const { reader } = await startSignedIn();
 

@@ -1,5 +1,6 @@
 import type { Account } from '@reading-habit/core/accounts/contract';
 import type { ApiInput } from '@reading-habit/core/client';
+import { hasErrorCode } from '@reading-habit/core/errors';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import type { RecordStorage } from '../../services/device';
 import type { StoreDependencies } from '../../services/readerServices';
@@ -51,14 +52,11 @@ export class AccountStore {
 
   /** Fetches the account, and reports the device's time zone if it changed. Never rejects. */
   async refreshAccount(): Promise<void> {
-    const { api, clock, connectivity } = this.dependencies;
-    if (!connectivity.isOnline) return;
+    if (!this.dependencies.connectivity.isOnline) return;
 
     const requestId = ++this.latestRequestId;
-    const timeZone = clock.getTimeZone();
-    const hasZoneChanged = timeZone !== this.account.timeZone;
     try {
-      const account = await (hasZoneChanged ? api.updateAccount({ timeZone }) : api.getAccount());
+      const account = await this.fetchAccount();
       if (requestId === this.latestRequestId) await this.setAccount(account);
     } catch {
       // The stored account stays in use until the next resume or event.
@@ -68,6 +66,19 @@ export class AccountStore {
   dispose(): void {
     this.isDisposed = true;
     for (const dispose of this.disposers) dispose();
+  }
+
+  private async fetchAccount(): Promise<Account> {
+    const { api, clock } = this.dependencies;
+    const timeZone = clock.getTimeZone();
+    if (timeZone === this.account.timeZone) return api.getAccount();
+    try {
+      return await api.updateAccount({ timeZone });
+    } catch (error) {
+      // The device's zone database can be newer than the server's.
+      if (hasErrorCode(error, 'invalid_input')) return api.getAccount();
+      throw error;
+    }
   }
 
   private async setAccount(account: Account): Promise<void> {
