@@ -13,6 +13,12 @@ async function savePage(page: Page, pageNumber: string) {
   await pressButton(page, 'Save progress');
 }
 
+async function fillNewSession(page: Page, pagesRead: string) {
+  await pressButton(page, 'Add session');
+  await page.getByLabel('Minutes').fill('25');
+  await page.getByLabel('Pages read').fill(pagesRead);
+}
+
 async function createReaderAtTwoPercent(server: TestServer) {
   const reader = await server.createReader();
   await reader.api.syncLog({
@@ -110,13 +116,39 @@ test('a session is added, edited and deleted, and its book removed', async ({
   await expect(getVisibleText(page, 'Mind the gap.')).toHaveCount(1);
 
   await pressButton(page, /^Delete session on/);
+  await expect(getVisibleText(page, /that day leaves your streak/)).toBeVisible();
   await pressButton(page, 'Delete session');
   await expect(getVisibleText(page, 'No sessions yet')).toBeVisible();
 
   await pressButton(page, 'Entry options');
   await pressButton(page, 'Remove from log');
+  await expect(getVisibleText(page, /leave your streak/)).toBeVisible();
   await pressButton(page, 'Remove');
   await expect(getVisibleText(page, 'Search for your first book')).toBeVisible();
+});
+
+test("a new session's pages advance the current page", async ({ server, openApp }) => {
+  const reader = await server.createReader();
+  await reader.api.syncLog({ cursor: 0, entries: [createEntryChange()] });
+  const page = await openApp({ reader, path: ENTRY_PATH });
+
+  await fillNewSession(page, '30');
+  await pressButton(page, 'Save session');
+
+  await expect(getVisibleText(page, 'Page 30 of 300')).toBeVisible();
+});
+
+test('a page that was saved on its own is not advanced by default', async ({ server, openApp }) => {
+  const page = await openApp({ reader: await createReaderAtTwoPercent(server), path: ENTRY_PATH });
+
+  await fillNewSession(page, '6');
+  await expect(
+    page.getByRole('checkbox', { name: 'Move my progress to page 12' }),
+  ).not.toBeChecked();
+  await pressButton(page, 'Save session');
+
+  await expect(getVisibleText(page, '25 min · 6 pages')).toBeVisible();
+  await expect(getVisibleText(page, 'Page 6 of 300')).toBeVisible();
 });
 
 test('a rejected session keeps its note until it is corrected', async ({ server, openApp }) => {

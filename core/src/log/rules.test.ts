@@ -1,6 +1,7 @@
 import { ENTRY_DEFAULTS, type LogEntry } from './rows';
 import {
   calculatePercent,
+  getAdvancedPage,
   countPagesRead,
   getCountedPercent,
   getNextEntryId,
@@ -128,4 +129,24 @@ test.each([
   [350, 360, 0],
 ])('from page %d to page %d of 300, %d pages are read', (fromPage, toPage, expected) => {
   expect(countPagesRead(fromPage, toPage, 300)).toBe(expected);
+});
+
+describe('getAdvancedPage', () => {
+  const entry = { status: 'reading', format: null, currentPage: 280 } as const;
+
+  test.each([
+    [15, 295],
+    [50, 300],
+    [0, null],
+    [NaN, null],
+  ])('%d pages from page 280 of 300 give %p', (pagesRead, expectedPage) => {
+    expect(getAdvancedPage(entry, pagesRead, 300)).toBe(expectedPage);
+  });
+
+  test.each([{ status: 'finished' }, { format: 'audiobook' }] as const)(
+    'does not advance an entry with %p',
+    (fields) => {
+      expect(getAdvancedPage({ ...entry, ...fields }, 15, 300)).toBeNull();
+    },
+  );
 });

@@ -45,6 +45,24 @@ export function countPagesRead(fromPage: number, toPage: number, pageCount: numb
   return Math.max(0, Math.min(toPage, pageCount) - fromPage);
 }
 
+/** Returns the page that `pagesRead` more pages reach, or null if they cannot advance `entry`. */
+export function getAdvancedPage(
+  { status, format, currentPage }: Pick<LogEntry, 'status' | 'format' | 'currentPage'>,
+  pagesRead: number,
+  pageCount: number | null,
+): number | null {
+  if (status !== 'reading' || format === 'audiobook' || !pageCount) return null;
+  const page = Math.min(currentPage + pagesRead, pageCount);
+  return page > currentPage ? page : null;
+}
+
+export function isPageCoveredBySessions(
+  page: number,
+  sessions: readonly Pick<ReadingSession, 'pagesRead'>[],
+): boolean {
+  return sessions.reduce((total, { pagesRead }) => total + pagesRead, 0) >= page;
+}
+
 /** The whole percent that screens show and averages count. */
 export function getProgressPercent(entry: LogEntry): number {
   return entry.status === 'finished' ? 100 : Math.floor(entry.percent);

@@ -16,9 +16,9 @@ import { UnlockBanner } from '../thoughts/UnlockBanner';
 import { EntryControls } from './EntryControls';
 import type { EntryEditorProps } from './entryProps';
 import { EntrySummary } from './EntrySummary';
-import type { SessionFields } from './LogStore';
 import { formatSessionTotals } from './logText';
 import { messages } from './messages';
+import { NewSessionSheet } from './NewSessionSheet';
 import { OtherReads } from './OtherReads';
 import { RejectedRows } from './RejectedRows';
 import { SessionCard } from './SessionCard';
@@ -27,15 +27,9 @@ import { SessionSheet } from './SessionSheet';
 /** The entry screen's content: a list of sessions, with everything else as its header. */
 export const EntryDetails = observer(function EntryDetails(props: EntryEditorProps): ReactElement {
   const { logStore, entry, book } = props;
-  const [sessionSheet, setSessionSheet] = useState<{ session?: ReadingSession } | null>(null);
+  const [isAddingSession, setIsAddingSession] = useState(false);
+  const [editedSession, setEditedSession] = useState<ReadingSession | null>(null);
   const sessions = logStore.listSessions(entry.id);
-
-  function saveSession(fields: SessionFields): Promise<unknown> {
-    const session = sessionSheet?.session;
-    return session
-      ? logStore.updateSession(session.id, fields)
-      : logStore.addSession(entry.id, fields);
-  }
 
   const header = (
     <>
@@ -51,7 +45,11 @@ export const EntryDetails = observer(function EntryDetails(props: EntryEditorPro
       <Column>
         <SectionHeader
           title={messages.sessions}
-          action={{ label: messages.addSession, icon: Plus, onPress: () => setSessionSheet({}) }}
+          action={{
+            label: messages.addSession,
+            icon: Plus,
+            onPress: () => setIsAddingSession(true),
+          }}
         />
         {sessions.length > 0 && (
           <Text variant="caption" color="muted">
@@ -70,7 +68,7 @@ export const EntryDetails = observer(function EntryDetails(props: EntryEditorPro
         renderItem={(session) => (
           <SessionCard
             session={session}
-            onEdit={() => setSessionSheet({ session })}
+            onEdit={() => setEditedSession(session)}
             onDelete={() => logStore.deleteSession(session.id)}
           />
         )}
@@ -82,12 +80,13 @@ export const EntryDetails = observer(function EntryDetails(props: EntryEditorPro
         }}
         onRefresh={() => logStore.syncNow()}
       />
-      {sessionSheet && (
+      {isAddingSession && <NewSessionSheet {...props} onClose={() => setIsAddingSession(false)} />}
+      {editedSession && (
         <SessionSheet
           logStore={logStore}
-          session={sessionSheet.session}
-          onSave={saveSession}
-          onClose={() => setSessionSheet(null)}
+          session={editedSession}
+          onSave={(fields) => logStore.updateSession(editedSession.id, fields)}
+          onClose={() => setEditedSession(null)}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { MAX_SESSION_NOTE_LENGTH, type ReadingSession } from '@reading-habit/core/log/rows';
-import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { Column } from '../../ui/Column';
 import { DateField } from '../../ui/DateField';
 import { FormField } from '../../ui/FormField';
@@ -20,7 +20,11 @@ interface SessionSheetProps {
   session?: ReadingSession;
   /** The server rejected `session`, so its date is not known to be valid. */
   isRejected?: boolean;
+  /** Rendered under the pages field. `pagesRead` is NaN while that field is not a number. */
+  renderPagesOption?: (pagesRead: number) => ReactNode;
   onSave: (fields: SessionFields) => Promise<unknown>;
+  /** Called after `onClose`. Defaults to showing a toast. */
+  onSaved?: () => void;
   onClose: () => void;
 }
 
@@ -28,7 +32,9 @@ export function SessionSheet({
   logStore,
   session,
   isRejected,
+  renderPagesOption,
   onSave,
+  onSaved = () => showToast(messages.sessionSaved),
   onClose,
 }: SessionSheetProps): ReactElement {
   const today = logStore.getToday();
@@ -44,6 +50,7 @@ export function SessionSheet({
     },
   });
   const { field: dateField } = useController({ control, name: 'date' });
+  const pagesRead = Number(useWatch({ control, name: 'pagesRead' }));
   const isEligible =
     dateField.value === session?.date
       ? session.isEligible
@@ -51,8 +58,8 @@ export function SessionSheet({
 
   const submitSession = handleSubmit(async (fields) => {
     if (!(await saveEdit(() => onSave(fields)))) return;
-    showToast(messages.sessionSaved);
     onClose();
+    onSaved();
   });
 
   return (
@@ -84,6 +91,7 @@ export function SessionSheet({
           />
         </Column>
       </Row>
+      {renderPagesOption?.(pagesRead)}
       <DateField
         label={messages.date}
         value={dateField.value}

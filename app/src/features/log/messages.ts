@@ -58,7 +58,7 @@ export const messages = {
   removeEntryConfirmation: {
     title: 'Remove from your log?',
     message:
-      'Its progress and sessions are deleted, and so are your notes unless you have another read of this book. You keep your points.',
+      'Its progress and sessions are deleted, and so are your notes unless you have another read of this book. Days logged only in this book leave your streak and any unfinished challenge. You keep your points.',
     confirmLabel: 'Remove',
     destructive: true,
   },
@@ -99,12 +99,14 @@ export const messages = {
   addSession: 'Add session',
   editSession: 'Edit session',
   saveSession: 'Save session',
+  advanceToPage: (page: number): string => `Move my progress to page ${formatNumber(page)}`,
   sessionSaved: 'Session saved',
   editSessionOn: (date: string): string => `Edit session on ${date}`,
   deleteSessionOn: (date: string): string => `Delete session on ${date}`,
   deleteSessionConfirmation: {
     title: 'Delete this session?',
-    message: 'Its minutes and its note are deleted.',
+    message:
+      'Its minutes and its note are deleted. If it alone made its day count, that day leaves your streak and any unfinished challenge.',
     confirmLabel: 'Delete session',
     destructive: true,
   },

@@ -10,8 +10,8 @@ import { saveEdit } from './saveEdit';
 interface FinishActions {
   /** Marks the entry finished, then offers a review and the next book. */
   finishEntry(): Promise<void>;
-  /** Call it after saving progress. It shows a toast, or at 100% offers to finish the book. */
-  acknowledgeProgress(): Promise<void>;
+  /** Call it after saving progress. It shows `toastMessage`, or at 100% offers to finish the book. */
+  acknowledgeProgress(toastMessage?: string): Promise<void>;
 }
 
 /** Every screen finishes a book through this hook. */
@@ -26,10 +26,10 @@ export function useFinishActions({ logStore, entry, book }: EntryEditorProps): F
     showFinishedBook({ logStore, entry, book });
   }
 
-  async function acknowledgeProgress(): Promise<void> {
+  async function acknowledgeProgress(toastMessage = messages.progressSaved): Promise<void> {
     const savedEntry = logStore.getEntry(entry.id);
     const canFinish = savedEntry?.percent === 100 && savedEntry.status !== 'finished';
-    if (!canFinish) showToast(messages.progressSaved);
+    if (!canFinish) showToast(toastMessage);
     else if (await confirm(messages.finishConfirmation)) await finishEntry();
   }
 
