@@ -1,3 +1,4 @@
+import { createEntryChange, LOG_BOOK_ID } from '../support/logRows';
 import { expect, test } from './fixtures';
 
 test('a series is in reading order, with the finished books marked', async ({
@@ -40,4 +41,22 @@ test('an unknown book leads to search', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Search for a book' }).click();
 
   await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('a book that only the log holds opens offline', async ({ server, openApp }) => {
+  const reader = await server.createReader();
+  await reader.api.syncLog({ cursor: 0, entries: [createEntryChange()] });
+  const page = await openApp({
+    reader,
+    path: `/entry/${LOG_BOOK_ID}:1`,
+    expectedLoadFailures: [/ERR_INTERNET_DISCONNECTED/],
+  });
+  const bookLink = page.getByRole('link', { name: 'About Neverwhere' });
+  await bookLink.waitFor();
+  await page.context().setOffline(true);
+
+  await bookLink.click();
+
+  await expect(page.getByRole('button', { name: 'Continue reading' })).toBeVisible();
+  await expect(page.getByText('Live reviews need a connection')).toBeVisible();
 });

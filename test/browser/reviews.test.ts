@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { reportTarget } from '../support/moderation';
 import { expect, test } from './fixtures';
+import { pressButton } from './locators';
 import { signIn } from './signInSteps';
 
 const bookId = 'frankenstein';
@@ -8,8 +10,6 @@ const path = `/book/${bookId}`;
 const getReviewField = (page: Page) =>
   page.getByRole('textbox', { name: 'Your review in one line' });
 const getLiveMark = (page: Page) => page.getByText('live', { exact: true });
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 test('another device sees a review arrive and leave without refreshing', async ({
   server,
@@ -92,4 +92,31 @@ test('the reviews catch up after a reconnect', async ({ server, openApp }) => {
   await page.context().setOffline(false);
 
   await expect(page.getByRole('article')).toContainText('Missed while offline');
+});
+
+test('a draft survives the expiry of the session', async ({ server, openApp }) => {
+  const reader = await server.createReader();
+  const page = await openApp({ reader, path, expectedLoadFailures: [/status of 401/] });
+  await pressButton(page, 'Write a review');
+  await getReviewField(page).fill('Typed before the expiry');
+
+  await reader.api.signOut();
+
+  await expect(page.getByRole('button', { name: 'Sign in to save' })).toBeVisible();
+  await expect(getReviewField(page)).toHaveValue('Typed before the expiry');
+});
+
+test('the author sees that their review is hidden, without refreshing', async ({
+  server,
+  openApp,
+}) => {
+  const reader = await server.createReader();
+  const review = await reader.api.saveReview({ bookId, text: 'Reported thoughts' });
+  const page = await openApp({ reader, path });
+  await expect(getLiveMark(page)).toBeVisible();
+
+  await reportTarget(server, { targetType: 'review', targetId: review.id }, 3);
+
+  await expect(page.getByText('This review is hidden after being reported')).toBeVisible();
+  await expect(page.getByText('Reported thoughts')).toBeVisible();
 });

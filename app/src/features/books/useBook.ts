@@ -2,7 +2,6 @@ import type { BookDetail } from '@reading-habit/core/bookDetail/contract';
 import type { BookSummary } from '@reading-habit/core/books/contract';
 import type { Page } from '@reading-habit/core/paging';
 import { useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
-import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import { useReader } from '../../services/hooks';
 import { createQueryFilter } from '../../services/queryKeys';
@@ -39,21 +38,11 @@ export function useBook(bookId: string): BookState {
   // The device's copy of a private book is the newest, and the server may not have it yet.
   const privateBook = logStore?.getPrivateBook(bookId);
   const isFetched = !privateBook;
-  // Sign-in changes the query's key. `keepPrevious` keeps the page, and a guest's draft, mounted.
+  // An expired session changes the query's key. `keepPrevious` keeps a review's draft mounted.
   const { data, error, refetch } = useApiQuery(
     'getBook',
     { bookId },
     { enabled: isFetched, persist: true, keepPrevious: true },
-  );
-
-  // The reader's own progress joins the average once it has synced.
-  useEffect(
-    () =>
-      reaction(
-        () => logStore?.syncedVersion,
-        () => isFetched && refetch(),
-      ),
-    [isFetched, logStore, refetch],
   );
 
   // Sync resends a book only with its entry, so a correction reaches the log here. After a failed

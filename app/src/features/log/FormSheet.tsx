@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../ui/Button';
-import { useConfirm } from '../../ui/confirm';
+import { useConfirmDiscard } from '../../ui/discardGuard';
 import { Sheet } from '../../ui/Sheet';
-import { messages } from './messages';
 
 interface FormSheetProps {
   title: string;
@@ -24,9 +23,9 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactElement {
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirm(messages.discardConfirmation))) onClose();
+    if (await confirmDiscard(isDirty)) onClose();
   }
   return (
     <Sheet

@@ -13,15 +13,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useIsOnline, useReader } from '../../services/hooks';
 import { useApiMutation } from '../../services/useApiMutation';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { useConfirmDiscard } from '../../ui/discardGuard';
 import { Field } from '../../ui/Field';
-import { Sheet } from '../../ui/Sheet';
 import { StarRatingInput } from '../../ui/StarRating';
 import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/toast';
 import { typography } from '../../ui/tokens';
 import { openSignIn } from '../auth/openSignIn';
+import { FormSheet } from '../log/FormSheet';
 import { SpoilerSwitch } from '../spoilers/SpoilerSwitch';
 import { messages } from './messages';
 import { cacheOwnReview } from './reviewCache';
@@ -39,7 +37,6 @@ export function ReviewSheet({ bookId, review, onClose }: ReviewSheetProps): Reac
   const reader = useReader();
   const isSignedIn = reader !== null;
   const isOnline = useIsOnline();
-  const confirmDiscard = useConfirmDiscard();
   const [isEdit] = useState(review !== null);
   const rating = review
     ? review.rating
@@ -68,22 +65,14 @@ export function ReviewSheet({ bookId, review, onClose }: ReviewSheetProps): Reac
     isSignedIn ? saveReview.mutate({ bookId, ...draft }) : openSignIn(),
   );
 
-  async function requestClose(): Promise<void> {
-    if (await confirmDiscard(isDirty)) onClose();
-  }
-
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={isEdit ? messages.edit : messages.write}
-      onClose={requestClose}
-      footer={
-        <Button
-          label={isSignedIn ? messages.save : messages.signInToSave}
-          loading={saveReview.isPending}
-          onPress={submitDraft}
-        />
-      }
+      submitLabel={isSignedIn ? messages.save : messages.signInToSave}
+      isDirty={isDirty}
+      isSubmitting={saveReview.isPending}
+      onSubmit={submitDraft}
+      onClose={onClose}
     >
       {!isOnline && <Banner icon={WifiOff} message={messages.saveOffline} />}
       {review && !isEdit && !saveReview.isSuccess && (
@@ -111,6 +100,6 @@ export function ReviewSheet({ bookId, review, onClose }: ReviewSheetProps): Reac
         />
       </Field>
       <SpoilerSwitch control={control} name="isSpoiler" />
-    </Sheet>
+    </FormSheet>
   );
 }
