@@ -6,7 +6,7 @@ import { IS_CAMERA_SUPPORTED } from '../../device/camera';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { openSearch } from '../books/navigation';
+import { openSearch } from '../search/navigation';
 import { IsbnScanner } from './IsbnScanner';
 import { messages } from './messages';
 import { useCameraPermission } from './useCameraPermission';

@@ -5,10 +5,10 @@ import { Column } from '../../ui/Column';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { openSearch } from '../search/navigation';
 import { BookRow } from './BookRow';
 import { FinishedProgress } from './FinishedProgress';
 import { messages } from './messages';
-import { openSearch } from './navigation';
 import { ReadingStatusTag } from './ReadingStatusTag';
 
 interface BookListScreenProps {

@@ -6,9 +6,9 @@ import { Column } from '../../ui/Column';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
+import { openSearch } from '../search/navigation';
 import { HERO_COVER_WIDTH } from './BookHero';
 import { messages } from './messages';
-import { openSearch } from './navigation';
 
 interface BookUnavailableProps {
   error: Error | null;

@@ -16,7 +16,3 @@ export function openSeries(name: string, author: string | undefined): void {
 export function openSubject(name: string): void {
   router.push({ pathname: '/subject/[name]', params: { name } });
 }
-
-export function openSearch(): void {
-  router.dismissTo('/search');
-}

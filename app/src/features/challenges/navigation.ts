@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
+import { openTab } from '../../navigation/openTab';
 
 export function openChallenges(): void {
-  router.navigate('/challenges');
+  openTab('/challenges');
 }
 
 export function openChallengeHistory(): void {

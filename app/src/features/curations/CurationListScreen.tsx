@@ -3,7 +3,7 @@ import { useApiList } from '../../services/useApiList';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { openSearch } from '../books/navigation';
+import { openSearch } from '../search/navigation';
 import { CurationCard } from './CurationCard';
 import { CurationSkeleton } from './CurationSkeleton';
 import { messages } from './messages';

@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
+import { openTab } from '../../navigation/openTab';
 
 export function openEntry(entryId: string): void {
   router.push({ pathname: '/entry/[entryId]', params: { entryId } });
 }
 
 export function openLog(): void {
-  router.navigate({ pathname: '/log', params: { section: 'books' } });
-}
-
-export function openSearch(): void {
-  router.navigate('/search');
+  openTab({ pathname: '/log', params: { section: 'books' } });
 }

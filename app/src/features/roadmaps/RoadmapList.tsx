@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { openSearch } from '../search/navigation';
 import { messages } from './messages';
 import { openNewRoadmap } from './navigation';
 import { RoadmapCard } from './RoadmapCard';
@@ -29,7 +29,7 @@ export function RoadmapList(): ReactElement {
       empty={{
         ...messages.list.empty,
         icon: Route,
-        action: { label: messages.list.findBook, onPress: () => router.navigate('/search') },
+        action: { label: messages.list.findBook, onPress: openSearch },
         children: <Button variant="text" label={messages.buildByHand} onPress={openNewRoadmap} />,
       }}
     />

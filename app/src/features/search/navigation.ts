@@ -1,0 +1,5 @@
+import { openTab } from '../../navigation/openTab';
+
+export function openSearch(): void {
+  openTab('/search');
+}
