@@ -96,7 +96,20 @@ test('Home follows the date, and an unreachable run offers a fresh start', async
 
   await card.click();
   await pressButton(page, 'Start fresh');
+  await expect(
+    page.getByText('abandons your current challenge, with its 2 logged days'),
+  ).toBeVisible();
   await pressButton(page, 'Start challenge');
   await expect(getImage(page, '0 of 30 days logged')).toBeVisible();
   expect(await listRunStatuses(reader)).toEqual(['active', 'abandoned']);
+});
+
+test('an empty history returns to the tab that opened it', async ({ server, openApp }) => {
+  const page = await openApp({ reader: await server.createReader(), path: '/challenges' });
+
+  await pressButton(page, 'History');
+  await pressButton(page, 'See the challenges');
+
+  await expect(page).toHaveURL('/challenges');
+  await expect(page.getByRole('tablist', { name: 'Main', includeHidden: true })).toHaveCount(1);
 });

@@ -166,7 +166,7 @@ test('joining a challenge estimates a roadmap only once there is a pace', async 
   await createRoadmap(mina);
   const page = await openApp({ reader: mina, path: '/challenges' });
   await pressButton(page, 'Join the 30-day challenge');
-  await expect(page.getByText('Log your pages on 3 different days')).toBeVisible();
+  await expect(page.getByText('Log minutes and pages on 3 different days')).toBeVisible();
 
   await logPace(mina);
 

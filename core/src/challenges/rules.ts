@@ -74,3 +74,9 @@ export function getRunProgress(run: ChallengeRun, today: LocalDate): RunProgress
     missedCount === SPARE_DAY_COUNT + 1 && !run.loggedDates.includes(addDays(today, -1));
   return { dayNumber, spareDayCount: 0, outlook: isRecoverable ? 'needsYesterday' : 'unreachable' };
 }
+
+/** True for an active run that has missed too many days, which a fresh start abandons. */
+export function isReplaceable(run: ChallengeRun, today: LocalDate): boolean {
+  if (run.status !== 'active' || hasExpired(run, today)) return false;
+  return getRunProgress(run, today).outlook !== 'reachable';
+}

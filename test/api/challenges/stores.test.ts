@@ -58,6 +58,20 @@ describe('ChallengeStore', () => {
     expect(device.reader.accountStore.account.points).toBe(29 * 5);
   });
 
+  test('agrees with the server on a day whose entry another device removed', async () => {
+    const reader = await createChallenger(server);
+    const [phone, tablet] = [await startLoadedDevice(reader), await startLoadedDevice(reader)];
+    phone.connectivity.setOnline(false);
+    await logToday(phone);
+    await tablet.reader.logStore.removeEntry(`${LOG_BOOK_ID}:1`);
+    await tablet.reader.logStore.syncNow();
+    phone.connectivity.setOnline(true);
+    await phone.reader.challengeStore.refresh();
+
+    expect((await getLatestRun(reader)).loggedDates).toEqual(['2027-03-01']);
+    expect(phone.reader.challengeStore.activeRun?.loggedDates).toEqual(['2027-03-01']);
+  });
+
   test('learns that another device abandoned the run', async () => {
     const reader = await createChallenger(server);
     const { challengeStore } = (await startLoadedDevice(reader)).reader;

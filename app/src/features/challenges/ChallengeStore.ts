@@ -1,5 +1,5 @@
 import type { ChallengeLength, ChallengeRun } from '@reading-habit/core/challenges/contract';
-import { evaluateRun, getRunProgress, hasExpired } from '@reading-habit/core/challenges/rules';
+import { evaluateRun, isReplaceable } from '@reading-habit/core/challenges/rules';
 import { calculateCurrentStreak, getCountedDates } from '@reading-habit/core/challenges/streaks';
 import type { LocalDate } from '@reading-habit/core/dates';
 import { computed, createAtom, makeObservable } from 'mobx';
@@ -66,7 +66,7 @@ export class ChallengeStore {
   }
 
   get countedDates(): ReadonlySet<LocalDate> {
-    return getCountedDates(this.logStore.sessions);
+    return getCountedDates(this.logStore.recordedSessions);
   }
 
   get streak(): number {
@@ -106,7 +106,7 @@ export class ChallengeStore {
     // Abandoning is final, so it is decided on the server's copy, which has every device's sessions.
     await this.logStore.syncNow();
     const [latestRun] = (await api.listChallengeRuns({ limit: 1 })).items;
-    if (latestRun && this.isReplaceable(latestRun)) await this.abandonRun(latestRun.id);
+    if (latestRun && isReplaceable(latestRun, this.today)) await this.abandonRun(latestRun.id);
     await this.storeLatestRun(await api.startChallengeRun({ length }));
   }
 
@@ -118,11 +118,6 @@ export class ChallengeStore {
 
   dispose(): void {
     for (const dispose of this.disposers) dispose();
-  }
-
-  private isReplaceable(run: ChallengeRun): boolean {
-    if (run.status !== 'active' || hasExpired(run, this.today)) return false;
-    return getRunProgress(run, this.today).outlook !== 'reachable';
   }
 
   private storeLatestRun(run: ChallengeRun): Promise<void> {

@@ -1,5 +1,10 @@
 import type { ChallengeLength } from '@reading-habit/core/challenges/contract';
-import { getAwardCode, getEndDate, getStartDate } from '@reading-habit/core/challenges/rules';
+import {
+  getAwardCode,
+  getEndDate,
+  getStartDate,
+  isReplaceable,
+} from '@reading-habit/core/challenges/rules';
 import { hasErrorCode } from '@reading-habit/core/errors';
 import { POINTS_BY_REASON } from '@reading-habit/core/rewards/rules';
 import { useMutation } from '@tanstack/react-query';
@@ -35,7 +40,8 @@ export const JoinChallengeSheet = observer(function JoinChallengeSheet({
   onClose,
 }: JoinChallengeSheetProps): ReactElement {
   const isOnline = useIsOnline();
-  const startDate = getStartDate(challengeStore.runs, challengeStore.today);
+  const { activeRun, runs, today } = challengeStore;
+  const startDate = getStartDate(runs, today);
   const mutation = useMutation({
     mutationFn: () => challengeStore.joinChallenge(length),
     onSuccess() {
@@ -64,6 +70,9 @@ export const JoinChallengeSheet = observer(function JoinChallengeSheet({
         />
       }
     >
+      {activeRun && isReplaceable(activeRun, today) && (
+        <Banner tone="accent" message={messages.join.abandonsRun(activeRun.loggedDates.length)} />
+      )}
       <View>
         <ListRow
           icon={Timer}

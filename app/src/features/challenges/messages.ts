@@ -50,6 +50,8 @@ export const messages = {
     spareRuleDetail: (length: number, startDate: string, endDate: string): string =>
       `Log any ${length} days from ${startDate} to ${endDate}.`,
     rewardDetail: 'Yours as soon as the last day is logged.',
+    abandonsRun: (loggedCount: number): string =>
+      `Starting abandons your current challenge, with its ${formatCount(loggedCount, 'logged day')}. This can't be undone.`,
     submit: 'Start challenge',
     started: 'Challenge started',
     offline: 'Joining a challenge needs a connection',

@@ -44,6 +44,7 @@ export class LogView {
     makeObservable(this, {
       privateBooks: computed,
       entries: computed,
+      recordedSessions: computed,
       sessions: computed,
       entriesByStatus: computed,
       readingEntries: computed,
@@ -74,12 +75,15 @@ export class LogView {
     return this.replica.tables.entries.listAll().filter((entry) => !entry.deleted);
   }
 
+  /** Includes a session that was recorded offline while another device removed its entry. */
+  get recordedSessions(): ReadingSession[] {
+    return this.replica.tables.sessions.listAll().filter((session) => !session.deleted);
+  }
+
   /** Every session of the entries in the log, in no particular order. */
   get sessions(): ReadingSession[] {
     const entryIds = new Set(this.entryIds.get());
-    return this.replica.tables.sessions
-      .listAll()
-      .filter((session) => !session.deleted && entryIds.has(session.entryId));
+    return this.recordedSessions.filter((session) => entryIds.has(session.entryId));
   }
 
   get notes(): Note[] {

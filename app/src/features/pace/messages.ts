@@ -18,7 +18,7 @@ export const messages = {
         : `At your pace you’ll finish ${formatCount(bookCount, 'book')} and reach ${title}.`,
     minutesNeeded: (minutes: number, dayCount: number): string =>
       `Finishing it in ${dayCount} days takes about ${formatCount(minutes, 'minute')} a day.`,
-    noPace: `Log your pages on ${MIN_PACE_DATE_COUNT} different days, and we can tell how far you’d get.`,
+    noPace: `Log minutes and pages on ${MIN_PACE_DATE_COUNT} different days, and we can tell how far you’d get.`,
     noPageCounts: 'Its books have no page counts, so we can’t tell how far you’d get.',
   },
 };
