@@ -1,8 +1,11 @@
 // Jest 29 cannot require() ES modules, so these dependencies are transpiled.
 const ESM_ONLY_PACKAGES = ['@exodus/bytes', 'expo-server-sdk', 'uuid'];
 
+// Each test file loads the server afresh. `lazy` skips the packages that the file never calls.
+const swcOptions = { jsc: { target: 'es2022' }, module: { type: 'commonjs', lazy: true } };
+
 const baseProject = {
-  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.[jt]s$': ['@swc/jest', swcOptions] },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
 };
 
