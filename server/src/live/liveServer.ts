@@ -74,8 +74,6 @@ export function createLiveServer(context: Context): LiveServer {
         await handleClientMessage(context, hub, connection, data.toString());
       }),
     );
-    // ws answers each ping frame, and would buffer the answers to a client that does not read.
-    socket.on('ping', () => enqueueStep(() => messageLimiter.consume(connectionId)));
     socket.on('pong', () => heartbeat.recordPong(socket));
     socket.on('close', () => enqueueStep(() => hub.removeConnection(connection)));
     // On a protocol error, such as an oversized message, ws closes the socket itself.
