@@ -30,5 +30,6 @@ module.exports = {
       testMatch: ['<rootDir>/{core,server,production,app}/**/*.test.ts'],
     },
     ...databaseEngines.map(createApiProject),
+    { ...baseProject, displayName: 'faults', testMatch: ['<rootDir>/test/faults/**/*.test.ts'] },
   ],
 };
