@@ -8,12 +8,10 @@ print_free_ports() {
   ' "$1"
 }
 
-# Installs SeaweedFS in the directory $1, starts it on loopback, and exports the TEST_S3_ settings.
+# Starts the SeaweedFS in $1/env on loopback, and exports the TEST_S3_ settings.
 start_seaweedfs() {
   local directory=$1 ports
   mkdir -p "$directory/data"
-  micromamba create --yes --quiet --prefix "$directory/env" \
-    --override-channels --channel conda-forge seaweedfs=4.18
 
   read -ra ports <<<"$(print_free_ports 8)"
   TEST_S3_URL="http://127.0.0.1:${ports[0]}"
