@@ -33,15 +33,20 @@ async function createReminderChannel(): Promise<void> {
   });
 }
 
+/** Android 13 reports `denied` before its first prompt, so `canAskAgain` decides. */
+function toPermission(response: Notifications.PermissionResponse): NotificationPermission {
+  return !response.granted && response.canAskAgain ? 'undetermined' : response.status;
+}
+
 export async function getNotificationPermission(): Promise<NotificationPermission> {
-  return (await Notifications.getPermissionsAsync()).status;
+  return toPermission(await Notifications.getPermissionsAsync());
 }
 
 /** Shows the system's prompt, unless the reader has already decided. */
 export async function requestNotificationPermission(): Promise<NotificationPermission> {
   // Android 13 shows no prompt until a channel exists.
   await createReminderChannel();
-  return (await Notifications.requestPermissionsAsync()).status;
+  return toPermission(await Notifications.requestPermissionsAsync());
 }
 
 /** Replaces every scheduled notification. Calls must not overlap. */

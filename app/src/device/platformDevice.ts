@@ -1,6 +1,5 @@
 // Installs crypto.getRandomValues, which `uuid` needs for the ids of records created offline.
 import 'react-native-get-random-values';
-import { getCalendars } from 'expo-localization';
 import type { Device } from '../services/device';
 import { getServerUrl } from './serverUrl';
 import { openStorage } from './storage';
@@ -11,7 +10,8 @@ export function createPlatformDevice(): Device {
     serverUrl: getServerUrl(),
     clock: {
       now: () => Date.now(),
-      getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+      // Hermes on iOS can reject a zone, such as Asia/Kolkata, unless it has reported it itself.
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
     tokenStorage,
     openStorage,

@@ -24,6 +24,7 @@ const WRITE_SQL = `
 `;
 
 let database: SQLiteDatabase | undefined;
+/** expo-sqlite runs async statements on a thread pool, which does not preserve their order. */
 let lastWrite: Promise<unknown> = Promise.resolve();
 
 function getDatabase(): SQLiteDatabase {
@@ -34,7 +35,6 @@ function getDatabase(): SQLiteDatabase {
   return database;
 }
 
-/** expo-sqlite runs async statements on a thread pool, which does not preserve their order. */
 async function runWriteInOrder(sql: string, params: string[]): Promise<void> {
   const write = lastWrite.then(() => getDatabase().runAsync(sql, params));
   lastWrite = write.catch(() => undefined);
@@ -44,6 +44,7 @@ async function runWriteInOrder(sql: string, params: string[]): Promise<void> {
 export function openStorage(namespace: string): RecordStorage {
   return {
     async readRecord(collection, key) {
+      await lastWrite;
       const row = await getDatabase().getFirstAsync<{ value: string }>(
         'SELECT value FROM records WHERE namespace = ? AND collection = ? AND key = ?',
         [namespace, collection, key],
@@ -51,6 +52,7 @@ export function openStorage(namespace: string): RecordStorage {
       return row ? JSON.parse(row.value) : undefined;
     },
     async readCollection(collection) {
+      await lastWrite;
       const rows = await getDatabase().getAllAsync<{ key: string; value: string }>(
         'SELECT key, value FROM records WHERE namespace = ? AND collection = ?',
         [namespace, collection],

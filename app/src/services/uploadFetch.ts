@@ -11,6 +11,8 @@ export function createUploadFetch(onProgress: (percent: number) => void): FetchF
       request.onload = () =>
         resolve(new Response(request.responseText, { status: request.status }));
       request.onerror = () => reject(new Error(`Upload to ${url} failed`));
+      // React Native reports the system's own socket timeout this way, and not as an error.
+      request.ontimeout = () => reject(new Error(`Upload to ${url} timed out`));
       request.onabort = () => reject(new Error(`Upload to ${url} was aborted`));
       signal?.addEventListener('abort', () => request.abort());
       request.send(body as XMLHttpRequestBodyInit);
