@@ -27,6 +27,7 @@ function createPlatformProject(platform) {
     rootDir: path.dirname(__dirname),
     roots: ['<rootDir>/app/src', '<rootDir>/test/native'],
     testMatch: ['<rootDir>/test/native/**/*.test.tsx'],
+    clearMocks: true,
     testEnvironment: '<rootDir>/test/native/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
@@ -34,7 +35,10 @@ function createPlatformProject(platform) {
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      '<rootDir>/test/native/hermesGlobals.ts',
+      'react-native-gesture-handler/jestSetup',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
   };
 }

@@ -3,10 +3,10 @@ const Database = require('better-sqlite3');
 const tsx = require('tsx/cjs/api');
 const { WebSocket } = require('ws');
 
-function loadTestServerModule() {
+function loadServerModules() {
   const unregister = tsx.register();
   try {
-    return require('../support/testServer');
+    return { ...require('../support/testServer'), ...require('../../dev/demo/seedDemo') };
   } finally {
     unregister();
   }
@@ -18,7 +18,7 @@ module.exports = class NativeTestEnvironment extends ReactNativeEnvironment {
 
   async setup() {
     await super.setup();
-    this.global.nodeRuntime = { Database, fetch, loadTestServerModule, WebSocket };
+    this.global.nodeRuntime = { Database, fetch, loadServerModules, WebSocket };
     this.global.setTimeout = (...args) => this.trackTimer(setTimeout(...args));
     this.global.setInterval = (...args) => this.trackTimer(setInterval(...args));
   }

@@ -1,11 +1,12 @@
 import type Database from 'better-sqlite3';
 import type { WebSocket } from 'ws';
+import type * as seedDemoModule from '../../dev/demo/seedDemo';
 import type * as testServerModule from '../support/testServer';
 
 interface NodeRuntime {
   Database: typeof Database;
   fetch: typeof fetch;
-  loadTestServerModule(): typeof testServerModule;
+  loadServerModules(): typeof testServerModule & typeof seedDemoModule;
   WebSocket: typeof WebSocket;
 }
 

@@ -1,37 +1,41 @@
 import path from 'node:path';
+import NetInfo from '@react-native-community/netinfo';
 import { cleanupAsync, configure, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
+import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
 import { openStorage } from '../../app/src/device/storage';
 import { tokenStorage } from '../../app/src/device/tokenStorage';
 import { writeStoredAccount } from '../../app/src/features/accounts/AccountStore';
 import type { TestReader, TestServer, TestServerOptions } from '../support/testServer';
-import { isDeviceOnline, removeNetInfoListeners, setDeviceOnline } from './fakes/netInfo';
+import { deviceFiles } from './fakes/fileSystem';
+import { getNetworkState, setDeviceOnline } from './fakes/netInfo';
 import { resetNotificationCenter } from './fakes/notifications';
 import { secureItems } from './fakes/secureStore';
 import { deleteAllRows } from './fakes/sqlite';
 import { nodeRuntime } from './nodeRuntime';
 
-const ROUTES_DIRECTORY = path.join(__dirname, '../../app/src/app');
+export const ROUTES_DIRECTORY = path.join(__dirname, '../../app/src/app');
 
 configure({ asyncUtilTimeout: 15_000 });
 
 const fetchWhileOnline: typeof fetch = async (...args) => {
-  if (!isDeviceOnline()) throw new TypeError('Network request failed');
+  if (!getNetworkState().isConnected) throw new TypeError('Network request failed');
   return nodeRuntime.fetch(...args);
 };
 
 /** Unmounts the app, and leaves its stores offline so that they close their sockets and timers. */
 async function terminateApp() {
-  const wasOnline = isDeviceOnline();
+  const wasOnline = getNetworkState().isConnected;
   await cleanupAsync();
   setDeviceOnline(false);
-  removeNetInfoListeners();
+  // Configuring NetInfo removes its listeners.
+  NetInfo.configure({ reachabilityUrl: '', reachabilityShouldRun: () => false });
   setDeviceOnline(wasOnline);
 }
 
 /**
- * Starts the real server that `renderApp` talks to in this file, and erases the device after each
+ * Starts the real server that `renderApp` talks to in this suite, and erases the device after each
  * test. The result is filled in `beforeAll`.
  */
 export function setUpAppServer(options?: TestServerOptions) {
@@ -41,16 +45,22 @@ export function setUpAppServer(options?: TestServerOptions) {
 
   const server = {} as TestServer;
   beforeAll(async () => {
-    Object.assign(server, await nodeRuntime.loadTestServerModule().startTestServer(options));
+    Object.assign(server, await nodeRuntime.loadServerModules().startTestServer(options));
     Object.assign(process.env, { EXPO_PUBLIC_SERVER_URL: server.url });
-    Object.assign(globalThis, { fetch: fetchWhileOnline, WebSocket: nodeRuntime.WebSocket });
+    Object.assign(globalThis, {
+      fetch: fetchWhileOnline,
+      WebSocket: nodeRuntime.WebSocket,
+      XMLHttpRequest,
+    });
   });
   afterEach(async () => {
     await terminateApp();
     setDeviceOnline(true);
     secureItems.clear();
+    deviceFiles.clear();
     deleteAllRows();
     resetNotificationCenter();
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true });
   });
   afterAll(() => server.close());
   return server;

@@ -1,4 +1,6 @@
 import 'expo-router/testing-library';
+import { NativeModules, ScrollView } from 'react-native';
+import { getNetworkState } from './fakes/netInfo';
 
 // expo-router's testing library installs Reanimated's mock, which crashes react-native-sortables.
 // The real module runs on its JavaScript implementation.
@@ -28,8 +30,40 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('./fakes/netInfo'));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+}));
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'readinghabit', extra: { eas: {} } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
+
+jest.mock('expo-file-system', () => jest.requireActual('./fakes/fileSystem'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fakes/imageManipulator'));
 jest.mock('expo-notifications', () => jest.requireActual('./fakes/notifications'));
 jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'));
 jest.mock('expo-sqlite', () => jest.requireActual('./fakes/sqlite'));
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'UTC' }] }));
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./fakes/Modal'));
+jest.mock('react-native/Libraries/Network/RCTNetworking', () =>
+  jest.requireActual('./fakes/networking'),
+);
+
+// NetInfo itself is real, so that its reachability check runs against the server.
+NativeModules.RNCNetInfo.getCurrentState.mockImplementation(async () => getNetworkState());
+
+// The mock has no native tag, which Reanimated would report as an unattached animated ref.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
+
+// renderRouter installs fake timers and never removes them.
+afterEach(() => {
+  jest.useRealTimers();
+});

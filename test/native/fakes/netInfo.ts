@@ -1,27 +1,14 @@
-type Listener = (state: { isConnected: boolean; isInternetReachable: boolean }) => void;
+import { DeviceEventEmitter } from 'react-native';
 
-const listeners = new Set<Listener>();
-let state = { isConnected: true, isInternetReachable: true };
+let isConnected = true;
 
-export function isDeviceOnline() {
-  return state.isConnected;
+/** The state that NetInfo's native module reports. */
+export function getNetworkState() {
+  return { type: isConnected ? 'wifi' : 'none', isConnected };
 }
 
-/** While the device is offline, NetInfo reports it and the app's `fetch` rejects. */
+/** While the device is offline, the native module reports it and the app's requests fail. */
 export function setDeviceOnline(isOnline: boolean) {
-  state = { isConnected: isOnline, isInternetReachable: isOnline };
-  for (const listener of listeners) listener(state);
+  isConnected = isOnline;
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', getNetworkState());
 }
-
-export function removeNetInfoListeners() {
-  listeners.clear();
-}
-
-export default {
-  configure: jest.fn(),
-  addEventListener(listener: Listener) {
-    listeners.add(listener);
-    listener(state);
-    return () => listeners.delete(listener);
-  },
-};

@@ -1,4 +1,5 @@
 import type { NotificationRequestInput } from 'expo-notifications';
+import { Platform } from 'react-native';
 
 type Response = { notification: { request: { content: { data: object } } } };
 
@@ -33,7 +34,11 @@ export const SchedulableTriggerInputTypes = { WEEKLY: 'weekly' };
 export const setNotificationHandler = jest.fn();
 
 export async function getPermissionsAsync() {
-  return { status: notificationCenter.permission };
+  const { permission } = notificationCenter;
+  const granted = permission === 'granted';
+  // Android 13 reports `denied` whenever notifications are off, even before its first prompt.
+  const status = Platform.OS === 'android' && !granted ? 'denied' : permission;
+  return { status, granted, canAskAgain: permission !== 'denied' };
 }
 
 export async function requestPermissionsAsync() {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { setDeviceOnline } from './fakes/netInfo';
-import { renderApp, setUpAppServer } from './renderApp';
+import { setDeviceOnline } from '../fakes/netInfo';
+import { renderApp, setUpAppServer } from '../renderApp';
 
 const FRANKENSTEIN_DETAILS = 'Mary Shelley · 1818';
 

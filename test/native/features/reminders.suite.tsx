@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking, Platform } from 'react-native';
-import { createEntryChange } from '../support/logRows';
-import { setDeviceOnline } from './fakes/netInfo';
-import { notificationCenter, tapNotification } from './fakes/notifications';
-import { renderApp, setUpAppServer } from './renderApp';
+import { Linking, Platform } from 'react-native';
+import { createEntryChange } from '../../support/logRows';
+import { returnFromBackground } from '../fakes/appState';
+import { setDeviceOnline } from '../fakes/netInfo';
+import { notificationCenter, tapNotification } from '../fakes/notifications';
+import { renderApp, setUpAppServer } from '../renderApp';
 
 const REMINDERS_PATH = '/reminder-settings';
 /** Sunday and Wednesday at 21:00, as expo-notifications numbers them. */
@@ -16,7 +17,6 @@ const server = setUpAppServer();
 
 beforeEach(() => {
   notificationCenter.permission = 'granted';
-  jest.mocked(AppState.addEventListener).mockClear();
 });
 
 async function createReaderWithReminder() {
@@ -38,14 +38,6 @@ async function launchWithReminder(path = REMINDERS_PATH) {
   await renderApp({ reader, path });
   await expectTriggers(EXPECTED_TRIGGERS);
   return reader;
-}
-
-function returnFromBackground() {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.map(([, listener]) => listener);
-  for (const listener of listeners) listener('background');
-  for (const listener of listeners) listener('active');
 }
 
 test('launching again leaves one notification for each weekday', async () => {
@@ -71,6 +63,15 @@ test('saving the first reminder requests the permission', async () => {
   expect(notificationCenter.permission).toBe('granted');
 });
 
+test('a reminder from another device offers the prompt, not the settings', async () => {
+  notificationCenter.permission = 'undetermined';
+  await launchWithReminder();
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Allow/ }));
+
+  await waitFor(() => expect(notificationCenter.permission).toBe('granted'));
+});
+
 test('switching a reminder off cancels its notifications', async () => {
   await launchWithReminder();
   fireEvent.press(await screen.findByRole('switch', { name: '21:00, Sun, Wed' }));
@@ -86,11 +87,11 @@ test('a time edited on another device is rescheduled on the same weekdays', asyn
 test('a change of zone reschedules the same wall-clock time', async () => {
   await launchWithReminder();
   notificationCenter.scheduledRequests = [];
-  const getCalendars = jest
-    .spyOn(jest.requireMock('expo-localization'), 'getCalendars')
-    .mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
+  const resolvedOptions = jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ timeZone: 'Asia/Tokyo' } as Intl.ResolvedDateTimeFormatOptions);
   returnFromBackground();
-  getCalendars.mockRestore();
+  resolvedOptions.mockRestore();
   await expectTriggers(EXPECTED_TRIGGERS);
 });
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Text } from 'react-native';
-import { HomeScreen } from '../../app/src/features/home/HomeScreen';
-import { CommunityScreen } from '../../app/src/features/posts/CommunityScreen';
-import { AppPortsContext, type AppPorts } from '../../app/src/ports';
-import { renderApp, setUpAppServer } from './renderApp';
+import { HomeScreen } from '../../../app/src/features/home/HomeScreen';
+import { CommunityScreen } from '../../../app/src/features/posts/CommunityScreen';
+import { AppPortsContext, type AppPorts } from '../../../app/src/ports';
+import { renderApp, setUpAppServer } from '../renderApp';
 
 // The web build is the production entry point, which hands in no ad banner, so ads are tested here.
 const PORTS: AppPorts = { AdBanner: ({ placement }) => <Text>{`Ad in ${placement}`}</Text> };

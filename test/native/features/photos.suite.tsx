@@ -1,36 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera, type PermissionResponse } from 'expo-camera';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { pickPhotos } from '../../app/src/device/photos';
-import { PhotoPicker } from '../../app/src/features/photos/PhotoPicker';
-import { usePhotoUpload } from '../../app/src/features/photos/usePhotoUpload';
-import { resizeImage } from './fakes/photos';
-import { renderApp, setUpAppServer } from './renderApp';
-
-jest.mock('react-native-image-picker', () => ({
-  launchCamera: jest.fn(),
-  launchImageLibrary: jest.fn(),
-}));
-jest.mock(
-  'expo-image-manipulator',
-  () => jest.requireActual('./fakes/photos').imageManipulatorModule,
-);
-jest.mock(
-  '../../app/src/device/fileBytes',
-  () => jest.requireActual('./fakes/photos').fileBytesModule,
-);
-jest.mock(
-  '../../app/src/services/uploadFetch',
-  () => jest.requireActual('./fakes/photos').uploadFetchModule,
-);
+import { pickPhotos } from '../../../app/src/device/photos';
+import { PhotoPicker } from '../../../app/src/features/photos/PhotoPicker';
+import { usePhotoUpload } from '../../../app/src/features/photos/usePhotoUpload';
+import { resizeImage } from '../fakes/imageManipulator';
+import { renderApp, setUpAppServer } from '../renderApp';
 
 const server = setUpAppServer();
 
-beforeEach(() => jest.clearAllMocks());
-
 function setCameraPermission(granted: boolean) {
   jest
-    .spyOn(Camera, 'requestCameraPermissionsAsync')
+    .mocked(Camera.requestCameraPermissionsAsync)
     .mockResolvedValue({ granted } as PermissionResponse);
 }
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
-import { setDeviceOnline } from './fakes/netInfo';
-import { secureItems } from './fakes/secureStore';
-import { renderApp, setUpAppServer } from './renderApp';
+import { setDeviceOnline } from '../fakes/netInfo';
+import { secureItems } from '../fakes/secureStore';
+import { renderApp, setUpAppServer } from '../renderApp';
 
 const server = setUpAppServer();
 

@@ -1,16 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { notificationCenter } from './fakes/notifications';
-import { renderApp, setUpAppServer } from './renderApp';
-
-jest.mock('expo-constants', () => {
-  const actual = jest.requireActual('expo-constants');
-  const expoConfig = { extra: { eas: {} } };
-  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
-});
+import { notificationCenter } from '../fakes/notifications';
+import { renderApp, setUpAppServer } from '../renderApp';
 
 const server = setUpAppServer();
+
+afterEach(() => {
+  Constants.expoConfig.extra.eas.projectId = undefined;
+});
 
 async function openActivity(projectId: string | undefined) {
   Constants.expoConfig.extra.eas.projectId = projectId;

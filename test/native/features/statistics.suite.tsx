@@ -1,19 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toast } from 'burnt';
+import { shareAsync } from 'expo-sharing';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
-import { captureView } from '../../app/src/device/captureView';
-import { readFileBytes } from '../../app/src/device/fileBytes';
-import { saveFile } from '../../app/src/device/saveFile';
-import { createEntryChange, createSessionChange } from '../support/logRows';
-import { renderApp, setUpAppServer } from './renderApp';
+import { captureView } from '../../../app/src/device/captureView';
+import { createEntryChange, createSessionChange } from '../../support/logRows';
+import { deviceFiles } from '../fakes/fileSystem';
+import { renderApp, setUpAppServer } from '../renderApp';
 
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
-jest.mock('../../app/src/device/fileBytes', () => ({ readFileBytes: jest.fn() }));
-jest.mock('../../app/src/device/saveFile', () => ({ saveFile: jest.fn() }));
+const PICTURE_BYTES = Uint8Array.of(1, 2, 3);
 
 const server = setUpAppServer();
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  deviceFiles.set('file:///tmp/year.png', PICTURE_BYTES);
+});
 
 async function saveYearInReview() {
   const reader = await server.createReader();
@@ -33,23 +33,26 @@ test.each(['/tmp/year.png', 'file:///tmp/year.png'])(
   async (location) => {
     jest.mocked(captureRef).mockResolvedValue(location);
 
-    await captureView({} as never);
+    const picture = await captureView({} as never);
 
-    expect(readFileBytes).toHaveBeenCalledWith('file:///tmp/year.png');
+    expect(new Uint8Array(picture)).toEqual(PICTURE_BYTES);
     expect(releaseCapture).toHaveBeenCalledWith(location);
   },
 );
 
 test('a year in review is handed to the share sheet as a PNG', async () => {
-  const picture = new ArrayBuffer(8);
+  const expectedUri = 'file:///cache/year-in-books-2025.png';
   jest.mocked(captureRef).mockResolvedValue('/tmp/year.png');
-  jest.mocked(readFileBytes).mockResolvedValue(picture);
 
   await saveYearInReview();
 
   await waitFor(() =>
-    expect(saveFile).toHaveBeenCalledWith('year-in-books-2025.png', 'image/png', picture),
+    expect(shareAsync).toHaveBeenCalledWith(
+      expectedUri,
+      expect.objectContaining({ mimeType: 'image/png' }),
+    ),
   );
+  expect(deviceFiles.get(expectedUri)).toEqual(PICTURE_BYTES);
 });
 
 test('a failed capture is reported', async () => {

@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Modal, Platform } from 'react-native';
 import { Button } from '../../../app/src/ui/Button';
 import { useConfirm } from '../../../app/src/ui/confirm';
 import { Screen } from '../../../app/src/ui/Screen';
@@ -38,4 +39,14 @@ test('a sheet does not cover a screen that is pushed from it', () => {
   act(() => router.push('/sign-in'));
 
   expect(screen.queryByText('Edit session', { includeHiddenElements: true })).toBeNull();
+});
+
+test("Android's back button and VoiceOver's escape gesture close a sheet", () => {
+  const onClose = jest.fn();
+  renderUi(<Sheet visible title="Edit session" onClose={onClose} />);
+
+  if (Platform.OS === 'android') fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  else fireEvent(screen.getByText('Edit session'), 'accessibilityEscape');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -1,21 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
-import { renderApp, setUpAppServer } from './renderApp';
-
-const mockGetPermission = jest.fn();
-
-jest.mock('expo-camera', () => ({
-  CameraView: jest.requireActual('react-native').View,
-  Camera: {
-    getCameraPermissionsAsync: () => mockGetPermission(),
-    requestCameraPermissionsAsync: () => mockGetPermission(),
-  },
-}));
+import { Camera, type PermissionResponse } from 'expo-camera';
+import { Linking } from 'react-native';
+import { returnFromBackground } from '../fakes/appState';
+import { renderApp, setUpAppServer } from '../renderApp';
 
 const server = setUpAppServer();
 
-const setPermission = (granted: boolean, canAskAgain = true) =>
-  mockGetPermission.mockResolvedValue({ granted, canAskAgain });
+function setPermission(granted: boolean, canAskAgain = true) {
+  const response = { granted, canAskAgain } as PermissionResponse;
+  jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(response);
+  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(response);
+}
 
 async function openScanner() {
   await renderApp({ reader: await server.createReader(), path: '/search' });
@@ -75,7 +70,7 @@ test('a blocked permission opens the settings, and is checked on return', async 
   expect(Linking.openSettings).toHaveBeenCalled();
 
   setPermission(true);
-  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+  returnFromBackground();
 
   expect(await screen.findByTestId('barcode-camera')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createEntryChange, createSessionChange, LOG_BOOK_ID } from '../support/logRows';
-import { setDeviceOnline } from './fakes/netInfo';
-import { renderApp, setUpAppServer } from './renderApp';
+import { createEntryChange, createSessionChange, LOG_BOOK_ID } from '../../support/logRows';
+import { setDeviceOnline } from '../fakes/netInfo';
+import { renderApp, setUpAppServer } from '../renderApp';
 
 const ENTRY_PATH = `/entry/${LOG_BOOK_ID}:1`;
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toast } from 'burnt';
-import { createFixedRecommender } from '../support/fixedRecommender';
-import { setDeviceOnline } from './fakes/netInfo';
-import { renderApp, setUpAppServer } from './renderApp';
+import { createFixedRecommender } from '../../support/fixedRecommender';
+import { setDeviceOnline } from '../fakes/netInfo';
+import { renderApp, setUpAppServer } from '../renderApp';
 
 const BUILDER_PATH = '/roadmap/new?sourceBookId=frankenstein';
 
