@@ -18,30 +18,42 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
     version: '1.0.0',
     scheme: 'readinghabit',
     platforms: ['ios', 'android', 'web'],
+    // An iPad still rotates.
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${assetsDirectory}/icon.png`,
     ios: {
       bundleIdentifier: APP_IDENTIFIER,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      // react-native-image-picker has no config plugin.
       infoPlist: {
+        // Replaces the template's value, which allows cleartext on the local network.
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+        // react-native-image-picker has no config plugin.
         NSPhotoLibraryUsageDescription: PHOTOS_USAGE,
+        // Required by the share sheet's "Save Image".
         NSPhotoLibraryAddUsageDescription: SAVE_PHOTO_USAGE,
       },
     },
     android: {
       package: APP_IDENTIFIER,
+      // Without Firebase's file, Android issues no push token.
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
       adaptiveIcon: {
         foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetsDirectory}/adaptive-icon.png`,
         backgroundColor: BRAND_COLOR,
       },
+      // Declared by the template or by a library, for features that the app does not use.
       blockedPermissions: [
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.RECORD_AUDIO',
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
+        'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ],
     },
     web: { output: 'single', favicon: `${assetsDirectory}/favicon.png`, themeColor: BRAND_COLOR },
@@ -65,7 +77,6 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
         { icon: `${assetsDirectory}/notification-icon.png`, color: BRAND_COLOR },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
-      'expo-localization',
       'expo-sqlite',
       '@react-native-community/datetimepicker',
     ],
