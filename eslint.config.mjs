@@ -6,6 +6,42 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
+/** Built-ins that TypeScript declares, but that Hermes lacks or gained too recently to rely on. */
+const UNPORTABLE_PROPERTIES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'try' },
+  { object: 'Promise', property: 'withResolvers' },
+  { object: 'RegExp', property: 'escape' },
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
+  { property: 'isWellFormed' },
+  { property: 'toSorted' },
+  { property: 'toWellFormed' },
+];
+
+/** The web APIs that React Native and Expo implement, as far as the app uses them. */
+const PORTABLE_GLOBALS = [
+  'AbortController',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'fetch',
+  'Headers',
+  'performance',
+  'requestAnimationFrame',
+  'Response',
+  'setInterval',
+  'setTimeout',
+  'URL',
+  'URLSearchParams',
+  'WebSocket',
+  'XMLHttpRequest',
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -54,6 +90,22 @@ export default defineConfig(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['{app/src,core/src,dev/app}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}', ...TEST_FILES],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...UNPORTABLE_PROPERTIES.map((entry) => ({ ...entry, message: 'Hermes may lack it.' })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...Object.keys(globals.browser)
+          .filter((name) => !PORTABLE_GLOBALS.includes(name))
+          .map((name) => ({ name, message: 'Phones may lack it: use it in a .web.ts file.' })),
+      ],
     },
   },
 );
