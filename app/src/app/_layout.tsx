@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react';
 import { ProfileSetUpRedirect } from '../features/accounts/ProfileSetUpRedirect';
 import { FinishedBookProvider } from '../features/log/FinishedBookProvider';
+import { useLogEffects } from '../features/log/useLogEffects';
 import { NotificationListener } from '../features/notifications/NotificationListener';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
 import { RerouteHost } from '../features/reroute/RerouteHost';
 import { CelebrationHost } from '../features/rewards/CelebrationHost';
 import { ThemedUiProvider } from '../features/settings/ThemedUiProvider';
+import { useRefetchLocksOnSync } from '../features/thoughts/useRefetchLocksOnSync';
 import { RootStack } from '../navigation/RootStack';
 import { NotificationProvider } from '../services/NotificationProvider';
 import { ServicesProvider } from '../services/ServicesProvider';
 
 export { RootErrorBoundary as ErrorBoundary } from '../navigation/RootErrorBoundary';
+
+function SyncEffects(): null {
+  useLogEffects();
+  useRefetchLocksOnSync();
+  return null;
+}
 
 export default function RootLayout(): ReactElement {
   return (
@@ -25,6 +33,7 @@ export default function RootLayout(): ReactElement {
           <ProfileSetUpRedirect />
           <ReminderScheduler />
           <NotificationListener />
+          <SyncEffects />
         </NotificationProvider>
       </ThemedUiProvider>
     </ServicesProvider>

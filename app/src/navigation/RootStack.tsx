@@ -4,8 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useLogEffects } from '../features/log/useLogEffects';
-import { useRefetchLocksOnSync } from '../features/thoughts/useRefetchLocksOnSync';
 import { useTheme } from '../ui/theme';
 import { RouteContainer } from './RouteContainer';
 
@@ -18,8 +16,6 @@ const SCREEN_OPTIONS = {
 
 /** The stack of all routes. Each Screen draws its own header. */
 export function RootStack(): ReactElement {
-  useLogEffects();
-  useRefetchLocksOnSync();
   const { colors, scheme } = useTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
