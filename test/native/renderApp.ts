@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import NetInfo from '@react-native-community/netinfo';
 import { cleanupAsync, configure, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
@@ -19,9 +20,13 @@ export const ROUTES_DIRECTORY = path.join(__dirname, '../../app/src/app');
 
 configure({ asyncUtilTimeout: 15_000 });
 
-const fetchWhileOnline: typeof fetch = async (...args) => {
+/** Aborted when the app terminates, so that no late response writes to the next launch's storage. */
+let launchController = new AbortController();
+
+const fetchWhileOnline: typeof fetch = async (url, init) => {
   if (!getNetworkState().isConnected) throw new TypeError('Network request failed');
-  return nodeRuntime.fetch(...args);
+  const signal = AbortSignal.any([launchController.signal, init.signal].filter(Boolean));
+  return nodeRuntime.fetch(url, { ...init, signal });
 };
 
 /** Unmounts the app, and leaves its stores offline so that they close their sockets and timers. */
@@ -31,6 +36,9 @@ async function terminateApp() {
   setDeviceOnline(false);
   // Configuring NetInfo removes its listeners.
   NetInfo.configure({ reachabilityUrl: '', reachabilityShouldRun: () => false });
+  launchController.abort();
+  launchController = new AbortController();
+  await setImmediate();
   setDeviceOnline(wasOnline);
 }
 

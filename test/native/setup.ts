@@ -67,3 +67,6 @@ jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 afterEach(() => {
   jest.useRealTimers();
 });
+
+// In development React captures a stack for each element, which Jest's limit of 100 makes slow.
+Error.stackTraceLimit = 10;
