@@ -8,7 +8,7 @@ const TICK_INTERVAL_MS = 500;
 const MAX_CLOCK_DRIFT_MS = 1000;
 
 /** A timer that reaches this was probably left running, so the reader is asked for the minutes. */
-export const UNATTENDED_MINUTES = 180;
+const UNATTENDED_MINUTES = 180;
 
 export type TimerDependencies = Pick<StoreDependencies, 'storage' | 'clock' | 'connectivity'>;
 
