@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
-import type { TestReader } from '../support/testServer';
+import type { ApiClient } from '@reading-habit/core/client';
 
-export type Session = Pick<TestReader, 'token' | 'api'>;
+export interface Session {
+  token: string;
+  api: ApiClient;
+}
 
 /** Writes what signing in leaves in the browser: see tokenStorage.web.ts and storage.web.ts. */
 export async function storeSession(page: Page, { token, api }: Session) {
@@ -11,21 +14,17 @@ export async function storeSession(page: Page, { token, api }: Session) {
     times: 1,
   });
   await page.goto('/blank');
-  await page.evaluate(
-    ({ token, record }) =>
-      new Promise<void>((resolve, reject) => {
-        localStorage.setItem('sessionToken', token);
-        const request = indexedDB.open('reading-habit', 1);
-        request.onupgradeneeded = () =>
-          request.result
-            .createObjectStore('records', { keyPath: ['namespace', 'collection', 'key'] })
-            .put(record);
-        request.onsuccess = () => resolve(request.result.close());
-        request.onerror = () => reject(request.error);
-      }),
-    {
-      token,
-      record: { namespace: account.id, collection: 'account', key: 'current', value: account },
-    },
-  );
+  const json = JSON.stringify(account);
+  const record = { namespace: account.id, collection: 'account', key: 'current', json };
+  // Source text, because bench/ imports this file and is type-checked without the DOM's types.
+  await page.evaluate(`new Promise((resolve, reject) => {
+    localStorage.setItem('sessionToken', ${JSON.stringify(token)});
+    const request = indexedDB.open('reading-habit', 1);
+    request.onupgradeneeded = () =>
+      request.result
+        .createObjectStore('records', { keyPath: ['namespace', 'collection', 'key'] })
+        .put(${JSON.stringify(record)});
+    request.onsuccess = () => resolve(request.result.close());
+    request.onerror = () => reject(request.error);
+  })`);
 }

@@ -18,16 +18,18 @@ function createPrefixRange(...prefix: string[]): IDBKeyRange {
   return IDBKeyRange.bound(prefix, [...prefix, []]);
 }
 
+/** Values are stored as JSON text, which parses faster than a structured clone deserializes. */
 export function openStorage(namespace: string): RecordStorage {
   return {
     async readRecord(collection, key) {
       const database = await getDatabase();
-      return (await database.get(STORE_NAME, [namespace, collection, key]))?.value;
+      const record = await database.get(STORE_NAME, [namespace, collection, key]);
+      return record && JSON.parse(record.json);
     },
     async readCollection(collection) {
       const database = await getDatabase();
       const records = await database.getAll(STORE_NAME, createPrefixRange(namespace, collection));
-      return new Map(records.map(({ key, value }) => [key, value]));
+      return new Map(records.map(({ key, json }) => [key, JSON.parse(json)]));
     },
     async writeRecords(changes) {
       const database = await getDatabase();
@@ -37,7 +39,7 @@ export function openStorage(namespace: string): RecordStorage {
       const requests = changes.map(({ collection, key, value }) =>
         value === undefined
           ? store.delete([namespace, collection, key])
-          : store.put({ namespace, collection, key, value }),
+          : store.put({ namespace, collection, key, json: JSON.stringify(value) }),
       );
       await Promise.all([...requests, done]);
     },

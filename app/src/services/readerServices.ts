@@ -1,5 +1,7 @@
 import type { Account } from '@reading-habit/core/accounts/contract';
 import type { Topic } from '@reading-habit/core/live/contract';
+import { calculatePace, type Pace } from '@reading-habit/core/pace/rules';
+import { computed, type IComputedValue } from 'mobx';
 import { AccountStore } from '../features/accounts/AccountStore';
 import { ChallengeStore } from '../features/challenges/ChallengeStore';
 import { LogStore } from '../features/log/LogStore';
@@ -26,6 +28,8 @@ export interface ReaderServices {
   rewardStore: RewardStore;
   logStore: LogStore;
   logPreferenceStore: LogPreferenceStore;
+  /** Shared by every card, because calculating it scans all sessions. */
+  pace: IComputedValue<Pace | null>;
   timerStore: TimerStore;
   unlockStore: UnlockStore;
   dispose(): void;
@@ -48,6 +52,7 @@ export async function openReaderServices(
     rewardStore,
     logStore,
     logPreferenceStore,
+    pace: computed(() => calculatePace(logStore.sessions, challengeStore.today)),
     timerStore,
     unlockStore: new UnlockStore(),
     dispose() {

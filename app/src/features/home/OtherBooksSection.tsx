@@ -19,10 +19,10 @@ export const OtherBooksSection = observer(function OtherBooksSection(): ReactEle
   const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT);
   if (!logStore) return null;
 
-  const { reading, want } = logStore.entriesByStatus;
-  const otherReading = reading.filter(({ id }) => id !== featuredEntryId);
+  const { readingEntries, wantEntries } = logStore;
+  const otherReading = readingEntries.filter(({ id }) => id !== featuredEntryId);
   const isReadingSeveral = otherReading.length > 0;
-  const entries = (isReadingSeveral ? otherReading : want).slice(0, visibleCount);
+  const entries = (isReadingSeveral ? otherReading : wantEntries).slice(0, visibleCount);
   if (entries.length === 0) return null;
   return (
     <>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { BookCover } from '../../ui/BookCover';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -21,7 +21,10 @@ interface ReadingCardProps extends EntryEditorProps {
 }
 
 /** A book in progress, with its timer and quick log. */
-export function ReadingCard({ isSecondary, ...editorProps }: ReadingCardProps): ReactElement {
+export const ReadingCard = memo(function ReadingCard({
+  isSecondary,
+  ...editorProps
+}: ReadingCardProps): ReactElement {
   const { entry, book } = editorProps;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -59,4 +62,4 @@ export function ReadingCard({ isSecondary, ...editorProps }: ReadingCardProps): 
       {isSheetOpen && <QuickLogSheet {...editorProps} onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
-}
+});

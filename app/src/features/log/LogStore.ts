@@ -108,7 +108,7 @@ export class LogStore extends LogView {
       entryId = entry.id;
       // Parsing drops the other fields of a full book.
       const summary = v.parse(bookSummarySchema, book);
-      return [this.replica.prepareBook(summary), ...this.prepareStatus(entry, status)];
+      return [...this.replica.prepareBooks([summary]), ...this.prepareStatus(entry, status)];
     });
     return entryId;
   }
@@ -117,7 +117,9 @@ export class LogStore extends LogView {
   refreshBook(book: BookSummary): Promise<void> {
     const { replica } = this;
     return replica.commit(() =>
-      replica.books.has(book.id) ? [replica.prepareBook(v.parse(bookSummarySchema, book))] : [],
+      replica.books.getBook(book.id)
+        ? replica.prepareBooks([v.parse(bookSummarySchema, book)])
+        : [],
     );
   }
 

@@ -99,6 +99,11 @@ export class LogView {
       .map(({ entry }) => entry);
   }
 
+  /** Latest first. */
+  get wantEntries(): LogEntry[] {
+    return this.wantList.get();
+  }
+
   /** The entry of the current book. */
   get currentEntry(): LogEntry | undefined {
     return this.readingEntries[0];
@@ -108,7 +113,7 @@ export class LogView {
   get entriesByStatus(): Record<EntryStatus, LogEntry[]> {
     return {
       reading: this.readingEntries,
-      want: this.wantList.get(),
+      want: this.wantEntries,
       finished: this.finishedList.get(),
       dropped: this.droppedList.get(),
     };
@@ -116,7 +121,7 @@ export class LogView {
 
   getBook(bookId: string): BookSummary | undefined {
     const privateBook = isPrivateBookId(bookId) ? this.getPrivateBook(bookId) : undefined;
-    return privateBook ?? this.replica.books.get(bookId);
+    return privateBook ?? this.replica.books.getBook(bookId);
   }
 
   /** Omits an entry whose book has not reached this device yet. */

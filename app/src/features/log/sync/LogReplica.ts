@@ -9,11 +9,11 @@ import {
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import type { DeviceClock, RecordStorage } from '../../../services/device';
 import { listRowsOfKind, type QueuedRow } from './batch';
+import { BookTable } from './BookTable';
 import type { Mutation } from './RevisionedRecords';
-import { createShallowMap, SyncedTable } from './SyncedTable';
+import { SyncedTable } from './SyncedTable';
 
-const BOOK_COLLECTION = 'log.books';
-const CHECKPOINT_RECORD = { collection: 'log.sync', key: 'checkpoint' };
+const CHECKPOINT_RECORD = { collection: 'log.checkpoint', key: 'current' };
 
 interface Checkpoint {
   cursor: number;
@@ -32,7 +32,7 @@ export class LogReplica {
     notes: new SyncedTable('notes', (note) => note.bookId),
     goals: new SyncedTable('goals', (goal) => goal.id),
   };
-  readonly books = createShallowMap<BookSummary>();
+  readonly books = new BookTable();
   checkpoint: Checkpoint = { cursor: 0, clockOffsetMs: 0, hasMore: true };
   private lastCommit: Promise<unknown> = Promise.resolve();
   private isClosed = false;
@@ -78,15 +78,14 @@ export class LogReplica {
       // Read first: if another tab writes meanwhile, the cursor is behind the rows, never ahead.
       const { collection, key } = CHECKPOINT_RECORD;
       const checkpoint = await storage.readRecord<Checkpoint>(collection, key);
-      const rowLoads = await Promise.all(
-        ROW_KINDS.map((kind) => tables[kind].prepareLoad(storage)),
-      );
-      const books = await storage.readCollection<BookSummary>(BOOK_COLLECTION);
+      const loads = await Promise.all([
+        ...ROW_KINDS.map((kind) => tables[kind].prepareLoad(storage)),
+        this.books.prepareLoad(storage),
+      ]);
       const apply = (): void => {
         if (checkpoint) this.checkpoint = checkpoint;
-        books.forEach((book) => this.books.set(book.id, book));
       };
-      return [...rowLoads.flat(), { records: [], apply }];
+      return [...loads.flat(), { records: [], apply }];
     });
   }
 
@@ -96,19 +95,14 @@ export class LogReplica {
     await this.commit(() =>
       Promise.all(ROW_KINDS.map((kind) => tables[kind].preparePendingLoad(storage))),
     );
-    for (const { bookId } of tables.entries.pending.listValues()) {
-      if (this.books.has(bookId)) continue;
-      const book = await storage.readRecord<BookSummary>(BOOK_COLLECTION, bookId);
-      if (book) runInAction(() => this.books.set(bookId, book));
+    const pendingEntries = tables.entries.pending.listValues();
+    if (pendingEntries.some(({ bookId }) => !this.books.getBook(bookId))) {
+      await this.commit(() => this.books.prepareLoad(storage));
     }
   }
 
-  prepareBook(book: BookSummary): Mutation {
-    if (JSON.stringify(book) === JSON.stringify(this.books.get(book.id))) return { records: [] };
-    return {
-      records: [{ collection: BOOK_COLLECTION, key: book.id, value: book }],
-      apply: () => this.books.set(book.id, book),
-    };
+  prepareBooks(books: BookSummary[]): Mutation[] {
+    return this.books.preparePut(books, this.getTime());
   }
 
   applyResponse(batch: QueuedRow[], response: SyncResponse): Promise<void> {
@@ -118,7 +112,7 @@ export class LogReplica {
       hasMore: response.hasMore,
     };
     return this.commit(() => [
-      ...response.books.map((book) => this.prepareBook(book)),
+      ...this.prepareBooks(response.books),
       ...ROW_KINDS.flatMap((kind) => this.prepareRows(kind, listRowsOfKind(batch, kind), response)),
       {
         records: [{ ...CHECKPOINT_RECORD, value: checkpoint }],
@@ -134,7 +128,7 @@ export class LogReplica {
 
   private prepareRows(kind: RowKind, sentRows: SyncedRow[], response: SyncResponse): Mutation[] {
     const table: SyncedTable<SyncedRow> = this.tables[kind];
-    const confirmations = response[kind].map((row) => table.prepareConfirm(row, response.cursor));
+    const confirmations = table.prepareConfirm(response[kind], response.cursor);
     // The sent rows come back on the last page. Dequeued any earlier, they would vanish until then.
     if (response.hasMore) return confirmations;
 

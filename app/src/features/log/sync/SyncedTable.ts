@@ -1,7 +1,9 @@
 import type { RowKind, SyncedRow } from '@reading-habit/core/log/rows';
-import { createAtom, observable } from 'mobx';
+import { observable } from 'mobx';
 import type { RecordStorage } from '../../../services/device';
+import { ChunkedRows } from './ChunkedRows';
 import { RevisionedRecords, type Mutation } from './RevisionedRecords';
+import { RowIndex } from './RowIndex';
 
 /** A row that the server rejected, kept for the reader to correct or discard. */
 export interface RejectedRow<Row> {
@@ -9,50 +11,47 @@ export interface RejectedRow<Row> {
   code: string;
 }
 
-export function createShallowMap<Value>(): Map<string, Value> {
+function createShallowMap<Value>(): Map<string, Value> {
   return observable.map<string, Value>(undefined, { deep: false });
 }
 
-/**
- * One kind of synced row on the device. Of a pending and a confirmed row, the newer is visible.
- * Visible rows are indexed by parent, so an edit does not notify the observers of other parents.
- */
+/** One kind of synced row on the device. Of a pending and a confirmed row, the newer is visible. */
 export class SyncedTable<Row extends SyncedRow> {
   readonly pending: RevisionedRecords<Row>;
   readonly rejected: RevisionedRecords<RejectedRow<Row>>;
-  private readonly confirmed: RevisionedRecords<Row>;
-  private readonly visibleRows = new Map<string, Row>();
-  /** Iterating an observable map would make `listAll` subscribe to each of its values. */
-  private readonly visibleRowsAtom = createAtom('visibleRows');
-  private readonly rowsByParentId = createShallowMap<readonly Row[]>();
+  private readonly confirmed: ChunkedRows<Row>;
+  private readonly visibleRows: RowIndex<Row>;
 
   constructor(kind: RowKind, getParentId: (row: Row) => string) {
-    const onChange = (id: string): void => this.reindexRow(id, getParentId);
-    this.confirmed = new RevisionedRecords<Row>(`log.${kind}.confirmed`, new Map(), onChange);
+    const onChange = (id: string): void => this.reindexRow(id);
+    this.visibleRows = new RowIndex({ getParentId });
+    this.confirmed = new ChunkedRows(`log.${kind}.chunks`);
     this.pending = new RevisionedRecords<Row>(`log.${kind}.pending`, createShallowMap(), onChange);
     this.rejected = new RevisionedRecords(`log.${kind}.rejected`, createShallowMap());
   }
 
   /** Not observable. Like the lists below, it includes deleted rows. */
   peekRow(id: string): Row | undefined {
-    return this.visibleRows.get(id);
+    return this.visibleRows.peekRow(id);
   }
 
   listByParent(parentId: string): readonly Row[] {
-    return this.rowsByParentId.get(parentId) ?? [];
+    return this.visibleRows.listByParent(parentId);
   }
 
   listAll(): Row[] {
-    this.visibleRowsAtom.reportObserved();
-    return [...this.visibleRows.values()];
+    return this.visibleRows.listAll();
   }
 
-  prepareLoad(storage: RecordStorage): Promise<Mutation[]> {
-    return Promise.all([
+  async prepareLoad(storage: RecordStorage): Promise<Mutation[]> {
+    const [confirmedLoad, pendingLoad, rejectedLoad] = await Promise.all([
       this.confirmed.prepareLoad(storage),
       this.preparePendingLoad(storage),
       this.rejected.prepareLoad(storage),
     ]);
+    const indexConfirmedRows = (): void => this.visibleRows.setRows(this.confirmed.listRows());
+    // In this order, so that a pending row replaces its confirmed one.
+    return [confirmedLoad, { records: [], apply: indexConfirmedRows }, pendingLoad, rejectedLoad];
   }
 
   /**
@@ -75,8 +74,9 @@ export class SyncedTable<Row extends SyncedRow> {
     return [enqueue, this.rejected.prepareDelete(row.id)];
   }
 
-  prepareConfirm(row: Row, cursor: number): Mutation {
-    return this.confirmed.preparePut(row.id, cursor, row);
+  prepareConfirm(rows: Row[], cursor: number): Mutation[] {
+    const reindexRows = (): void => rows.forEach(({ id }) => this.reindexRow(id));
+    return [this.confirmed.preparePut(rows, cursor), { records: [], apply: reindexRows }];
   }
 
   /** Dequeues `sentRow`, unless it was edited again while the request was in flight. */
@@ -85,7 +85,7 @@ export class SyncedTable<Row extends SyncedRow> {
     if (this.pending.getValue(id)?.updatedAt !== updatedAt) return [];
     const dequeue = this.pending.prepareDelete(id);
     // Deleting a row that the server never stored leaves nothing to correct.
-    const isDiscarded = sentRow.deleted && !this.confirmed.getValue(id);
+    const isDiscarded = sentRow.deleted && !this.confirmed.getRow(id);
     if (!rejectionCode || isDiscarded) return [dequeue];
     return [
       dequeue,
@@ -95,25 +95,14 @@ export class SyncedTable<Row extends SyncedRow> {
 
   private selectNewerRow(id: string): Row | undefined {
     const pending = this.pending.getValue(id);
-    const confirmed = this.confirmed.getValue(id);
+    const confirmed = this.confirmed.getRow(id);
     if (!pending || !confirmed) return pending ?? confirmed;
     return pending.updatedAt > confirmed.updatedAt ? pending : confirmed;
   }
 
-  private reindexRow(id: string, getParentId: (row: Row) => string): void {
-    const previous = this.visibleRows.get(id);
-    if (previous) {
-      const siblings = this.listByParent(getParentId(previous)).filter((row) => row.id !== id);
-      this.rowsByParentId.set(getParentId(previous), siblings);
-    }
-    const current = this.selectNewerRow(id);
-    if (current) {
-      const siblings = this.listByParent(getParentId(current));
-      this.rowsByParentId.set(getParentId(current), [...siblings, current]);
-      this.visibleRows.set(id, current);
-    } else {
-      this.visibleRows.delete(id);
-    }
-    this.visibleRowsAtom.reportChanged();
+  private reindexRow(id: string): void {
+    const row = this.selectNewerRow(id);
+    if (row) this.visibleRows.setRows([row]);
+    else this.visibleRows.deleteRow(id);
   }
 }

@@ -1,0 +1,30 @@
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import { createAtom } from 'mobx';
+import type { RecordStorage } from '../../../services/device';
+import { ChunkedRows } from './ChunkedRows';
+import type { Mutation } from './RevisionedRecords';
+
+/** The device's copies of the books in the log. */
+export class BookTable {
+  private readonly books = new ChunkedRows<BookSummary>('log.books.chunks');
+  private readonly atom = createAtom('books');
+  private readonly notification: Mutation = { records: [], apply: () => this.atom.reportChanged() };
+
+  getBook(bookId: string): BookSummary | undefined {
+    this.atom.reportObserved();
+    return this.books.getRow(bookId);
+  }
+
+  async prepareLoad(storage: RecordStorage): Promise<Mutation[]> {
+    return [await this.books.prepareLoad(storage), this.notification];
+  }
+
+  /** Skips the unchanged books. Of two browser tabs' copies, the one with the later `now` is kept. */
+  preparePut(books: BookSummary[], now: number): Mutation[] {
+    const changedBooks = books.filter(
+      (book) => JSON.stringify(book) !== JSON.stringify(this.books.getRow(book.id)),
+    );
+    if (changedBooks.length === 0) return [];
+    return [this.books.preparePut(changedBooks, now), this.notification];
+  }
+}
