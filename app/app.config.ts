@@ -56,7 +56,7 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
         'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ],
     },
-    web: { output: 'single', favicon: `${assetsDirectory}/favicon.png`, themeColor: BRAND_COLOR },
+    web: { output: 'single', favicon: `${assetsDirectory}/favicon.png` },
     plugins: [
       ['expo-router', { sitemap: false }],
       [

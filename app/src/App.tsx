@@ -3,7 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentProps, ReactElement } from 'react';
 import { AppPortsContext, type AppPorts } from './ports';
-import { useAreFontsSettled } from './ui/fonts';
+import { useCanDrawText } from './ui/fonts';
 
 interface AppProps {
   /** A `require.context` over src/app. */
@@ -12,7 +12,7 @@ interface AppProps {
 }
 
 function App({ routes, ports }: AppProps): ReactElement | null {
-  if (!useAreFontsSettled()) return null;
+  if (!useCanDrawText()) return null;
   return (
     <AppPortsContext value={ports}>
       <ExpoRoot context={routes} />

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {
   test as baseTest,
   expect,
@@ -8,9 +7,9 @@ import {
 } from '@playwright/test';
 import { createStaticWebApp } from '@reading-habit/server/http/staticWebApp';
 import { startTestServer, type TestServer, type TestServerOptions } from '../support/testServer';
+import { WEB_BUILD_DIRECTORY } from '../support/webBuild';
 import { storeSession, type Session } from './storedSession';
 
-const WEB_BUILD_DIRECTORY = path.join(__dirname, '../../app/dist');
 const LOAD_FAILURE_PATTERN = /^(Failed to load resource|WebSocket connection to .* failed)/;
 
 export interface OpenAppOptions extends BrowserContextOptions {

@@ -1,18 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidatePaths = CHROMIUM_COMMANDS.flatMap((command) =>
-    directories.map((directory) => path.join(directory, command)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH || candidatePaths.find(existsSync);
-  if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
-  return executablePath;
-}
+import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../support/chromium';
 
 export default defineConfig({
   testMatch: '*.test.ts',
@@ -24,16 +11,11 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    locale: 'en-US',
-    timezoneId: 'UTC',
+    ...PHONE_CONTEXT_OPTIONS,
+    // `page.route` does not see the requests that a service worker answers.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
-    },
+    launchOptions: getLaunchOptions(),
   },
 });

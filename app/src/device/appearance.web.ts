@@ -1,6 +1,9 @@
 import type { ThemePreference } from '../ui/theme';
 
-/** Makes the browser's own controls, such as scroll bars, follow the app's theme. */
+/** Makes the page's background and the browser's own controls follow the app's theme. */
 export function setPlatformTheme(preference: ThemePreference): void {
-  document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;
+  const colorScheme = preference === 'system' ? 'light dark' : preference;
+  document.documentElement.style.colorScheme = colorScheme;
+  // public/restoreColorScheme.js reads it on the next start.
+  localStorage.setItem('colorScheme', colorScheme);
 }

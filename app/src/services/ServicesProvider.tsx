@@ -1,6 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { when } from 'mobx';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { trackConnectivity } from '../device/connectivity';
+import { requestPersistentStorage } from '../device/persistentStorage';
 import { createPlatformDevice } from '../device/platformDevice';
 import { openAppServices, type AppServices } from './appServices';
 import { ConnectivityStore } from './ConnectivityStore';
@@ -9,7 +11,9 @@ import { AppServicesContext } from './hooks';
 async function openPlatformServices(): Promise<AppServices> {
   const connectivity = new ConnectivityStore();
   trackConnectivity(connectivity);
-  return openAppServices(createPlatformDevice(), connectivity);
+  const services = await openAppServices(createPlatformDevice(), connectivity);
+  when(() => services.sessionStore.reader !== null, requestPersistentStorage);
+  return services;
 }
 
 /** Renders `children` once the stored session has been read from the device. */

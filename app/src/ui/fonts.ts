@@ -1,17 +1,8 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
-import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
 import { useFonts } from 'expo-font';
-import { fontFamily } from './tokens';
+import { FONT_FILES } from './fontFiles';
 
-/** Loads the bundled fonts. A failure also counts as settled: the system font takes over. */
-export function useAreFontsSettled(): boolean {
-  const [isLoaded, error] = useFonts({
-    [fontFamily.sans]: Inter_400Regular,
-    [fontFamily.sansStrong]: Inter_600SemiBold,
-    [fontFamily.serif]: Literata_400Regular,
-    [fontFamily.serifStrong]: Literata_600SemiBold,
-  });
+/** Loads the bundled fonts. After a failure, text is drawn in the system font. */
+export function useCanDrawText(): boolean {
+  const [isLoaded, error] = useFonts(FONT_FILES);
   return isLoaded || error !== null;
 }

@@ -1,3 +1,5 @@
+import { fontFamily } from './fontFamily';
+
 export const lightColors = {
   background: '#FAF6EF',
   card: '#FFFFFF',
@@ -68,12 +70,7 @@ export const layout = {
 } as const;
 
 /** Each weight is a family of its own, so styles set `fontFamily` and never `fontWeight`. */
-export const fontFamily = {
-  sans: 'Inter_400Regular',
-  sansStrong: 'Inter_600SemiBold',
-  serif: 'Literata_400Regular',
-  serifStrong: 'Literata_600SemiBold',
-} as const;
+export { fontFamily };
 
 export const typography = {
   display: { fontFamily: fontFamily.serifStrong, fontSize: 28, lineHeight: 36 },

@@ -1,14 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { hasContentHash } from '@reading-habit/core/webBuild';
 import { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 import { contentSecurityPolicy } from 'helmet';
 import type { WebApp } from './app';
 
-const CONTENT_HASH_PATTERN = /[0-9a-f]{32}/;
-
 function getCacheControl(filePath: string): string {
-  const isImmutable = CONTENT_HASH_PATTERN.test(path.basename(filePath));
+  const isImmutable = hasContentHash(path.basename(filePath));
   return isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache';
 }
 

@@ -1,0 +1,12 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
+import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
+
+/** The bundled fonts, by family name. */
+export const FONT_FILES = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Literata_400Regular,
+  Literata_600SemiBold,
+};
