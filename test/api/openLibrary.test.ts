@@ -97,6 +97,10 @@ describe('whole dumps', () => {
     expect(await searchBookIds(server, '2253002690')).toEqual(['OL1W']);
   });
 
+  test("another edition's title finds the work", async () => {
+    expect(await searchBookIds(server, 'rivieres calmes')).toEqual(['OL1W']);
+  });
+
   test('an edition with no work is a book of its own', async () => {
     expect(await searchBookIds(server, 'loose leaves')).toEqual(['OL4M']);
   });
@@ -144,6 +148,31 @@ describe('whole dumps', () => {
     await expect(
       loadOpenLibraryDumps(server.context, [filePath], {}, { onProblem: jest.fn() }),
     ).rejects.toThrow(`Cannot read ${filePath}`);
+  });
+});
+
+describe('numbered editions', () => {
+  const server = setUpServerWithBooks([]);
+  const getSeries = async (bookId: string) => (await server.guest.getBook({ bookId })).series;
+  const lines = [
+    ...AUTHORS,
+    formatLine('author', '/authors/OL2A', { name: 'Ines Brandt' }),
+    createWork(1, 'Ebb'),
+    createWork(2, 'Flood'),
+    createWork(3, 'The Salt Road', { authors: [{ key: '/authors/OL2A' }] }),
+    createEdition(1, 1, 'eng', { series: ['The Tides trilogy ; bk. 1'] }),
+    createEdition(2, 2, 'eng', { series: ['Harbour Classics -- 7'] }),
+    createEdition(3, 2, 'eng', { series: ['Tides, #2'] }),
+    createEdition(4, 3, 'eng', { series: ['Harbour Classics -- 8'] }),
+  ];
+  beforeAll(() => loadDumps(server, {}, [lines]));
+
+  test('by one author are a series', async () => {
+    expect(await getSeries('OL2W')).toEqual({ name: 'Tides', position: 2 });
+  });
+
+  test('by unrelated authors are no series', async () => {
+    expect(await getSeries('OL3W')).toBeNull();
   });
 });
 

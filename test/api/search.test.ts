@@ -27,7 +27,8 @@ const server = setUpServerWithBooks([
   createBook('snowman', 'The Snowman', 'Jo Nesbø'),
   createBook('solaris', 'Solaris', 'Stanisław Lem'),
   createBook('mercenary', '傭兵と小説家', '南海遊'),
-  createBook('vegetarian', '채식주의자', '한강'),
+  createBook('vegetarian', '채식주의자', '한강', 1, { otherTitles: ['The Vegetarian'] }),
+  createBook('decoys', 'Lockvögel', 'Ute Berg', 8990, { otherTitles: ['Decoys'] }),
   createBook('master', 'Мастер и Маргарита', 'Михаил Булгаков'),
   createBook('alley', 'زُقاق المدق', 'نجيب محفوظ'),
   createBook('godan', 'गोदान', 'प्रेमचंद'),
@@ -83,7 +84,12 @@ describe.each(
       tolkein: 'hobbit',
       'teh snowman': 'snowman',
       маргорита: 'master',
+      채식주이자: 'vegetarian',
+      채주식의자: 'vegetarian',
+      傭兵小説家: 'mercenary',
+      傭兵とと小説家: 'mercenary',
     },
+    "a translation's title": { 'the vegetarian': 'vegetarian', vegitarian: 'vegetarian' },
     'other punctuation': {
       'catch22 heller': 'catch',
       'heller catch 22': 'catch',
@@ -108,6 +114,10 @@ describe.each(
   });
 });
 
+test('a Korean query that shares only half of a title finds nothing', async () => {
+  expect(await searchBookIds(server, '채식요리책')).toEqual([]);
+});
+
 test('a typo that spells a word of another book is corrected', async () => {
   await loadCatalogue(server, [createBook('polaris', 'Polaris', 'Jack McDevitt')]);
 
@@ -122,6 +132,7 @@ test.each([
   ['don’t be evil', 'evil'],
   ['it stephen king', 'it'],
   ['king it', 'it'],
+  ['decoys', 'decoys'],
 ])('%s lists the exact title before better-known books', async (query, bookId) => {
   const bookIds = await searchBookIds(server, query);
 

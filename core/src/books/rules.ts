@@ -11,6 +11,7 @@ export const MAX_NAME_LENGTH = 200;
 export const MAX_AUTHORS = 100;
 export const MAX_SUBJECTS = 20;
 export const MAX_DESCRIPTION_LENGTH = 20_000;
+export const MAX_OTHER_TITLES = 10;
 export const MAX_OTHER_ISBNS = 10_000;
 export const MAX_URL_LENGTH = 2000;
 export const MAX_PAGE_COUNT = 100_000;

@@ -33,6 +33,8 @@ export interface BookTables {
     correctedFields: Generated<string>;
     /** A cover on another host. Never sent to devices, which would then contact that host. */
     remoteCoverUrl: string | null;
+    /** JSON array of the titles of translations and other editions, which search also matches. */
+    otherTitles: Generated<string>;
     /** JSON array of ISBN-13s. */
     otherIsbns: Generated<string>;
   };

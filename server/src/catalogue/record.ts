@@ -7,6 +7,7 @@ import * as v from 'valibot';
 /** A validated book, as a source describes it. */
 export interface CatalogueRecord extends Book {
   remoteCoverUrl: string | null;
+  otherTitles: string[];
   otherIsbns: string[];
   popularity: number;
 }
@@ -28,11 +29,13 @@ function createRangeSchema(min: number, max: number): v.GenericSchema<number> {
   return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
+const titleSchema = v.pipe(createStringSchema(limits.MAX_TITLE_LENGTH), v.nonEmpty());
 const nameSchema = v.pipe(createStringSchema(limits.MAX_NAME_LENGTH), v.nonEmpty());
 
 const recordSchema = v.object({
   id: idSchema,
-  title: v.pipe(createStringSchema(limits.MAX_TITLE_LENGTH), v.nonEmpty()),
+  title: titleSchema,
+  otherTitles: v.nullish(v.pipe(v.array(titleSchema), v.maxLength(limits.MAX_OTHER_TITLES)), []),
   authors: v.pipe(v.array(nameSchema), v.nonEmpty(), v.maxLength(limits.MAX_AUTHORS)),
   publishedYear: v.nullish(
     v.pipe(createRangeSchema(limits.MIN_PUBLISHED_YEAR, limits.MAX_PUBLISHED_YEAR), v.integer()),
@@ -74,6 +77,7 @@ export function parseRecord(input: unknown): ParsedRecord {
   const record: CatalogueRecord = {
     id: fields.id,
     title: fields.title,
+    otherTitles: fields.otherTitles,
     authors: fields.authors,
     publishedYear: fields.publishedYear ?? null,
     pageCount: fields.pageCount || null,

@@ -50,6 +50,7 @@ export function toCatalogueBook(row: BookRow): CatalogueBook {
     ...toBook(row),
     coverUrl: row.coverUrl,
     remoteCoverUrl: row.remoteCoverUrl,
+    otherTitles: JSON.parse(row.otherTitles) as string[],
     otherIsbns: JSON.parse(row.otherIsbns) as string[],
     popularity: row.popularity,
     isMerged: row.isMerged === 1,
@@ -79,6 +80,7 @@ function toBookRow(book: CatalogueBook, searchRank: number, sourceKey: string | 
     isMerged: Number(book.isMerged),
     correctedFields: JSON.stringify(book.correctedFields),
     remoteCoverUrl: book.remoteCoverUrl,
+    otherTitles: JSON.stringify(book.otherTitles),
     otherIsbns: JSON.stringify(book.otherIsbns),
   };
 }

@@ -1,6 +1,7 @@
 import { parseIsbn } from '@reading-habit/core/books/isbn';
 import * as limits from '@reading-habit/core/books/rules';
 import * as v from 'valibot';
+import { parseSeriesStatement, type SeriesVolume } from './series';
 
 // Fields in the dumps vary in shape. One that is malformed is dropped, and its document is kept.
 
@@ -68,6 +69,8 @@ export interface Edition extends Work {
   pageCount: number | null;
   /** MARC codes, such as "eng". */
   languages: string[];
+  /** Can also be a publisher's numbered imprint. */
+  series: SeriesVolume | null;
 }
 
 const documentSchema = v.custom<Record<string, unknown>>(
@@ -95,6 +98,7 @@ export function parseEdition(document: unknown): Edition {
     isbns: [...new Set([...toList(fields.isbn_13, toIsbn), ...toList(fields.isbn_10, toIsbn)])],
     pageCount: toPositiveInteger(fields.number_of_pages, limits.MAX_PAGE_COUNT),
     languages: toList(fields.languages, (reference) => toKey(reference).split('/')[2] ?? null),
+    series: toList(fields.series, (item) => parseSeriesStatement(toName(item) ?? ''))[0] ?? null,
     ...parseWork(fields),
   };
 }

@@ -1,4 +1,4 @@
-import { MAX_OTHER_ISBNS } from '@reading-habit/core/books/rules';
+import { MAX_OTHER_ISBNS, MAX_OTHER_TITLES } from '@reading-habit/core/books/rules';
 import { toTextKey } from '@reading-habit/core/books/text';
 import type { CatalogueRecordInput } from '../catalogue/record';
 import type { Edition, Work } from './documents';
@@ -9,6 +9,7 @@ export interface JoinOptions {
   /** Editions in these languages supply the title, ISBN and cover. */
   preferredLanguages: string[];
   listAuthorNames(authorIds: string[]): string[];
+  isSeries(name: string): boolean;
 }
 
 function findField<Name extends keyof Work>(documents: Work[], name: Name): Work[Name] | undefined {
@@ -17,6 +18,13 @@ function findField<Name extends keyof Work>(documents: Work[], name: Name): Work
 
 function getMedian(values: number[]): number | undefined {
   return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
+}
+
+function listOtherTitles(mainTitle: string, documents: Work[]): string[] {
+  const titles = documents.flatMap(({ title }) => title ?? []).map(removeTerminalStop);
+  const titlesByKey = new Map(titles.map((title) => [toTextKey(title), title]));
+  titlesByKey.delete(toTextKey(mainTitle));
+  return [...titlesByKey.values()].slice(0, MAX_OTHER_TITLES);
 }
 
 /** True if the work's title is borne only by editions in other languages than the preferred ones. */
@@ -37,7 +45,7 @@ function hasForeignTitle(
 /** Returns one book for a work and its editions, or null if none names a title or a known author. */
 export function joinWork(
   stagedWork: StagedWork,
-  { preferredLanguages, listAuthorNames }: JoinOptions,
+  { preferredLanguages, listAuthorNames, isSeries }: JoinOptions,
 ): CatalogueRecordInput | null {
   const { id, work, readerCount } = stagedWork;
   const isPreferred = (edition: Edition): boolean =>
@@ -59,6 +67,7 @@ export function joinWork(
   return {
     id,
     title: removeTerminalStop(title),
+    otherTitles: listOtherTitles(title, documents),
     authors: listAuthorNames(authoredDocument.authorIds).map(cleanAuthorName),
     publishedYear: years.length > 0 ? Math.min(...years) : null,
     pageCount: getMedian(editions.flatMap((edition) => edition.pageCount ?? [])),
@@ -66,6 +75,7 @@ export function joinWork(
     otherIsbns: otherIsbns.slice(0, MAX_OTHER_ISBNS),
     description: cleanDescription(findField(documents, 'description') ?? ''),
     subjects: cleanSubjects(documents.flatMap((document) => document.subjects)),
+    series: editions.find(({ series }) => series && isSeries(series.name))?.series,
     // Fetched only when Open Library is the configured cover service.
     coverUrl: coverId ? `https://covers.openlibrary.org/b/id/${coverId}-L.jpg?default=false` : null,
     popularity: readerCount,

@@ -98,6 +98,7 @@ export async function loadOpenLibraryDumps(
   const joinOptions: JoinOptions = {
     preferredLanguages: languages.length > 0 ? languages : DEFAULT_PREFERRED_LANGUAGES,
     listAuthorNames: (authorIds) => staging.listAuthorNames(authorIds),
+    isSeries: (name) => staging.isSeries(name),
   };
   let incompleteCount = 0;
   function* joinRecords(): Generator<CatalogueRecord> {

@@ -2,10 +2,12 @@ import type { Db } from '../db/database';
 import { getSearchIndex } from './engines';
 import type { Term } from './searchIndex';
 import { findCorrections } from './typos';
-import { isUnspacedScript } from './words';
+import { isUnspacedScript, listQueryWords } from './words';
 
 /** Each corrected word costs several hundred dictionary lookups. */
 const MAX_CORRECTED_WORDS = 6;
+/** One edit would turn a shorter query into too many unrelated titles. */
+const MIN_HALVED_QUERY_LENGTH = 3;
 
 /** Words that readers add or misremember, as in "the dune by frank herbert". */
 const STOP_WORDS = new Set(['a', 'an', 'and', 'by', 'for', 'in', 'of', 'on', 'the', 'to']);
@@ -76,4 +78,19 @@ export async function findCorrectedRanks(
   const contentTerms = terms.filter((term) => !STOP_WORDS.has(term.text));
   if (contentTerms.length === 0 || contentTerms.length === terms.length) return [];
   return findRanks(contentTerms, corrections);
+}
+
+/**
+ * Finds the books that hold either half of `query`, for scripts with too many characters to try
+ * every edit. The halves omit the middle character, so one typo leaves at least one of them intact.
+ */
+export async function findHalfQueryRanks(db: Db, query: string, limit: number): Promise<number[]> {
+  const characters = [...query];
+  if (characters.length < MIN_HALVED_QUERY_LENGTH) return [];
+  const middleIndex = Math.floor(characters.length / 2);
+  const halves = [characters.slice(0, middleIndex), characters.slice(middleIndex + 1)];
+  const rankLists = await Promise.all(
+    halves.map((half) => findLiteralRanks(db, listQueryWords(half.join('')), limit)),
+  );
+  return rankLists.flat();
 }

@@ -1,5 +1,5 @@
-import type { BookSummary } from '@reading-habit/core/books/contract';
 import { toIndexKey } from '../books/keys';
+import type { CatalogueRecord } from '../catalogue/record';
 import { listIndexWords } from './words';
 
 const POPULARITY_LEVELS = 2 ** 16;
@@ -31,8 +31,8 @@ export function toSubjectFacet(subject: string): string {
   return `_facet_subject_${toIndexKey(subject)}`;
 }
 
-export function toSearchDocument(book: BookSummary, rank: number): SearchDocument {
-  const texts = [book.title, ...book.authors, book.series?.name ?? ''];
+export function toSearchDocument(book: CatalogueRecord, rank: number): SearchDocument {
+  const texts = [book.title, ...book.otherTitles, ...book.authors, book.series?.name ?? ''];
   return {
     rank,
     words: [...new Set(texts.flatMap(listIndexWords))],

@@ -1,4 +1,4 @@
-import type { Book, BookSummary } from '@reading-habit/core/books/contract';
+import type { Book } from '@reading-habit/core/books/contract';
 import { foldText, toTextKey } from '@reading-habit/core/books/text';
 import { isWithinOneEdit } from './typos';
 import { listIndexWords } from './words';
@@ -42,14 +42,14 @@ function isUnfinishedTitle(queryWords: string[], title: string): boolean {
   );
 }
 
-/** Compares a query with a book's title, ignoring an author's name before or after it. */
-export function matchTitle(queryWords: string[], book: BookSummary): TitleMatch {
-  const titleKey = toTextKey(book.title);
-  const keys = listPossibleTitleKeys(queryWords, book.authors);
+/** Compares a query with each of a book's titles, ignoring an author's name before or after it. */
+export function matchTitles(queryWords: string[], titles: string[], authors: string[]): TitleMatch {
+  const titleKeys = titles.map(toTextKey);
+  const keys = listPossibleTitleKeys(queryWords, authors);
   return {
-    isExact: keys.includes(titleKey),
-    isMistyped: keys.some((key) => isWithinOneEdit(key, titleKey)),
-    isUnfinished: isUnfinishedTitle(queryWords, book.title),
+    isExact: keys.some((key) => titleKeys.includes(key)),
+    isMistyped: keys.some((key) => titleKeys.some((titleKey) => isWithinOneEdit(key, titleKey))),
+    isUnfinished: titles.some((title) => isUnfinishedTitle(queryWords, title)),
   };
 }
 

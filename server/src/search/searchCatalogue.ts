@@ -6,12 +6,15 @@ import { matchBooksByIsbn } from '../books/matching';
 import { BOOK_SUMMARY_COLUMNS, toBook } from '../books/queries';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
-import { findAbbreviatedRanks, findCorrectedRanks, findLiteralRanks } from './candidates';
-import { matchTitle, rankFuzzyHits, rankLiteralHits, RERANKED_COUNT, type Hit } from './ranking';
-import { listQueryWords } from './words';
+import {
+  findAbbreviatedRanks,
+  findCorrectedRanks,
+  findHalfQueryRanks,
+  findLiteralRanks,
+} from './candidates';
+import { matchTitles, rankFuzzyHits, rankLiteralHits, RERANKED_COUNT, type Hit } from './ranking';
+import { isUnspacedScript, listQueryWords } from './words';
 
-/** Further words of a query are ignored. */
-const MAX_QUERY_WORDS = 16;
 const MIN_CONCLUSIVE_MATCH_COUNT = 5;
 const MIN_CONCLUSIVE_WORD_COUNT = 3;
 
@@ -47,14 +50,17 @@ async function loadHits(db: Db, query: string, ranks: number[]): Promise<Hit[]> 
   if (ranks.length === 0) return [];
   const rows = await db
     .selectFrom('books')
-    .select([...BOOK_SUMMARY_COLUMNS, 'description', 'searchRank'])
+    .select([...BOOK_SUMMARY_COLUMNS, 'description', 'otherTitles', 'searchRank'])
     .where('searchRank', 'in', ranks)
     .execute();
-  const booksByRank = new Map(rows.map((row) => [row.searchRank, toBook(row)]));
+  const rowsByRank = new Map(rows.map((row) => [row.searchRank, row]));
   const queryWords = foldText(query).split(' ');
   return [...new Set(ranks)].flatMap((rank) => {
-    const book = booksByRank.get(rank);
-    return book ? { book, rank, ...matchTitle(queryWords, book) } : [];
+    const row = rowsByRank.get(rank);
+    if (!row) return [];
+    const book = toBook(row);
+    const titles = [book.title, ...(JSON.parse(row.otherTitles) as string[])];
+    return { book, rank, ...matchTitles(queryWords, titles, book.authors) };
   });
 }
 
@@ -79,6 +85,10 @@ async function findFuzzyHits(
   const ranks = await findAbbreviatedRanks(db, words, limit);
   if (!isConclusive(ranks.length, words))
     ranks.push(...(await findCorrectedRanks(db, words, limit)));
+  if (ranks.length === 0 && isUnspacedScript(query)) {
+    const hits = await loadHits(db, query, await findHalfQueryRanks(db, query, limit));
+    return hits.filter((hit) => hit.isMistyped);
+  }
   return rankFuzzyHits(await loadHits(db, query, ranks));
 }
 
@@ -87,7 +97,7 @@ export async function searchCatalogue(db: Db, query: string, limit: number): Pro
   const isbn = parseIsbn(query);
   if (isbn) return searchByIsbn(db, isbn);
 
-  const words = listQueryWords(query).slice(0, MAX_QUERY_WORDS);
+  const words = listQueryWords(query);
   const candidateLimit = Math.max(limit, RERANKED_COUNT);
   const hits = await findLiteralHits(db, query, words, candidateLimit);
 

@@ -1,6 +1,8 @@
 import { foldLetters, foldText } from '@reading-habit/core/books/text';
 
 const MAX_WORD_LENGTH = 40;
+/** Further words of a query are ignored. */
+const MAX_QUERY_WORDS = 16;
 
 // Scripts that do not separate words with spaces, and Korean, which attaches particles to them.
 const UNSPACED_RUN_PATTERN =
@@ -58,5 +60,5 @@ export function listQueryWords(query: string): string[] {
     return bigrams.length > 1 ? bigrams.slice(0, -1) : bigrams;
   };
   const words = foldText(query).match(WORD_PATTERN) ?? [];
-  return words.flatMap((word) => splitByScript(word, splitRun));
+  return words.flatMap((word) => splitByScript(word, splitRun)).slice(0, MAX_QUERY_WORDS);
 }

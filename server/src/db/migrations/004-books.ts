@@ -27,6 +27,7 @@ async function createBookTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('correctedFields', 'text', emptyArrayByDefault)
     .addColumn('remoteCoverUrl', 'text')
     .addColumn('description', 'text')
+    .addColumn('otherTitles', 'text', emptyArrayByDefault)
     .addColumn('otherIsbns', 'text', emptyArrayByDefault)
     .execute();
   await db.schema
