@@ -1,9 +1,8 @@
+import { BOOK_FIELD_DEFAULTS } from '@reading-habit/core/books/fields';
 import { SYNC_LIMITS } from '@reading-habit/core/log/contract';
 import type { PrivateBookChange } from '@reading-habit/core/log/rows';
 import { MAX_PRIVATE_BOOKS_PER_READER } from '@reading-habit/core/privateBooks/rules';
 import { LogWriter } from '@reading-habit/server/log/LogWriter';
-import { listPrivateBooks } from '@reading-habit/server/privateBooks/queries';
-import { createPrivateBooks } from '@reading-habit/server/privateBooks/writes';
 import {
   createEntryChange,
   createPrivateBookChange,
@@ -32,10 +31,14 @@ const pushBooks = (reader: TestReader, ...privateBooks: unknown[]) =>
   reader.api.syncLog({ cursor: 0, privateBooks });
 
 function createBooksOnServer(count: number) {
-  const books = Array.from({ length: count }, (_, index) => ({ title: `Volume ${index}` }));
+  const books = Array.from({ length: count }, (_, index) => ({
+    ...BOOK_FIELD_DEFAULTS,
+    deleted: false,
+    ...createPrivateBookChange(owner.id, { title: `Volume ${index}` }),
+  }));
   return server.context.transaction(async (tx) => {
     const writer = await LogWriter.open(tx, owner.id, count);
-    await createPrivateBooks(writer, books);
+    await writer.addPrivateBooks(books);
     await writer.close();
   });
 }
@@ -138,5 +141,5 @@ test('a batch past the limit creates nothing', async () => {
   await expect(createBooksOnServer(MAX_PRIVATE_BOOKS_PER_READER + 1)).rejects.toMatchObject({
     code: 'limit_exceeded',
   });
-  expect(await listPrivateBooks(server.context.db, owner.id)).toEqual([]);
+  expect((await owner.api.syncLog({ cursor: 0 })).privateBooks).toEqual([]);
 });

@@ -9,7 +9,8 @@ export const MAX_AUDIO_HOURS = 999;
 export const MAX_AUDIO_MINUTES = MAX_AUDIO_HOURS * 60 + 59;
 export const MAX_NOTE_LENGTH = 20_000;
 const MAX_NOTE_BYTES = 100_000;
-export const MAX_GOAL_BOOK_COUNT = 9999;
+export const MAX_NOTES_PER_BOOK = 1000;
+const MAX_GOAL_BOOK_COUNT = 9999;
 
 export const BOOK_FORMATS = ['paper', 'ebook', 'audiobook'] as const;
 export type BookFormat = (typeof BOOK_FORMATS)[number];
@@ -24,7 +25,7 @@ export const ratingSchema = v.pipe(
   v.multipleOf(RATING_STEP),
 );
 
-export const tagSchema = createTextSchema(1, MAX_TAG_LENGTH);
+const tagSchema = createTextSchema(1, MAX_TAG_LENGTH);
 
 export const tagsSchema = v.pipe(
   v.array(tagSchema),

@@ -3,7 +3,7 @@ import { createPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import type { Db } from '../db/database';
 import { createId } from '../db/ids';
 import { iterateInBatches } from '../iterateInBatches';
-import { findPrivateBooks } from '../log/bookLogs';
+import { findPrivateBooks } from '../privateBooks/queries';
 import { matchCatalogue } from './matchCatalogue';
 import { messages } from './messages';
 import type { ImportRecord } from './parsing/record';

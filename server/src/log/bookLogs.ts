@@ -1,7 +1,7 @@
 import type { LogEntry, Note, PrivateBook } from '@reading-habit/core/log/rows';
 import { queryInChunks } from '../db/chunks';
 import type { Db } from '../db/database';
-import { PRIVATE_BOOK_COLUMNS, toPrivateBook } from '../privateBooks/queries';
+import { findPrivateBooks } from '../privateBooks/queries';
 import { NOTE_COLUMNS, toNote } from '../records/queries';
 import { ENTRY_COLUMNS, toEntry } from './queries';
 
@@ -10,19 +10,6 @@ export interface BookLog {
   privateBook: PrivateBook | undefined;
   entries: LogEntry[];
   notes: Note[];
-}
-
-/** Finds deleted books too. */
-export async function findPrivateBooks(db: Db, bookIds: string[]): Promise<PrivateBook[]> {
-  const rows = await queryInChunks(bookIds, (chunk) =>
-    db
-      .selectFrom('privateBooks')
-      .innerJoin('books', 'books.id', 'privateBooks.bookId')
-      .select(PRIVATE_BOOK_COLUMNS)
-      .where('privateBooks.bookId', 'in', chunk)
-      .execute(),
-  );
-  return rows.map(toPrivateBook);
 }
 
 /** Loads a batch of the reader's books, and returns a function that gives each one's rows. */

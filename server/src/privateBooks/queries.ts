@@ -45,27 +45,16 @@ function toBookRow(ownerId: string, book: PrivateBook): Insertable<BookTables['b
   };
 }
 
-/** Finds a deleted book too. */
-export async function findPrivateBook(db: Db, bookId: string): Promise<PrivateBook | undefined> {
-  const row = await db
-    .selectFrom('privateBooks')
-    .innerJoin('books', 'books.id', 'privateBooks.bookId')
-    .select(PRIVATE_BOOK_COLUMNS)
-    .where('privateBooks.bookId', '=', bookId)
-    .executeTakeFirst();
-  return row && toPrivateBook(row);
-}
-
-/** Omits deleted books. */
-export async function listPrivateBooks(db: Db, userId: string): Promise<PrivateBook[]> {
-  const rows = await db
-    .selectFrom('privateBooks')
-    .innerJoin('books', 'books.id', 'privateBooks.bookId')
-    .select(PRIVATE_BOOK_COLUMNS)
-    .where('privateBooks.userId', '=', userId)
-    .where('privateBooks.deleted', '=', 0)
-    .orderBy('privateBooks.version')
-    .execute();
+/** Finds deleted books too. */
+export async function findPrivateBooks(db: Db, bookIds: string[]): Promise<PrivateBook[]> {
+  const rows = await queryInChunks(bookIds, (chunk) =>
+    db
+      .selectFrom('privateBooks')
+      .innerJoin('books', 'books.id', 'privateBooks.bookId')
+      .select(PRIVATE_BOOK_COLUMNS)
+      .where('privateBooks.bookId', 'in', chunk)
+      .execute(),
+  );
   return rows.map(toPrivateBook);
 }
 

@@ -27,6 +27,15 @@ export const selectNote = prepareQuery((db, key: RowKey) =>
     .where('id', '=', key.id),
 );
 
+export const countBookNotes = prepareQuery((db, params: { userId: string; bookId: string }) =>
+  db
+    .selectFrom('logNotes')
+    .select((eb) => eb.fn.countAll<number>().as('noteCount'))
+    .where('userId', '=', params.userId)
+    .where('bookId', '=', params.bookId)
+    .where('deleted', '=', 0),
+);
+
 export const selectGoal = prepareQuery((db, key: RowKey) =>
   db
     .selectFrom('readingGoals')

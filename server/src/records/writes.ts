@@ -6,9 +6,18 @@ import {
   type Goal,
   type Note,
 } from '@reading-habit/core/log/rows';
+import { MAX_NOTES_PER_BOOK } from '@reading-habit/core/records/fields';
 import { parseInput } from '../http/input';
+import type { LogWriter } from '../log/LogWriter';
 import type { Push } from '../log/push';
-import { selectGoal, selectNote, toGoal, toNote } from './queries';
+import { countBookNotes, selectGoal, selectNote, toGoal, toNote } from './queries';
+
+async function assertBelowNoteLimit({ tx, owner }: LogWriter, bookId: string): Promise<void> {
+  const [row] = await countBookNotes(tx.db, { userId: owner.id, bookId });
+  if (row && row.noteCount >= MAX_NOTES_PER_BOOK) {
+    throw new ApiError('limit_exceeded', `A book can have at most ${MAX_NOTES_PER_BOOK} notes`);
+  }
+}
 
 export async function applyNote({ writer, applied }: Push, row: unknown): Promise<void> {
   const change = parseInput(noteChangeSchema, row);
@@ -25,6 +34,9 @@ export async function applyNote({ writer, applied }: Push, row: unknown): Promis
   }
   const bookEntries = await writer.listBookEntries(current.bookId);
   if (bookEntries.length === 0) throw createNotFoundError('logged book', current.bookId);
+
+  const isAdded = !current.deleted && (!previous || previous.deleted);
+  if (isAdded) await assertBelowNoteLimit(writer, current.bookId);
 
   await writer.writeNote(current);
   applied.notes.push({ previous, current });

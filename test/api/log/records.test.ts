@@ -1,5 +1,5 @@
 import { SYNC_LIMITS } from '@reading-habit/core/log/contract';
-import { MAX_NOTE_LENGTH, MAX_TAGS } from '@reading-habit/core/records/fields';
+import { MAX_NOTE_LENGTH, MAX_NOTES_PER_BOOK, MAX_TAGS } from '@reading-habit/core/records/fields';
 import { createEntryChange, createNoteChange } from '../../support/logRows';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
@@ -55,6 +55,31 @@ test('deleting an entry empties its tags', async () => {
   });
 
   expect(entries[0].tags).toEqual([]);
+});
+
+describe('a book with the maximum number of notes', () => {
+  const notes = Array.from({ length: MAX_NOTES_PER_BOOK }, () => createNoteChange());
+  let syncRows: Awaited<ReturnType<typeof createSyncer>>;
+  beforeAll(async () => {
+    syncRows = await createSyncer();
+    for (let start = 0; start < notes.length; start += 100) {
+      await syncRows({ notes: notes.slice(start, start + 100) });
+    }
+  });
+
+  test('rejects a new note', async () => {
+    const { rejected } = await syncRows({ notes: [createNoteChange()] });
+
+    expect(rejected).toMatchObject([{ code: 'limit_exceeded' }]);
+  });
+
+  test('accepts an edit of its last note', async () => {
+    const { rejected } = await syncRows({
+      notes: [{ ...notes.at(-1), text: 'New', updatedAt: 2 }],
+    });
+
+    expect(rejected).toEqual([]);
+  });
 });
 
 test('a review of the maximum length is stored whole', async () => {
