@@ -15,6 +15,13 @@ export const IMPORT_BOOKS = [
     authors: ['Ines Brandt'],
     series: { name: 'Tides', position: 1 },
   },
+  {
+    id: 'silt',
+    title: 'Silt',
+    authors: ['Ada Venn'],
+    publishedYear: 2011,
+    subjects: ['non-fiction'],
+  },
   { id: 'moth-1', title: 'Moth', authors: ['Jun Abe'], series: { name: 'Moth', position: 1 } },
 ];
 

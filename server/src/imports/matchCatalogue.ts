@@ -6,8 +6,9 @@ import { findVisibleBooks } from '../books/queries';
 import type { Db } from '../db/database';
 import { uninvertName } from './parsing/book';
 import type { ImportRecord } from './parsing/record';
+import { isSubtitledEdition, removeDescriptiveSubtitle } from './subtitles';
 
-// Only what cannot name another work is dropped. Any other subtitle can: "Mistborn: Secret History".
+// These two suffixes cannot name another work, so a match needs no further evidence.
 const IMPRINT_SUFFIX_PATTERN = / \([^()]*\b(classics?|library|paperbook|kindle edition)\)$/i;
 const GENRE_SUBTITLE_PATTERN = /: a (novel|memoir|thriller)$/i;
 const COAUTHOR_PATTERN = /(,|;| &| and) .*$/i;
@@ -36,27 +37,55 @@ function isSeriesRenamed({ title, series }: BookFields, match: BookSummary): boo
   return seriesKey !== toSeriesKey(match.series.name) && !seriesKey.includes(toSeriesKey(title));
 }
 
+function omitSeries(book: BookFields): BookFields | null {
+  return book.series && { ...book, series: null };
+}
+
+function omitSubtitle(book: BookFields): BookFields | null {
+  const title = removeDescriptiveSubtitle(book.title.replace(IMPRINT_SUFFIX_PATTERN, ''));
+  return title ? { ...book, title } : null;
+}
+
+/** A second lookup for an unmatched book, with less of it, and the check that its result must pass. */
+interface Fallback {
+  simplifyBook(book: BookFields): BookFields | null;
+  isSameWork(book: BookFields, match: BookSummary): boolean;
+}
+
+const FALLBACKS: Fallback[] = [
+  { simplifyBook: omitSeries, isSameWork: isSeriesRenamed },
+  { simplifyBook: omitSubtitle, isSameWork: isSubtitledEdition },
+];
+
 /** Returns each record's catalogue book, or null: by this app's own id, by ISBN, or by title. */
 export async function matchCatalogue(
   db: Db,
   records: ImportRecord[],
 ): Promise<(BookSummary | null)[]> {
   const books = records.map(({ book }) => book);
-  const sourceBookIds = records.map(({ sourceBookId }) => sourceBookId).filter(Boolean);
-  const booksById = await findVisibleBooks(db, sourceBookIds, null);
   const matches = await matchReferences(db, books);
 
-  const unmatchedVolumes = books.filter((book, index) => book.series && !matches[index]);
-  const titleMatches = await matchReferences(
-    db,
-    unmatchedVolumes.map((book) => ({ ...book, series: null, isbn13: null })),
-  );
+  for (const { simplifyBook, isSameWork } of FALLBACKS) {
+    const retries = books.flatMap((book, index) => {
+      const simplifiedBook = matches[index] ? null : simplifyBook(book);
+      return simplifiedBook ? { book, index, simplifiedBook } : [];
+    });
+    const candidates = await matchReferences(
+      db,
+      retries.map((retry) => retry.simplifiedBook),
+    );
+    for (const [retryIndex, { book, index }] of retries.entries()) {
+      const candidate = candidates[retryIndex];
+      if (candidate && isSameWork(book, candidate)) matches[index] = candidate;
+    }
+  }
 
+  const sourceBookIds = records.map(({ sourceBookId }) => sourceBookId).filter(Boolean);
+  const booksById = await findVisibleBooks(db, sourceBookIds, null);
   return records.map(({ sourceBookId, book }, index) => {
     // Another app's id can equal a catalogue id by chance, so the title must agree.
     const sameId = booksById.get(sourceBookId);
     if (sameId && toTextKey(sameId.title) === toTextKey(book.title)) return sameId;
-    const sameTitle = titleMatches[unmatchedVolumes.indexOf(book)];
-    return matches[index] ?? (sameTitle && isSeriesRenamed(book, sameTitle) ? sameTitle : null);
+    return matches[index] ?? null;
   });
 }

@@ -4,6 +4,7 @@ import { createCsv, IMPORT_BOOKS, importFile, pullLog } from '../../support/impo
 import type { ReaderOptions } from '../../support/testServer';
 
 const RIVERS = { Title: 'Quiet Rivers', Author: 'Mara Holt' };
+const SILT = { Title: 'Silt: A Brief History of Mud', Author: 'Ada Venn' };
 
 const server = setUpServerWithBooks(IMPORT_BOOKS);
 
@@ -22,6 +23,8 @@ describe('matching', () => {
     [{ Title: 'QUIET RIVERS: A Novel (Harbour Classics)', Author: 'Holt, Mara' }, 'rivers'],
     [{ Title: 'The Salt Road (Tides, #1)', Author: 'Ines Brandt' }, 'salt'],
     [{ Title: 'The Salt Road (Sea Stories, #3)', Author: 'Ines Brandt' }, 'salt'],
+    [SILT, 'silt'],
+    [{ ...SILT, 'Original Publication Year': 2012 }, 'silt'],
   ])('%j is the catalogue book %s', async (row, bookId) => {
     expect((await importRows([row])).entries).toMatchObject([{ bookId }]);
   });
@@ -33,6 +36,11 @@ describe('matching', () => {
     { Title: 'Moth (Moth, #2)', Author: 'Jun Abe' },
     { Title: 'Moth (Moth Omnibus, #1)', Author: 'Jun Abe' },
     { Title: 'Loud Seas', Author: 'Mara Holt', 'Book Id': 'rivers' },
+    { ...RIVERS, Title: 'Quiet Rivers: The Long Way Home' },
+    { ...SILT, 'Original Publication Year': 2016 },
+    { ...SILT, Title: 'Silt: A Graphic History' },
+    { ...SILT, Title: 'Silt: The Later Years, Volume 2' },
+    { ...SILT, Title: 'Silt: The Later Years (Silt, #2)' },
   ])('%j is a private book', async (row) => {
     const { entries, privateBooks } = await importRows([row]);
 
@@ -106,6 +114,18 @@ describe('what arrives', () => {
     ]);
 
     expect(entries).toMatchObject([{ status: 'finished', startedAt: null, finishedAt: null }]);
+  });
+
+  test.each([
+    ['Yes', 'finished'],
+    ['TRUE', 'finished'],
+    ['no', 'want'],
+    ['0', 'want'],
+  ])('"%s" in a Read column gives status %s and no problem', async (cell, status) => {
+    const { entries, report } = await importRows([{ ...RIVERS, 'Read?': cell }]);
+
+    expect(entries).toMatchObject([{ status, finishedAt: null }]);
+    expect(report.problems).toEqual([]);
   });
 
   test('a date range keeps its two dates for a reader in UTC-8', async () => {

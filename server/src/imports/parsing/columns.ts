@@ -29,6 +29,7 @@ const COLUMN_NAMES = {
     'Read Date',
     'End Date',
     'Finished',
+    'Read',
   ],
   dateRanges: ['Dates Read'],
   otherReads: ['Other Reads'],

@@ -10,6 +10,10 @@ import { splitList } from './text';
 
 export type DatedRead = Pick<LogEntry, 'status' | 'startedAt' | 'finishedAt'>;
 
+// A sheet's "Read" or "Finished" column can hold a check mark in place of a date.
+const CHECKED_PATTERN = /^(yes|y|true|1|x|read|[✓✔✅]\uFE0F?)$/i;
+const UNCHECKED_PATTERN = /^(no|n|false|0|-|unread)$/i;
+
 const UNDATED: DateRange = { start: '', end: '' };
 
 function createRead(reader: RowReader, status: EntryStatus, range: DateRange): DatedRead {
@@ -24,7 +28,9 @@ function createRead(reader: RowReader, status: EntryStatus, range: DateRange): D
 
 /** Returns the row's date ranges, latest first. */
 function listDateRanges(reader: RowReader): DateRange[] {
-  const { dateRanges, startedAt: start, finishedAt: end } = reader.cells;
+  const { dateRanges, startedAt: start, finishedAt } = reader.cells;
+  const isCheckMark = CHECKED_PATTERN.test(finishedAt) || UNCHECKED_PATTERN.test(finishedAt);
+  const end = isCheckMark ? '' : finishedAt;
   if (!dateRanges) return start || end ? [{ start, end }] : [];
   const getSortKey = (range: DateRange): string =>
     reader.resolveDate(range.end || range.start) ?? '';
@@ -35,15 +41,14 @@ function listDateRanges(reader: RowReader): DateRange[] {
 
 /** Without a shelf that names a status, only the row's dates and read count are evidence of one. */
 function readStatus(reader: RowReader, latestRange: DateRange, readCount: number): EntryStatus {
-  const { status: shelf, collections, tags } = reader.cells;
+  const { status: shelf, collections, tags, finishedAt } = reader.cells;
   const shelfStatus = getShelfStatus(shelf);
   if (shelfStatus) return shelfStatus;
   if (shelf) reader.problems.add(messages.unknownShelf(shelf));
 
   const listedStatus = splitList(`${collections},${tags}`).map(getShelfStatus).find(Boolean);
   if (listedStatus) return listedStatus;
-  // A "Finished" column can also hold "no" or "-".
-  if (/\d/.test(latestRange.end)) return 'finished';
+  if (CHECKED_PATTERN.test(finishedAt) || /\d/.test(latestRange.end)) return 'finished';
   if (/\d/.test(latestRange.start)) return 'reading';
   return readCount > 0 ? 'finished' : 'want';
 }
