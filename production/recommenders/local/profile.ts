@@ -1,10 +1,10 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
+import { hasNonFictionSubject } from '@reading-habit/core/books/subjects';
 import { toTextKey } from '@reading-habit/core/books/text';
 import {
   estimateDifficulty,
   getAudienceLevel,
   getFormId,
-  hasNonFictionSubject,
   hasSpeculativeSubject,
 } from './readingLevel';
 

@@ -9,7 +9,6 @@ const MAX_AGE_DIFFICULTY = 1.5;
 
 /** Subjects that mark each audience, youngest first. Any other book is for adults. */
 const AUDIENCE_PATTERNS = [/^picture books?$/, /^(children|juvenile|middle grade)/, /^young adult/];
-const NON_FICTION_PATTERN = /^(non.?fiction|(auto)?biography|memoirs?)$/;
 const SPECULATIVE_PATTERN = /fantasy|science fiction|paranormal|horror|dystopia|^magic$/;
 const FORM_PATTERNS = [/^(graphic novels?|comics|manga)$/, /^plays$/, /^poetry$/];
 
@@ -34,10 +33,6 @@ export function getAudienceLevel(subjects: string[]): number {
 /** Returns 0 for comics, 1 for plays, 2 for poetry and -1 for prose. */
 export function getFormId(subjects: string[]): number {
   return FORM_PATTERNS.findIndex((pattern) => subjects.some((subject) => pattern.test(subject)));
-}
-
-export function hasNonFictionSubject(subjects: string[]): boolean {
-  return subjects.some((subject) => NON_FICTION_PATTERN.test(subject));
 }
 
 export function hasSpeculativeSubject(subjects: string[]): boolean {

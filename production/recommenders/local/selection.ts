@@ -55,7 +55,8 @@ function belongsBefore(book: BookProfile, firstVolume: BookProfile): boolean {
 
 /**
  * Chooses, in order of priority: the closest books by three other authors, one more by the source's
- * author, a lead-up if the source is demanding and has none yet, and a more demanding book to end on.
+ * author, a lead-up if the source is demanding and has none yet, and a more demanding book to end on,
+ * for the next older audience at most.
  */
 export function selectPathMatches(ranking: Ranking, seriesSteps: BookProfile[]): PathMatches {
   const { source } = ranking;
@@ -82,7 +83,10 @@ export function selectPathMatches(ranking: Ranking, seriesSteps: BookProfile[]):
     ...matches.map(({ book }) => book.difficulty),
   );
   selection.addBestMatch(
-    (book) => book.difficulty > finalDifficulty && isByOtherAuthor(book),
+    (book) =>
+      book.difficulty > finalDifficulty &&
+      book.audienceLevel <= source.audienceLevel + 1 &&
+      isByOtherAuthor(book),
     minScore,
   );
 

@@ -82,6 +82,24 @@ describe('difficulty', () => {
   });
 });
 
+describe("a children's book", () => {
+  const { getPathIds, getSteps } = setUpLocalRecommender([
+    ...['source', 'dragons', 'mice', 'trains'].map((id) =>
+      createRecord(id, { subjects: ['fantasy', id, "children's books"] }),
+    ),
+    createRecord('adult', { subjects: ['fantasy'] }),
+  ]);
+
+  test('does not end on a book for adults that is chosen only for its difficulty', async () => {
+    expect(await getPathIds('source')).not.toContain('adult');
+  });
+
+  test("gets reasons that add each book's own topic to a shared genre", async () => {
+    const steps = await getSteps('source');
+    expect(steps.find((step) => step.isRelated)?.reason).toMatch(/about (dragons|mice|trains)/);
+  });
+});
+
 describe('learning from the catalogue', () => {
   const { server, getPathIds, getAlternativeIds } = setUpLocalRecommender([
     ...['a', 'b', 'c', 'd', 'e'].map((id) => createRecord(id, { popularity: 100 })),

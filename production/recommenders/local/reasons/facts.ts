@@ -1,5 +1,5 @@
 import type { Book } from '@reading-habit/core/books/contract';
-import { hasNonFictionSubject } from '../readingLevel';
+import { hasNonFictionSubject } from '@reading-habit/core/books/subjects';
 import type { TermIndex } from '../termIndex';
 import { extractSubjectTerms } from '../terms';
 import { findMotifs } from './motifs';

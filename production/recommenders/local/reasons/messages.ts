@@ -37,6 +37,18 @@ function describeBook([genre, secondGenre]: string[], topics: string[]): string 
   return secondGenre ? `${genre} that is also ${secondGenre}` : genre;
 }
 
+/** A shared genre alone is unspecific, so the book's own topic completes it. */
+function describeLikeness({
+  sharedGenres,
+  sharedTopics,
+  ownTopics: [ownTopic],
+}: ReasonFacts): string | undefined {
+  const [genre] = sharedGenres;
+  return genre && ownTopic && sharedTopics.length === 0
+    ? `${genre}, this time about ${ownTopic}`
+    : describeBook(sharedGenres, sharedTopics);
+}
+
 function addPrefix(prefix: string, text: string | undefined): string | undefined {
   return text && `${prefix} ${text}`;
 }
@@ -56,8 +68,7 @@ export const LINK_CLAUSES: Clause[] = [
     isBeforeSource &&
     isMuchLonger(source, book) &&
     addPrefix('Warm up with', describeBook(sharedGenres, sharedTopics)),
-  ({ source, sharedGenres, sharedTopics }) =>
-    addPrefix(`Like ${getMainTitle(source.title)},`, describeBook(sharedGenres, sharedTopics)),
+  (facts) => addPrefix(`Like ${getMainTitle(facts.source.title)},`, describeLikeness(facts)),
   ({ book, sharedTopics }) =>
     sharedTopics.length > 1 && `${book.authors[0]}’s take on ${joinTopics(sharedTopics)}`,
   ({ sharedTopics: [sharedTopic], ownTopics: [ownTopic] }) =>
@@ -66,8 +77,7 @@ export const LINK_CLAUSES: Clause[] = [
     sharedTopics.length === 0 && genre && ownTopic && `Also ${genre}, with ${ownTopic} as a theme`,
   ({ book, ownGenres, sharedTopics, ownTopics }) =>
     addPrefix(`From ${book.authors[0]},`, describeBook(ownGenres, [...sharedTopics, ...ownTopics])),
-  ({ sharedGenres, sharedTopics }) =>
-    describeBook(sharedGenres, sharedTopics)?.replace(/^an?/, 'Another'),
+  (facts) => describeLikeness(facts)?.replace(/^an?/, 'Another'),
 ];
 
 function findSharedTitleWord({ source, book }: ReasonFacts): string | undefined {
