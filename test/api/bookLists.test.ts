@@ -1,6 +1,6 @@
 import { findBooksBySubject } from '@reading-habit/server/books/lists';
 import { matchBooks, type BookReference } from '@reading-habit/server/books/matching';
-import { setUpServerWithBooks } from '../support/catalogue';
+import { loadCatalogue, setUpServerWithBooks } from '../support/catalogue';
 
 const authors = ['Zoë A. Marsh'];
 const inTides = (position?: number) => ({ name: 'Tides', position });
@@ -30,6 +30,8 @@ const server = setUpServerWithBooks([
   },
   { id: 'volume-1', title: 'Saga', authors: ['AC/DC'], series: { name: 'Saga', position: 1 } },
   { id: 'volume-2', title: 'Saga', authors: ['AC/DC'], series: { name: 'Saga', position: 2 } },
+  { id: 'sel', title: 'Le Sel', otherTitles: ['Salt', 'Poems', 'Sand'], authors: ['Luc Roy'] },
+  { id: 'sand', title: 'Sand', otherTitles: ['Poems'], authors: ['Luc Roy'] },
   { id: 'cpp', title: 'Learning C++', authors: ['Bo Lind'] },
 ]);
 
@@ -93,6 +95,9 @@ test.each<[string, BookReference, string | undefined]>([
     'volume-2',
   ],
   ['no title that several volumes share', { title: 'Saga', authors: ['AC/DC'] }, undefined],
+  ["a translation's title", { title: 'Salt', authors: ['Luc Roy'] }, 'sel'],
+  ["a book's own title before a translation's", { title: 'Sand', authors: ['Luc Roy'] }, 'sand'],
+  ['no title that two translations share', { title: 'Poems', authors: ['Luc Roy'] }, undefined],
   ['no book by another author', { title: 'Ebb', authors: ['Zoë Marsh'] }, undefined],
   ['no title with another subtitle', { title: 'Ebb: The Graphic Novel', authors }, undefined],
   ['no title with other symbols', { title: 'Learning C#', authors: ['Bo Lind'] }, undefined],
@@ -100,6 +105,14 @@ test.each<[string, BookReference, string | undefined]>([
   const [book] = await matchBooks(server.context.db, [reference]);
 
   expect(book?.id).toBe(expectedId);
+});
+
+test('a title that an update removed no longer matches', async () => {
+  const record = { id: 'mer', title: 'La Mer', authors: ['Luc Roy'] };
+  await loadCatalogue(server, [{ ...record, otherTitles: ['The Sea', 'The Ocean'] }]);
+  await loadCatalogue(server, [{ ...record, otherTitles: ['The Sea'] }]);
+
+  expect(await matchBooks(server.context.db, [{ ...record, title: 'The Ocean' }])).toEqual([null]);
 });
 
 test('thousands of references are matched in order', async () => {

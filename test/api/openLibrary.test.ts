@@ -83,6 +83,7 @@ describe('whole dumps', () => {
   test('a work and its editions become one book', async () => {
     expect(await server.guest.getBook({ bookId: 'OL1W' })).toMatchObject({
       title: 'Quiet Rivers',
+      otherTitles: ['Rivières calmes'],
       authors: ['Mara Holt'],
       publishedYear: 1985,
       pageCount: 312,

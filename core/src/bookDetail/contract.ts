@@ -7,6 +7,8 @@ import { idSchema } from '../schemas';
 export const bookDetailSchema = v.object({
   ...bookSchema.entries,
   ...reviewStatsSchema.entries,
+  /** The titles of translations and other editions. */
+  otherTitles: v.array(v.string()),
   /** The viewer added the book by hand, and nobody else can see it. */
   isPrivate: v.boolean(),
   /** Readers who are reading the book or have finished it. */

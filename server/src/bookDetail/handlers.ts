@@ -9,7 +9,7 @@ import { getReviewStats } from '../reviews/totals';
 const selectBook = prepareQuery((db, params: { bookId: string }) =>
   db
     .selectFrom('books')
-    .select([...BOOK_SUMMARY_COLUMNS, 'description', 'ownerId'])
+    .select([...BOOK_SUMMARY_COLUMNS, 'description', 'otherTitles', 'ownerId'])
     .where('id', '=', params.bookId),
 );
 
@@ -23,6 +23,7 @@ export const bookDetailHandlers: Handlers<typeof bookDetailEndpoints> = {
     const isPrivate = Boolean(row?.ownerId);
     if (!row || (isPrivate && row.ownerId !== viewer?.id))
       throw createNotFoundError('book', bookId);
-    return { ...toBook(row), ...readingStats, ...reviewStats, isPrivate };
+    const otherTitles = JSON.parse(row.otherTitles) as string[];
+    return { ...toBook(row), ...readingStats, ...reviewStats, otherTitles, isPrivate };
   },
 };

@@ -15,3 +15,8 @@ export function toIndexKey(text: string): string {
 export function toSeriesIndexKey(seriesName: string): string {
   return toIndexKey(toSeriesKey(seriesName));
 }
+
+/** Returns the index keys of the title and the first author, separated by a space. */
+export function toMatchKey(title: string, [firstAuthor = '']: string[]): string {
+  return `${toIndexKey(title)} ${toIndexKey(firstAuthor)}`;
+}

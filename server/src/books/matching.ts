@@ -3,8 +3,8 @@ import { toSeriesKey } from '@reading-habit/core/books/text';
 import { sql, type RawBuilder } from 'kysely';
 import { queryInChunks } from '../db/chunks';
 import type { Db } from '../db/database';
-import { toIndexKey } from './keys';
-import { BOOK_SUMMARY_COLUMNS, toBookSummary } from './queries';
+import { toMatchKey } from './keys';
+import { BOOK_SUMMARY_COLUMNS, toBookSummary, type BookSummaryRow } from './queries';
 
 /** What another source knows about a book. */
 export interface BookReference {
@@ -80,14 +80,26 @@ function chooseCandidate(reference: BookReference, candidates: BookSummary[]): B
   return others.some((book) => hasSeriesConflict(firstVolume, book)) ? null : bestKnown;
 }
 
-/** Returns the books of each `"titleKey firstAuthorKey"`, best known first. */
-async function findBooksByMatchKey(
+function groupBooks<Row extends BookSummaryRow>(
+  rows: Row[],
+  getKey: (row: Row) => string,
+): Map<string, BookSummary[]> {
+  const booksByKey = new Map<string, BookSummary[]>();
+  for (const row of rows) {
+    const books = booksByKey.get(getKey(row)) ?? [];
+    books.push(toBookSummary(row));
+    booksByKey.set(getKey(row), books);
+  }
+  return booksByKey;
+}
+
+/** Returns the books of each match key, best known first. */
+async function findBooksByTitle(
   db: Db,
   matchKeys: string[],
   options?: MatchOptions,
-): Promise<BookSummary[][]> {
-  const booksByKey = new Map<string, BookSummary[]>(matchKeys.map((key) => [key, []]));
-  const keyRows = [...booksByKey.keys()].map((key) => sql`(${sql.join(key.split(' '))})`);
+): Promise<Map<string, BookSummary[]>> {
+  const keyRows = [...new Set(matchKeys)].map((key) => sql`(${sql.join(key.split(' '))})`);
   const rows = await queryInChunks(keyRows, (chunk) =>
     db
       .with(
@@ -104,26 +116,47 @@ async function findBooksByMatchKey(
       .orderBy('searchRank')
       .execute(),
   );
-  for (const row of rows)
-    booksByKey.get(`${row.titleKey} ${row.firstAuthorKey}`)?.push(toBookSummary(row));
-  return matchKeys.map((key) => booksByKey.get(key) ?? []);
+  return groupBooks(rows, (row) => `${row.titleKey} ${row.firstAuthorKey}`);
+}
+
+/** Returns the books that have each match key among their `otherTitles`. */
+async function findBooksByOtherTitle(
+  db: Db,
+  matchKeys: string[],
+  options?: MatchOptions,
+): Promise<Map<string, BookSummary[]>> {
+  const rows = await queryInChunks([...new Set(matchKeys)], (chunk) =>
+    db
+      .selectFrom('bookOtherTitles')
+      .innerJoin('books', 'books.id', 'bookOtherTitles.bookId')
+      .select([...BOOK_SUMMARY_COLUMNS, 'matchKey'])
+      .where('matchKey', 'in', chunk)
+      .where(isEligible(options))
+      .execute(),
+  );
+  return groupBooks(rows, (row) => row.matchKey);
 }
 
 /**
  * Returns, for each reference, the catalogue book with the same whole title and first author, or
  * null. A wrong match is worse than none, so a different series or position does not match, and
- * neither does a title that several volumes share.
+ * neither does a title that several volumes share. One of a book's `otherTitles` matches only if
+ * no other book by that author has the title.
  */
 export async function matchBooksByTitle(
   db: Db,
   references: BookReference[],
   options?: MatchOptions,
 ): Promise<(BookSummary | null)[]> {
-  const matchKeys = references.map(
-    ({ title, authors: [firstAuthor = ''] }) => `${toIndexKey(title)} ${toIndexKey(firstAuthor)}`,
-  );
-  const candidates = await findBooksByMatchKey(db, matchKeys, options);
-  return references.map((reference, index) => chooseCandidate(reference, candidates[index] ?? []));
+  const matchKeys = references.map(({ title, authors }) => toMatchKey(title, authors));
+  const booksByTitle = await findBooksByTitle(db, matchKeys, options);
+  const booksByOtherTitle = await findBooksByOtherTitle(db, matchKeys, options);
+  return references.map((reference, index) => {
+    const matchKey = matchKeys[index] ?? '';
+    const otherTitleBooks = booksByOtherTitle.get(matchKey);
+    const fallbackBooks = otherTitleBooks?.length === 1 ? otherTitleBooks : [];
+    return chooseCandidate(reference, booksByTitle.get(matchKey) ?? fallbackBooks);
+  });
 }
 
 /** Returns, for each reference, its catalogue book by ISBN or else by title, or null. */

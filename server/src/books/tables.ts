@@ -40,6 +40,8 @@ export interface BookTables {
   };
   /** The index over `isbn13` and `otherIsbns` of catalogue books. */
   bookIsbns: { isbn13: string; bookId: string };
+  /** The index over `otherTitles` of catalogue books, by `toMatchKey`. */
+  bookOtherTitles: { matchKey: string; bookId: string };
 }
 
 export type BookRow = Selectable<BookTables['books']>;

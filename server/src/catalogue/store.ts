@@ -1,5 +1,5 @@
 import { sql, type Insertable } from 'kysely';
-import { toIndexKey, toSeriesIndexKey } from '../books/keys';
+import { toIndexKey, toMatchKey, toSeriesIndexKey } from '../books/keys';
 import { toBook } from '../books/queries';
 import type { BookRow, BookTables } from '../books/tables';
 import { queryInChunks } from '../db/chunks';
@@ -104,16 +104,20 @@ async function upsertBookRows(db: Db, rows: NewBookRow[]): Promise<void> {
   );
 }
 
+function listOtherTitleKeys({ otherTitles, authors }: CatalogueBook): string[] {
+  return [...new Set(otherTitles.map((title) => toMatchKey(title, authors)))];
+}
+
 async function removeFromIndexes(db: Db, rows: BookRow[]): Promise<void> {
   if (rows.length === 0) return;
-  const bookIds = rows.map((row) => row.id);
-  await queryInChunks(rows.map(toCatalogueBook).flatMap(listIsbns), (isbns) =>
-    db
-      .deleteFrom('bookIsbns')
-      .where('isbn13', 'in', isbns)
-      // As a bare column it would join the index search, which then probes every pair of the lists.
-      .where(sql<string>`"bookId" || ''`, 'in', bookIds)
-      .execute(),
+  const books = rows.map(toCatalogueBook);
+  // As a bare column it would join the index search, which then probes every pair of the lists.
+  const isRemovedBook = sql<boolean>`"bookId" || '' in (${sql.join(books.map(({ id }) => id))})`;
+  await queryInChunks(books.flatMap(listIsbns), (isbns) =>
+    db.deleteFrom('bookIsbns').where('isbn13', 'in', isbns).where(isRemovedBook).execute(),
+  );
+  await queryInChunks(books.flatMap(listOtherTitleKeys), (keys) =>
+    db.deleteFrom('bookOtherTitles').where('matchKey', 'in', keys).where(isRemovedBook).execute(),
   );
   await getSearchIndex(db).removeDocuments(
     db,
@@ -139,6 +143,9 @@ export async function writeBooks(
   const isbnRows = writes.flatMap(({ book }) =>
     listIsbns(book).map((isbn13) => ({ isbn13, bookId: book.id })),
   );
+  const titleRows = writes.flatMap(({ book }) =>
+    listOtherTitleKeys(book).map((matchKey) => ({ matchKey, bookId: book.id })),
+  );
 
   await removeFromIndexes(
     db,
@@ -146,5 +153,8 @@ export async function writeBooks(
   );
   await upsertBookRows(db, bookRows);
   await queryInChunks(isbnRows, (chunk) => db.insertInto('bookIsbns').values(chunk).execute());
+  await queryInChunks(titleRows, (chunk) =>
+    db.insertInto('bookOtherTitles').values(chunk).execute(),
+  );
   await getSearchIndex(db).addDocuments(db, documents);
 }

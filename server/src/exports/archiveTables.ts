@@ -170,6 +170,7 @@ export const EXCLUDED_TABLES: Partial<Record<keyof Schema, string>> = {
   reportedPhotos: "Is derived from other readers' reports",
   coverRequests: 'Is part of the catalogue',
   coverService: 'Is part of the catalogue',
+  bookOtherTitles: 'Is part of the catalogue',
   bookIsbns: 'Is part of the catalogue',
   catalogueFiles: 'Is part of the catalogue',
   catalogueState: 'Is part of the catalogue',

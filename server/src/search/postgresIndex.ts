@@ -88,7 +88,9 @@ export const postgresIndex: SearchIndex = {
   async runMaintenanceStep(db) {
     await sql`select gin_clean_pending_list('"searchDocumentsByTerm"')`.execute(db);
     // Until autovacuum gathers statistics, even a lookup by ISBN would get a slow parallel plan.
-    await sql`analyze books, "bookIsbns", "searchDocuments", "searchWords"`.execute(db);
+    await sql`analyze books, "bookIsbns", "bookOtherTitles", "searchDocuments", "searchWords"`.execute(
+      db,
+    );
     return false;
   },
 };

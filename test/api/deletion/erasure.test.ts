@@ -9,6 +9,7 @@ import { findPhotoFiles, findTablesContaining, listTableNames } from './storedDa
 const EXEMPT_TABLES = [
   // The catalogue and the server's own state.
   'bookIsbns',
+  'bookOtherTitles',
   'catalogueFiles',
   'catalogueState',
   'coverRequests',

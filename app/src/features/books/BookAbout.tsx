@@ -18,9 +18,10 @@ const COLLAPSED_LINE_COUNT = 3;
 interface BookAboutProps {
   book: BookSummary;
   description?: string | null;
+  otherTitles?: string[];
 }
 
-export function BookAbout({ book, description }: BookAboutProps): ReactElement {
+export function BookAbout({ book, description, otherTitles = [] }: BookAboutProps): ReactElement {
   return (
     <Column style={styles.section}>
       {description ? <Description text={description} /> : null}
@@ -29,6 +30,11 @@ export function BookAbout({ book, description }: BookAboutProps): ReactElement {
           <Chip key={subject} label={formatSubject(subject)} onPress={() => openSubject(subject)} />
         ))}
       </ScrollingRow>
+      {otherTitles.length > 0 && (
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {messages.otherTitles(otherTitles)}
+        </Text>
+      )}
       {book.isbn13 ? (
         <Text selectable variant="caption" color="muted">
           {messages.isbn(book.isbn13)}

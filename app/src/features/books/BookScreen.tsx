@@ -43,7 +43,7 @@ export const BookScreen = observer(function BookScreen({
         <BookStats detail={detail} />
       )}
       <BookActions book={book} />
-      <BookAbout book={book} description={detail?.description} />
+      <BookAbout book={book} description={detail?.description} otherTitles={detail?.otherTitles} />
       {isPrivate ? <WritePostButton bookId={bookId} /> : <BookRoadmaps bookId={bookId} />}
     </>
   );

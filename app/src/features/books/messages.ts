@@ -14,6 +14,7 @@ export const messages = {
   rating: 'rating',
   readers: (count: number | undefined): string => (count === 1 ? 'reader' : 'readers'),
   averageProgress: 'average progress',
+  otherTitles: (titles: string[]) => `Also published as ${titles.join(' · ')}`,
   isbn: (isbn13: string): string => `ISBN ${isbn13}`,
   showMore: 'More about this book',
   showLess: 'Show less',

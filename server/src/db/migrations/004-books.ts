@@ -54,6 +54,12 @@ async function createBookTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('bookId', 'text', notNull)
     .addPrimaryKeyConstraint('bookIsbnsPrimaryKey', ['isbn13', 'bookId'])
     .execute();
+  await db.schema
+    .createTable('bookOtherTitles')
+    .addColumn('matchKey', 'text', notNull)
+    .addColumn('bookId', 'text', notNull)
+    .addPrimaryKeyConstraint('bookOtherTitlesPrimaryKey', ['matchKey', 'bookId'])
+    .execute();
 }
 
 async function createCatalogueTables(db: Kysely<unknown>): Promise<void> {
