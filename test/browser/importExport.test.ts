@@ -60,10 +60,10 @@ test('a reader imports a library, sees its statistics, exports it and undoes the
 
   await test.step('statistics count the undated book only in all time', async () => {
     await page.getByRole('tab', { name: 'Statistics' }).click();
+    await pressButton(page, 'See all your reading');
+    await expect(page.getByRole('heading', { name: 'All time: 3 books' })).toBeVisible();
     await page.getByRole('radio', { name: '2021' }).click();
     await expect(page.getByRole('img', { name: 'April: 1 book. June: 1 book' })).toBeVisible();
-    await page.getByRole('radio', { name: 'All time' }).click();
-    await expect(page.getByRole('heading', { name: 'All time: 3 books' })).toBeVisible();
   });
 
   await test.step('Settings exports them', async () => {

@@ -52,9 +52,10 @@ export function bucketByMonth(activities: readonly Activity[], year: number): Bu
   });
 }
 
-/** Runs from the first year with activity to the current one, without gaps. */
-export function bucketByYear(activities: readonly Activity[], today: LocalDate): Bucket[] {
-  const years = listYears([today, ...activities.map(({ date }) => date)]);
+/** Runs from the first year with activity to the last, without gaps. */
+export function bucketByYear(activities: readonly Activity[]): Bucket[] {
+  const years = listYears(activities.map(({ date }) => date));
+  if (years.length === 0) return [];
   const [minYear, maxYear] = [Math.min(...years), Math.max(...years)];
   const firstYear = Math.max(minYear, maxYear - MAX_YEAR_BUCKETS + 1);
   const groups = Array.from({ length: maxYear - firstYear + 1 }, (): Activity[] => []);

@@ -106,8 +106,18 @@ test('the mean rating ignores unrated books', () => {
 });
 
 test('the first bucket of a long history holds the earlier years', () => {
-  const { buckets } = calculateFor('all', createRead({ ...FINISHED, finishedAt: '1999-05-01' }));
+  const { buckets } = calculateFor(
+    'all',
+    createRead({ ...FINISHED, finishedAt: '1999-05-01' }),
+    createRead(FINISHED),
+  );
 
   expect(buckets).toHaveLength(MAX_YEAR_BUCKETS);
   expect(buckets[0]).toMatchObject({ includesEarlier: true, bookCount: 1 });
+});
+
+test('the buckets of all time end with the last year that has reading', () => {
+  const { buckets } = calculateFor('all', createRead({ ...FINISHED, finishedAt: '2015-05-01' }));
+
+  expect(buckets).toMatchObject([{ startDate: '2015-01-01', includesEarlier: false }]);
 });

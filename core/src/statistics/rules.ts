@@ -95,7 +95,7 @@ export function calculateStatistics(
 
   return {
     totals: sumTotals(activities),
-    buckets: period === 'all' ? bucketByYear(activities, today) : bucketByMonth(activities, period),
+    buckets: period === 'all' ? bucketByYear(activities) : bucketByMonth(activities, period),
     finishedReads,
     undatedBookCount: finishedReads.filter(({ entry }) => entry.finishedAt === null).length,
     minutesByDate,

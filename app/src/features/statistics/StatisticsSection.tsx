@@ -49,6 +49,14 @@ const PeriodStatistics = observer(function PeriodStatistics({
     ...logStore.entries.map((entry) => entry.finishedAt),
     ...logStore.sessions.map((session) => session.date),
   ]);
+  const hasHistory = years.length > 1 || logStore.entriesByStatus.finished.length > 0;
+  const emptyProps =
+    hasHistory && period !== 'all'
+      ? {
+          title: messages.emptyYearTitle(period),
+          action: { label: messages.showAllTime, onPress: () => setPeriod('all') },
+        }
+      : { title: messages.emptyTitle, action: { label: messages.openLog, onPress: openLog } };
 
   return (
     <View style={styles.container}>
@@ -91,12 +99,7 @@ const PeriodStatistics = observer(function PeriodStatistics({
             <RatingsChart {...chartProps} />
           </>
         ) : (
-          <EmptyState
-            icon={ChartColumn}
-            title={messages.emptyTitle}
-            message={messages.emptyMessage}
-            action={{ label: messages.openLog, onPress: openLog }}
-          />
+          <EmptyState icon={ChartColumn} message={messages.emptyMessage} {...emptyProps} />
         )}
       </ScrollView>
     </View>

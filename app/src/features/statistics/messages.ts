@@ -6,6 +6,8 @@ const formatBooks = (count: number): string => formatCount(count, 'book');
 export const messages = {
   period: 'Period',
   allTime: 'All time',
+  emptyYearTitle: (year: number) => `Nothing in ${year} yet`,
+  showAllTime: 'See all your reading',
   emptyTitle: 'Nothing to count yet',
   emptyMessage: 'Log a session or finish a book, and your charts appear here.',
   openLog: 'Go to your books',

@@ -20,7 +20,8 @@ export interface ParsedFile {
 }
 
 function createProblem({ rowNumber, cells }: TableRow, message: string): ImportProblem {
-  return { row: rowNumber, title: truncateText(cells.title, MAX_PROBLEM_TITLE_LENGTH), message };
+  const title = truncateText(cells.title, MAX_PROBLEM_TITLE_LENGTH);
+  return { row: rowNumber, title: title === cells.title ? title : `${title}…`, message };
 }
 
 /** `statedOrder` applies only if the file's own dates do not settle the order. */
