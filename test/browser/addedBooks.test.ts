@@ -44,6 +44,33 @@ test('a book added offline is started, synced and found on another device', asyn
   await expect(otherDevice.getByRole('button', { name: `Added by you ${TITLE}` })).toBeVisible();
 });
 
+test("a private book is listed in order on its author's and its series' pages", async ({
+  server,
+  openApp,
+}) => {
+  const reader = await server.createReader();
+  const fields = {
+    title: TITLE,
+    authors: ['Frank Herbert'],
+    series: { name: 'Dune', position: 1.5 },
+  };
+  await reader.api.syncLog({
+    cursor: 0,
+    privateBooks: [createPrivateBookChange(reader.id, fields)],
+  });
+  const page = await openApp({ reader });
+  // A recycling list's rows are not in document order.
+  const getTop = async (name: string) =>
+    Number((await page.getByRole('button', { name }).boundingBox())?.y);
+
+  for (const path of ['/author/Frank Herbert', '/book-series/Dune']) {
+    await page.goto(path);
+    await expect
+      .poll(async () => (await getTop('Dune Messiah')) - (await getTop(TITLE)))
+      .toBeGreaterThan(0);
+  }
+});
+
 test('a private book is edited and deleted from its page', async ({ server, openApp }) => {
   const reader = await server.createReader();
   await reader.api.syncLog({

@@ -65,3 +65,8 @@ export function toTextKey(text: string): string {
 export function toSeriesKey(seriesName: string): string {
   return toTextKey(foldText(seriesName).replace(SERIES_AFFIX_PATTERN, '') || seriesName);
 }
+
+/** Compares authors or subjects by `toTextKey`. */
+export function includesName(names: string[], name: string): boolean {
+  return names.map(toTextKey).includes(toTextKey(name));
+}

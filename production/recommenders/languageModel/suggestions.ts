@@ -1,6 +1,6 @@
 import type { Book, BookSummary } from '@reading-habit/core/books/contract';
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '@reading-habit/core/books/rules';
-import { toTextKey } from '@reading-habit/core/books/text';
+import { includesName, toTextKey } from '@reading-habit/core/books/text';
 import { findBooksByAuthor } from '@reading-habit/server/books/lists';
 import type { Db } from '@reading-habit/server/db/database';
 import type { Candidate } from '@reading-habit/server/recommender';
@@ -42,7 +42,7 @@ export async function toCandidate(
 ): Promise<Candidate> {
   const authorBooks = await findBooksByAuthor(db, author, MAX_AUTHOR_BOOKS);
   // A private source book is in no author's list.
-  const isSourceAuthor = source.authors.map(toTextKey).includes(toTextKey(author));
+  const isSourceAuthor = includesName(source.authors, author);
   const book = findByTitle(isSourceAuthor ? [source, ...authorBooks] : authorBooks, title);
   if (!book) return { book: { title, author }, reason, isRelated: true };
   const isRelated = book.id !== source.id && !isSameSeries(source, book);

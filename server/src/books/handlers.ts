@@ -1,11 +1,11 @@
 import type { bookEndpoints, BookSummary } from '@reading-habit/core/books/contract';
+import { sortInReadingOrder } from '@reading-habit/core/books/readingOrder';
 import { MAX_LISTED_BOOKS, MAX_SEARCH_RESULTS } from '@reading-habit/core/books/rules';
 import { ApiError } from '@reading-habit/core/errors';
 import type { Page, PageInput } from '@reading-habit/core/paging';
 import type { Handlers } from '../http/handler';
 import { searchCatalogue } from '../search/searchCatalogue';
 import { findBooksByAuthor, findBooksBySubject, findSeriesBooks, type ListedBook } from './lists';
-import { sortInReadingOrder } from './readingOrder';
 
 /** These lists are bounded and ordered in code, so their cursor is an offset. */
 function parseOffset({ cursor }: PageInput): number {

@@ -1,6 +1,6 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
 import { MAX_LISTED_BOOKS } from '@reading-habit/core/books/rules';
-import { toTextKey } from '@reading-habit/core/books/text';
+import { includesName } from '@reading-habit/core/books/text';
 import type { Db } from '../db/database';
 import { toAuthorFacet, toSubjectFacet } from '../search/documents';
 import { getSearchIndex } from '../search/engines';
@@ -60,5 +60,5 @@ export async function findSeriesBooks(
     .execute();
   const books = rows.map(toListedBook);
   if (author === undefined) return books;
-  return books.filter((book) => book.authors.map(toTextKey).includes(toTextKey(author)));
+  return books.filter((book) => includesName(book.authors, author));
 }

@@ -1,3 +1,5 @@
+import { sortInReadingOrder } from '@reading-habit/core/books/readingOrder';
+import { includesName } from '@reading-habit/core/books/text';
 import { MAX_PAGE_SIZE } from '@reading-habit/core/limits';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../services/useApiList';
@@ -13,6 +15,8 @@ export function AuthorScreen({ name }: { name: string }): ReactElement {
       title={name}
       subtitle={messages.authorOrder}
       books={books}
+      isListed={(book) => includesName(book.authors, name)}
+      sortBooks={sortInReadingOrder}
       getBookOverline={formatSeries}
     />
   );

@@ -1,5 +1,7 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { useReader } from '../../services/hooks';
 import type { ApiList } from '../../services/useApiList';
 import { Column } from '../../ui/Column';
 import { List } from '../../ui/List';
@@ -16,21 +18,30 @@ interface BookListScreenProps {
   title: string;
   subtitle: string;
   books: ApiList<BookSummary>;
+  /** Selects the reader's private books that join the catalogue's `books`. */
+  isListed: (privateBook: BookSummary) => boolean;
+  /** Without it, private books come last. */
+  sortBooks?: (books: BookSummary[]) => BookSummary[];
   getBookOverline: (book: BookSummary) => string | undefined;
 }
 
 /** The layout of the author, series and subject pages. */
-export function BookListScreen({
+export const BookListScreen = observer(function BookListScreen({
   overline,
   title,
   subtitle,
   books,
+  isListed,
+  sortBooks = (unsortedBooks) => unsortedBooks,
   getBookOverline,
 }: BookListScreenProps): ReactElement {
+  const privateBooks = useReader()?.logStore.privateBooks ?? [];
+  const items = sortBooks([...books.items, ...privateBooks.filter(isListed)]);
   return (
     <Screen hideTitle title={title} scroll={false}>
       <List
         {...books}
+        items={items}
         header={
           <>
             <Column gap="xs">
@@ -42,7 +53,7 @@ export function BookListScreen({
               </Text>
               <Text color="muted">{subtitle}</Text>
             </Column>
-            {!books.hasMore && <FinishedProgress books={books.items} />}
+            {!books.hasMore && <FinishedProgress books={items} />}
           </>
         }
         renderItem={(book) => (
@@ -61,4 +72,4 @@ export function BookListScreen({
       />
     </Screen>
   );
-}
+});

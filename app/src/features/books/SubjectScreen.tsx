@@ -1,3 +1,4 @@
+import { includesName } from '@reading-habit/core/books/text';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../services/useApiList';
 import { BookListScreen } from './BookListScreen';
@@ -12,6 +13,7 @@ export function SubjectScreen({ name }: { name: string }): ReactElement {
       title={formatSubject(name)}
       subtitle={messages.subjectOrder}
       books={books}
+      isListed={(book) => includesName(book.subjects, name)}
       getBookOverline={formatSeries}
     />
   );
