@@ -31,13 +31,13 @@ export async function runDevServer(environment: Environment, dataDirectory: stri
   const server = await startServer(config, ports, metro.webApp);
   startJobScheduler(server.context);
 
-  async function announceWhenReady(): Promise<void> {
+  async function printAddressesWhenReady(): Promise<void> {
     await metro.waitUntilReady();
     if (config.isLanEnabled) printLanAddresses(new URL(server.url).port, metro.port);
     else console.log(`Open ${server.url}`);
     console.log('The first page load compiles the app. Sign-in codes are printed here.');
   }
-  await Promise.race([announceWhenReady(), shutdownSignal]);
+  await Promise.race([printAddressesWhenReady(), shutdownSignal]);
 
   await shutdownSignal;
   await metro.stop();

@@ -3,14 +3,20 @@ import { matchBooks, type BookReference } from '@reading-habit/server/books/matc
 import { loadCatalogue, setUpServerWithBooks } from '../support/catalogue';
 
 const authors = ['Zoë A. Marsh'];
-const inTides = (position?: number) => ({ name: 'Tides', position });
+const createTidesSeries = (position?: number) => ({ name: 'Tides', position });
 
 const server = setUpServerWithBooks([
   { id: 'undated', title: 'Undated', authors, subjects: ['Sea stories'], popularity: 50 },
-  { id: 'tides-2', title: 'Ebb', authors, publishedYear: 2010, series: inTides(2) },
-  { id: 'tides-guide', title: 'Almanac', authors, publishedYear: 2002, series: inTides() },
-  { id: 'tides-1', title: 'Flood', authors, publishedYear: 2000, series: inTides(1) },
-  { id: 'prequel', title: 'Slack', authors, publishedYear: 2015, series: inTides(0.5) },
+  { id: 'tides-2', title: 'Ebb', authors, publishedYear: 2010, series: createTidesSeries(2) },
+  {
+    id: 'tides-guide',
+    title: 'Almanac',
+    authors,
+    publishedYear: 2002,
+    series: createTidesSeries(),
+  },
+  { id: 'tides-1', title: 'Flood', authors, publishedYear: 2000, series: createTidesSeries(1) },
+  { id: 'prequel', title: 'Slack', authors, publishedYear: 2015, series: createTidesSeries(0.5) },
   { id: 'joint', title: 'Joint', authors: ['Al Reed', ...authors], publishedYear: 2005 },
   {
     id: 'debut',
@@ -25,7 +31,7 @@ const server = setUpServerWithBooks([
     id: 'namesake',
     title: 'Neap',
     authors: ['Bo Lind'],
-    series: inTides(7),
+    series: createTidesSeries(7),
     subjects: ['sea stories'],
   },
   { id: 'volume-1', title: 'Saga', authors: ['AC/DC'], series: { name: 'Saga', position: 1 } },

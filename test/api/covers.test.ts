@@ -172,7 +172,7 @@ test('a template without {isbn} is refused', () => {
 });
 
 describe('downloadFile', () => {
-  const download = (timeoutMs = 10_000) =>
+  const downloadCover = (timeoutMs = 10_000) =>
     downloadFile(`${service.origin}/start`, {
       trustedOrigin: service.origin,
       maxBytes: MAX_COVER_BYTES,
@@ -183,7 +183,7 @@ describe('downloadFile', () => {
     handleRequest = ({ url }, response) =>
       url === '/start' ? response.writeHead(302, { Location: '/file' }).end() : response.end(jpeg);
 
-    expect((await download()).body?.equals(jpeg)).toBe(true);
+    expect((await downloadCover()).body?.equals(jpeg)).toBe(true);
   });
 
   test.each(['127.0.0.1', 'localhost', '[::ffff:127.0.0.1]'])(
@@ -191,7 +191,7 @@ describe('downloadFile', () => {
     async (host) => {
       setResponse(302, '', { Location: `http://${host}:${otherService.port}/` });
 
-      await expect(download()).rejects.toThrow('loopback range');
+      await expect(downloadCover()).rejects.toThrow('loopback range');
       expect(otherService.requestedPaths).toEqual([]);
     },
   );
@@ -199,13 +199,13 @@ describe('downloadFile', () => {
   test('stops a redirect loop', async () => {
     setResponse(302, '', { Location: '/start' });
 
-    await expect(download()).rejects.toThrow('redirects');
+    await expect(downloadCover()).rejects.toThrow('redirects');
   });
 
   test('aborts a body that never ends', async () => {
     handleRequest = (_request, response) => response.write(jpeg);
 
-    await expect(download(100)).rejects.toMatchObject({
+    await expect(downloadCover(100)).rejects.toMatchObject({
       message: expect.stringContaining('aborted'),
     });
   });

@@ -23,7 +23,7 @@ function recommendBooks(books: (string | Candidate['book'])[]) {
   Object.assign(recommender, createFixedRecommender(books));
 }
 
-function respondWith(response: unknown) {
+function setRecommenderResponse(response: unknown) {
   recommender.recommendPath = async () => response as Candidate[];
 }
 
@@ -66,7 +66,11 @@ describe('generateRoadmap', () => {
   });
 
   test('drops malformed candidates and keeps the others', async () => {
-    respondWith([null, { book: 7 }, { book: { id: 'emma' }, reason: '', isRelated: true }]);
+    setRecommenderResponse([
+      null,
+      { book: 7 },
+      { book: { id: 'emma' }, reason: '', isRelated: true },
+    ]);
 
     expect(await generateBookIds()).toEqual(['frankenstein', 'emma']);
   });
@@ -86,7 +90,7 @@ describe('generateRoadmap', () => {
 
   test('sanitizes reasons', async () => {
     const reason = '<b>Start</b>\nhere.\0 https://example.test';
-    respondWith([{ book: { id: 'frankenstein' }, reason, isRelated: false }]);
+    setRecommenderResponse([{ book: { id: 'frankenstein' }, reason, isRelated: false }]);
 
     const { steps } = await reader.api.generateRoadmap(SOURCE);
 
@@ -103,7 +107,7 @@ describe('generateRoadmap', () => {
   });
 
   test('responds 503 when the response is not a list', async () => {
-    respondWith({ steps: [] });
+    setRecommenderResponse({ steps: [] });
 
     await expect(generateBookIds()).rejects.toMatchObject(UNAVAILABLE);
   });

@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS } from '@reading-habit/core/dates';
-import { createChallenger, getDayTime, getLatestRun, listRunStatuses } from '../support/challenges';
+import {
+  createParticipant,
+  getDayTime,
+  getLatestRun,
+  listRunStatuses,
+} from '../support/challenges';
 import { LOG_BOOK_ID } from '../support/logRows';
 import { expect, test } from './fixtures';
 
@@ -21,7 +26,7 @@ test('15 minutes on the 30th date complete the run, with points, badge and level
   server,
   openApp,
 }) => {
-  const reader = await createChallenger(server, { currentDay: 30, lastLoggedDay: 29 });
+  const reader = await createParticipant(server, { currentDay: 30, lastLoggedDay: 29 });
   const page = await openApp({ reader, path: ENTRY_PATH });
 
   await addSession(page, 15);
@@ -41,7 +46,7 @@ test('a 5-minute session does not count the day, and the screen says why', async
   server,
   openApp,
 }) => {
-  const reader = await createChallenger(server);
+  const reader = await createParticipant(server);
   const page = await openApp({ reader, path: ENTRY_PATH });
 
   await addSession(page, 5);
@@ -78,7 +83,7 @@ test('Home follows the date, and an unreachable run offers a fresh start', async
   server,
   openApp,
 }) => {
-  const reader = await createChallenger(server, { currentDay: 2, lastLoggedDay: 2 });
+  const reader = await createParticipant(server, { currentDay: 2, lastLoggedDay: 2 });
   const page = await openApp({ reader });
   await page.clock.install({ time: getDayTime(2) });
   await page.reload();

@@ -21,7 +21,7 @@ export async function syncSessions({ api }: TestReader, sessions: SessionChange[
   if (rejected.length > 0) throw new Error(`Rows were rejected: ${JSON.stringify(rejected)}`);
 }
 
-interface ChallengerOptions {
+interface ParticipantOptions {
   length?: ChallengeLength;
   timeZone?: string;
   /** The day of the run at which the server's clock is left. */
@@ -31,7 +31,7 @@ interface ChallengerOptions {
 }
 
 /** Returns a reader who signed up, started a book and joined a challenge on day 1. */
-export async function createChallenger(server: TestServer, options: ChallengerOptions = {}) {
+export async function createParticipant(server: TestServer, options: ParticipantOptions = {}) {
   const { length = 30, timeZone, currentDay = 1, lastLoggedDay = 0 } = options;
   server.clock.setTime(getDayTime(1));
   const reader = await server.createReader({ timeZone });

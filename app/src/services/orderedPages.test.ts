@@ -1,4 +1,4 @@
-import { upsertInOrder } from './orderedPages';
+import { upsertOrderedItem } from './orderedPages';
 
 const createReview = (createdAt: number, text = '') => ({ id: `id${createdAt}`, createdAt, text });
 
@@ -14,7 +14,7 @@ test.each([
   ['a restored review goes to its sorted position', 35, [50, 40, 35, 30, 20]],
   ['a review after the loaded pages is left out', 10, [50, 40, 30, 20]],
 ])('%s', (_name, createdAt, expected) => {
-  const pages = upsertInOrder(loadedPages, createReview(createdAt));
+  const pages = upsertOrderedItem(loadedPages, createReview(createdAt));
 
   expect(pages.flatMap((page) => page.items.map((item) => item.createdAt))).toEqual(expected);
 });
@@ -22,9 +22,11 @@ test.each([
 test("an edit replaces a page's last review in place", () => {
   const edited = createReview(20, 'Edited');
 
-  expect(upsertInOrder(loadedPages, edited)[1]?.items).toEqual([createReview(30), edited]);
+  expect(upsertOrderedItem(loadedPages, edited)[1]?.items).toEqual([createReview(30), edited]);
 });
 
 test('the first review goes into the empty page', () => {
-  expect(upsertInOrder([createPage([], null)], createReview(1))).toEqual([createPage([1], null)]);
+  expect(upsertOrderedItem([createPage([], null)], createReview(1))).toEqual([
+    createPage([1], null),
+  ]);
 });

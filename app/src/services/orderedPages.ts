@@ -14,7 +14,7 @@ function compareNewestFirst(left: SortKey, right: SortKey): number {
  * Puts `newItem` at its sorted position in `pages`, replacing any earlier version. An item that
  * sorts after the loaded pages is left out, because a later page will bring it.
  */
-export function upsertInOrder<Item extends SortKey>(
+export function upsertOrderedItem<Item extends SortKey>(
   pages: Page<Item>[],
   newItem: Item,
   compareItems: (left: Item, right: Item) => number = compareNewestFirst,

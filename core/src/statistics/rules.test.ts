@@ -6,7 +6,7 @@ import { sumTotals, type LoggedRead } from './activity';
 import { MAX_YEAR_BUCKETS, type Period } from './periods';
 import { calculateStatistics } from './rules';
 
-const calculateFor = (period: Period, ...reads: LoggedRead[]) =>
+const calculatePeriodStatistics = (period: Period, ...reads: LoggedRead[]) =>
   calculateStatistics(reads, period, '2027-03-10');
 
 const createSession = (date: string, minutes: number, pagesRead = 0) => ({
@@ -21,15 +21,18 @@ test('a book finished at 21:00 on 31 December in Chicago counts in the old year'
   const today = toLocalDate(Date.parse('2026-12-31T21:00-06:00'), 'America/Chicago');
   const read = createRead(getStatusFields(createRead().entry, 'finished', today));
 
-  expect(calculateFor(2026, read).buckets[11]?.bookCount).toBe(1);
-  expect(calculateFor(2027, read).totals.bookCount).toBe(0);
+  expect(calculatePeriodStatistics(2026, read).buckets[11]?.bookCount).toBe(1);
+  expect(calculatePeriodStatistics(2027, read).totals.bookCount).toBe(0);
 });
 
 test('a finished book with no date counts only in all time', () => {
   const read = createRead({ status: 'finished', startedAt: '2027-01-01' });
 
-  expect(calculateFor(2027, read).totals).toMatchObject({ bookCount: 0, pageCount: 0 });
-  expect(calculateFor('all', read)).toMatchObject({
+  expect(calculatePeriodStatistics(2027, read).totals).toMatchObject({
+    bookCount: 0,
+    pageCount: 0,
+  });
+  expect(calculatePeriodStatistics('all', read)).toMatchObject({
     totals: { bookCount: 1, pageCount: 300 },
     undatedBookCount: 1,
   });
@@ -38,7 +41,10 @@ test('a finished book with no date counts only in all time', () => {
 test('pages count in the year of their session, and the rest in the year of the finish', () => {
   const read = { ...createRead(FINISHED), sessions: [createSession('2026-12-30', 60, 100)] };
 
-  expect(calculateFor('all', read).buckets).toMatchObject([{ pageCount: 100 }, { pageCount: 200 }]);
+  expect(calculatePeriodStatistics('all', read).buckets).toMatchObject([
+    { pageCount: 100 },
+    { pageCount: 200 },
+  ]);
 });
 
 test("whatever its sessions say, a finished read's years add up to its page count", () => {
@@ -49,7 +55,9 @@ test("whatever its sessions say, a finished read's years add up to its page coun
   });
   const property = fc.property(fc.array(sessionArbitrary), (sessions) => {
     const read = { ...createRead(FINISHED), sessions };
-    const months = [2025, 2026, 2027].flatMap((year) => calculateFor(year, read).buckets);
+    const months = [2025, 2026, 2027].flatMap(
+      (year) => calculatePeriodStatistics(year, read).buckets,
+    );
     expect(sumTotals(months).pageCount).toBe(300);
   });
   fc.assert(property, { seed: 1 });
@@ -58,7 +66,10 @@ test("whatever its sessions say, a finished read's years add up to its page coun
 test('a dropped book adds the pages reached, and no book', () => {
   const read = createRead({ status: 'dropped', currentPage: 80 });
 
-  expect(calculateFor('all', read).totals).toMatchObject({ bookCount: 0, pageCount: 80 });
+  expect(calculatePeriodStatistics('all', read).totals).toMatchObject({
+    bookCount: 0,
+    pageCount: 80,
+  });
 });
 
 test.each([
@@ -69,7 +80,7 @@ test.each([
   (sessions, minutes) => {
     const read = createRead({ ...FINISHED, format: 'audiobook', audioLengthMinutes: 600 });
 
-    expect(calculateFor(2027, { ...read, sessions }).totals).toEqual({
+    expect(calculatePeriodStatistics(2027, { ...read, sessions }).totals).toEqual({
       bookCount: 1,
       pageCount: 0,
       minutes,
@@ -80,7 +91,7 @@ test.each([
 test('speed ignores sessions with no pages or with implausibly many', () => {
   const sessions = [20, 0, 200].map((pagesRead) => createSession('2027-01-05', 30, pagesRead));
 
-  expect(calculateFor(2027, { ...createRead(), sessions }).pace.pagesPerHour).toBe(40);
+  expect(calculatePeriodStatistics(2027, { ...createRead(), sessions }).pace.pagesPerHour).toBe(40);
 });
 
 test('days per book ignores reads whose dates are unknown or reversed', () => {
@@ -88,7 +99,7 @@ test('days per book ignores reads whose dates are unknown or reversed', () => {
     createRead({ ...FINISHED, startedAt }),
   );
 
-  expect(calculateFor(2027, ...reads).pace.daysPerBook).toBe(3);
+  expect(calculatePeriodStatistics(2027, ...reads).pace.daysPerBook).toBe(3);
 });
 
 test("two spellings of an author's name count together", () => {
@@ -96,17 +107,20 @@ test("two spellings of an author's name count together", () => {
     createRead(FINISHED, { authors: [name] }),
   );
 
-  expect(calculateFor(2027, ...reads).authors[0]).toEqual({ name: 'N. K. Jemisin', count: 2 });
+  expect(calculatePeriodStatistics(2027, ...reads).authors[0]).toEqual({
+    name: 'N. K. Jemisin',
+    count: 2,
+  });
 });
 
 test('the mean rating ignores unrated books', () => {
   const reads = [3.5, null, 4.5].map((rating) => createRead({ ...FINISHED, rating }));
 
-  expect(calculateFor(2027, ...reads).meanRating).toBe(4);
+  expect(calculatePeriodStatistics(2027, ...reads).meanRating).toBe(4);
 });
 
 test('the first bucket of a long history holds the earlier years', () => {
-  const { buckets } = calculateFor(
+  const { buckets } = calculatePeriodStatistics(
     'all',
     createRead({ ...FINISHED, finishedAt: '1999-05-01' }),
     createRead(FINISHED),
@@ -117,7 +131,10 @@ test('the first bucket of a long history holds the earlier years', () => {
 });
 
 test('the buckets of all time end with the last year that has reading', () => {
-  const { buckets } = calculateFor('all', createRead({ ...FINISHED, finishedAt: '2015-05-01' }));
+  const { buckets } = calculatePeriodStatistics(
+    'all',
+    createRead({ ...FINISHED, finishedAt: '2015-05-01' }),
+  );
 
   expect(buckets).toMatchObject([{ startDate: '2015-01-01', includesEarlier: false }]);
 });

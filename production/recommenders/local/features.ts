@@ -13,8 +13,8 @@ export interface Similarities {
 }
 
 /** Gaps that are assumed when a book's year or page count is unknown. */
-const TYPICAL_ERA_GAP = 0.6;
-const TYPICAL_LENGTH_GAP = 0.35;
+const TYPICAL_ERA_DISTANCE = 0.6;
+const TYPICAL_LENGTH_DISTANCE = 0.35;
 /** The span of one era grows with age from this year back. */
 const RECENT_YEAR = 2010;
 const RECENT_ERA_YEARS = 20;
@@ -22,7 +22,7 @@ const RECENT_ERA_YEARS = 20;
 const RANK_OFFSET = 400;
 const TOLERATED_RANK_RATIO = 3;
 
-function averageByAuthor(model: CatalogueModel, scores: Float32Array): Float32Array {
+function averageScoresByAuthor(model: CatalogueModel, scores: Float32Array): Float32Array {
   const averages = new Float32Array(scores.length);
   for (const ranks of model.ranksByAuthor.values()) {
     const scoreSum = ranks.reduce((sum, rank) => sum + (scores[rank] ?? 0), 0);
@@ -44,14 +44,14 @@ export async function computeSimilarities(
   return {
     subjects: await subjectIndex.scoreDocuments(subjects),
     words: await wordIndex.scoreDocuments(extractWordTerms(source)),
-    authorSubjects: averageByAuthor(model, await subjectIndex.scoreDocuments(authorSubjects)),
-    authorWords: averageByAuthor(model, await wordIndex.scoreDocuments(authorWords)),
+    authorSubjects: averageScoresByAuthor(model, await subjectIndex.scoreDocuments(authorSubjects)),
+    authorWords: averageScoresByAuthor(model, await wordIndex.scoreDocuments(authorWords)),
   };
 }
 
 /** Older eras are longer, so 1810 is nearer to 1850 than 1970 is to 2010. */
-export function getEraGap(first: BookProfile, second: BookProfile): number {
-  if (first.publishedYear === null || second.publishedYear === null) return TYPICAL_ERA_GAP;
+export function getEraDistance(first: BookProfile, second: BookProfile): number {
+  if (first.publishedYear === null || second.publishedYear === null) return TYPICAL_ERA_DISTANCE;
   const laterYear = Math.max(first.publishedYear, second.publishedYear);
   const eraYears = RECENT_ERA_YEARS + Math.max(0, RECENT_YEAR - laterYear);
   return Math.sqrt(Math.log1p(Math.abs(first.publishedYear - second.publishedYear) / eraYears));
@@ -59,14 +59,14 @@ export function getEraGap(first: BookProfile, second: BookProfile): number {
 
 /**
  * Keeps a famous book from leading to obscure ones, and a niche book from leading to the bestsellers
- * that its reader already knows. A somewhat lesser-known book has no gap.
+ * that its reader already knows. A somewhat lesser-known book has distance 0.
  */
-export function getPopularityGap(sourceRank: number, rank: number): number {
+export function getPopularityDistance(sourceRank: number, rank: number): number {
   const rankRatio = (rank + RANK_OFFSET) / (sourceRank + RANK_OFFSET);
   return Math.log(Math.max(1, 1 / rankRatio, rankRatio / TOLERATED_RANK_RATIO));
 }
 
-export function getLengthGap(first: BookProfile, second: BookProfile): number {
-  if (!first.pageCount || !second.pageCount) return TYPICAL_LENGTH_GAP;
+export function getLengthDistance(first: BookProfile, second: BookProfile): number {
+  if (!first.pageCount || !second.pageCount) return TYPICAL_LENGTH_DISTANCE;
   return Math.abs(Math.log(first.pageCount / second.pageCount));
 }

@@ -1,7 +1,12 @@
 import type { Book } from '@reading-habit/core/books/contract';
 import type { Db } from '@reading-habit/server/db/database';
 import { scoreCoFinishedBooks, type CoFinishingModel } from './coFinishing';
-import { computeSimilarities, getEraGap, getLengthGap, getPopularityGap } from './features';
+import {
+  computeSimilarities,
+  getEraDistance,
+  getLengthDistance,
+  getPopularityDistance,
+} from './features';
 import type { CatalogueModel } from './model';
 import { createProfile, type BookProfile } from './profile';
 import { findBooks } from './queries';
@@ -13,10 +18,10 @@ const WEIGHTS = {
   authorSubjects: 3.3,
   authorWords: 7,
   coFinishing: 15,
-  eraGap: -2.5,
-  lengthGap: -0.5,
-  popularityGap: -0.85,
-  audienceGap: -0.5,
+  eraDistance: -2.5,
+  lengthDistance: -0.5,
+  popularityDistance: -0.85,
+  audienceDistance: -0.5,
   firstSubjectMismatch: -0.4,
   seriesMismatch: -0.4,
   fictionMismatch: -1,
@@ -55,14 +60,14 @@ function getAuthorBookIds(model: CatalogueModel, source: BookProfile): string[] 
 /** Returns the part of the score, at most 0, that measures how two books differ in kind. */
 function scoreDifferences(source: BookProfile, book: BookProfile): number {
   const score =
-    WEIGHTS.eraGap * getEraGap(source, book) +
-    WEIGHTS.lengthGap * getLengthGap(source, book) +
+    WEIGHTS.eraDistance * getEraDistance(source, book) +
+    WEIGHTS.lengthDistance * getLengthDistance(source, book) +
     WEIGHTS.seriesMismatch * Number(Boolean(source.series) !== Boolean(book.series)) +
     WEIGHTS.scriptMismatch * Number(source.hasLatinTitle !== book.hasLatinTitle);
   if (source.subjects.length === 0) return score;
   return (
     score +
-    WEIGHTS.audienceGap * Math.abs(source.audienceLevel - book.audienceLevel) +
+    WEIGHTS.audienceDistance * Math.abs(source.audienceLevel - book.audienceLevel) +
     WEIGHTS.firstSubjectMismatch * Number(source.subjects[0] !== book.subjects[0]) +
     WEIGHTS.speculativeMismatch * Number(source.isSpeculative !== book.isSpeculative) +
     WEIGHTS.formMismatch * Number(source.formId !== book.formId) +
@@ -89,7 +94,7 @@ export async function rankBooks(db: Db, models: Models, sourceBook: Book): Promi
       WEIGHTS.authorWords * (similarities.authorWords[rank] ?? 0) +
       WEIGHTS.coFinishing * (coFinishingScores.get(rank) ?? 0) +
       // A source outside the model is matched with well-known books.
-      WEIGHTS.popularityGap * getPopularityGap(sourceRank ?? 0, rank) +
+      WEIGHTS.popularityDistance * getPopularityDistance(sourceRank ?? 0, rank) +
       scoreDifferences(source, book);
   }
 

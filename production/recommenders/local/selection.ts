@@ -44,7 +44,7 @@ function isLeadUp(book: BookProfile, target: BookProfile): boolean {
 }
 
 /** Only a book that is easier and shorter delays the one that the reader chose. */
-function belongsBefore(book: BookProfile, firstVolume: BookProfile): boolean {
+function shouldPrecedeVolume(book: BookProfile, firstVolume: BookProfile): boolean {
   if (!firstVolume.series || book.firstAuthorKey !== firstVolume.firstAuthorKey) {
     return isLeadUp(book, firstVolume);
   }
@@ -93,7 +93,7 @@ export function selectPathMatches(ranking: Ranking, seriesSteps: BookProfile[]):
   const orderedMatches = matches
     .slice(0, MAX_GENERATED_STEPS - seriesSteps.length)
     .sort((first, second) => first.book.difficulty - second.book.difficulty);
-  const before = orderedMatches.filter(({ book }) => belongsBefore(book, firstVolume));
+  const before = orderedMatches.filter(({ book }) => shouldPrecedeVolume(book, firstVolume));
   return { before, after: orderedMatches.filter((match) => !before.includes(match)) };
 }
 

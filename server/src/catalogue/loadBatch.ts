@@ -22,7 +22,7 @@ interface ResolvedRecord {
 }
 
 /** Finds each record's book by its id, or by the merge of an earlier load. */
-async function resolveById(db: Db, records: CatalogueRecord[]): Promise<ResolvedRecord[]> {
+async function resolveRecordsById(db: Db, records: CatalogueRecord[]): Promise<ResolvedRecord[]> {
   const recordIds = records.map((record) => record.id);
   const merges = await queryInChunks(recordIds, (chunk) =>
     db.selectFrom('mergedRecords').selectAll().where('recordId', 'in', chunk).execute(),
@@ -87,7 +87,7 @@ export async function loadBatch(
   records: CatalogueRecord[],
 ): Promise<RecordResult[]> {
   await lockCatalogue(tx);
-  const resolvedRecords = await resolveById(tx.db, records);
+  const resolvedRecords = await resolveRecordsById(tx.db, records);
   const newRecords = resolvedRecords.flatMap(({ record, row }) => (row ? [] : record));
   const matchingIds = await findMatchingIds(tx.db, sourceKey, newRecords);
   const deferredRecords = new Set(newRecords.filter((_, index) => matchingIds[index]));
@@ -145,7 +145,7 @@ export async function loadDeferredBatch(
     matchingIds.flatMap((bookId) => bookId ?? []),
   );
 
-  const resolvedRecords = await resolveById(tx.db, records);
+  const resolvedRecords = await resolveRecordsById(tx.db, records);
   const merges: { recordId: string; bookId: string }[] = [];
   for (const [index, resolved] of resolvedRecords.entries()) {
     const row = unclaimedRows.get(matchingIds[index] ?? '');

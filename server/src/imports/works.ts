@@ -21,13 +21,13 @@ export function mergeTags(tags: string[], addedTags: string[]): string[] {
   return [...tags, ...newTags].slice(0, MAX_TAGS);
 }
 
-function absorbRead(target: ImportedRead, source: ImportedRead): void {
+function mergeRead(target: ImportedRead, source: ImportedRead): void {
   target.rating ??= source.rating;
   target.tags = mergeTags(target.tags, source.tags);
   target.notes.push(...source.notes);
 }
 
-function isOnlyWanted(reads: ImportedRead[]): boolean {
+function hasOnlyWantStatus(reads: ImportedRead[]): boolean {
   return reads.every(({ status }) => status === 'want');
 }
 
@@ -40,16 +40,16 @@ export function addRecord(work: ImportedWork, record: ImportRecord): ImportProbl
   if (countLogRows(work) >= MAX_READS_PER_BOOK) {
     return { row: record.rowNumber, title: work.book.title, message: messages.tooManyRowsForBook };
   }
-  const isSuperseded = isOnlyWanted(work.reads) && !isOnlyWanted(record.reads);
+  const isSuperseded = hasOnlyWantStatus(work.reads) && !hasOnlyWantStatus(record.reads);
   const [keptReads, addedReads] = isSuperseded
     ? [record.reads, work.reads]
     : [work.reads, record.reads];
   work.reads = [...keptReads];
   for (const read of addedReads) {
-    const target = isOnlyWanted(addedReads)
+    const target = hasOnlyWantStatus(addedReads)
       ? keptReads[0]
       : keptReads.find(({ status }) => isOpenRead(read) && status === read.status);
-    if (target) absorbRead(target, read);
+    if (target) mergeRead(target, read);
     else work.reads.push(read);
   }
   return null;

@@ -63,7 +63,7 @@ function countRows(request: SyncRequest): number {
   return ROW_KINDS.reduce((rowCount, kind) => rowCount + request[kind].length, 0);
 }
 
-async function pushAndPull(
+async function pushAndPullRows(
   tx: Transaction,
   userId: string,
   request: SyncRequest,
@@ -84,7 +84,7 @@ async function pushAndPull(
   return { ...page, rejected };
 }
 
-async function pullOnly(db: Db, userId: string, request: SyncRequest): Promise<SyncResult> {
+async function pullRows(db: Db, userId: string, request: SyncRequest): Promise<SyncResult> {
   const [user] = await selectLogVersion(db, { userId });
   if (!user) throw createInvalidTokenError();
   const cursor = resolveCursor(request.cursor, user.logVersion);
@@ -96,8 +96,8 @@ export const logHandlers: Handlers<typeof logEndpoints> = {
   async syncLog(context, { input, viewer }) {
     const result =
       countRows(input) === 0
-        ? await pullOnly(context.db, viewer.id, input)
-        : await context.transaction((tx) => pushAndPull(tx, viewer.id, input));
+        ? await pullRows(context.db, viewer.id, input)
+        : await context.transaction((tx) => pushAndPullRows(tx, viewer.id, input));
     return { ...result, serverTime: context.clock.now() };
   },
 };

@@ -21,7 +21,11 @@ function rankMatches(matches: Match[]): Match[] {
 }
 
 /** Keeps the other readers whose profile the viewer may see, and whom they do not follow yet. */
-async function filterFollowable(db: Db, viewerId: string, matches: Match[]): Promise<Match[]> {
+async function filterFollowableMatches(
+  db: Db,
+  viewerId: string,
+  matches: Match[],
+): Promise<Match[]> {
   const followedIds = db.selectFrom('follows').select('followeeId').where('userId', '=', viewerId);
   const userIds = matches.map(({ userId }) => userId);
   const rows = await queryInChunks(userIds, (chunk) =>
@@ -41,7 +45,7 @@ async function filterFollowable(db: Db, viewerId: string, matches: Match[]): Pro
 export const readerSuggestionHandlers: Handlers<typeof readerSuggestionEndpoints> = {
   async suggestReaders({ db }, { viewer }) {
     const rankedMatches = rankMatches(await findMatches(db, viewer.id));
-    const followableMatches = await filterFollowable(db, viewer.id, rankedMatches);
+    const followableMatches = await filterFollowableMatches(db, viewer.id, rankedMatches);
     const matches = followableMatches.slice(0, MAX_READER_SUGGESTIONS);
     const userIds = matches.map(({ userId }) => userId);
     const getAuthor = await loadAuthors(db, userIds);

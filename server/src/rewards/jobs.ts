@@ -25,7 +25,7 @@ const selectUsers = prepareQuery((db, params: { cursorId: string }) =>
     .limit(USERS_PER_READ),
 );
 
-const lockAndMarkSwept = prepareQuery((db, params: { userId: string }) =>
+const lockAndMarkUserSwept = prepareQuery((db, params: { userId: string }) =>
   db
     .updateTable('users')
     .set((eb) => ({ sweptLogVersion: eb.ref('logVersion') }))
@@ -59,7 +59,7 @@ const selectFirstRoadmap = prepareQuery((db, params: { userId: string }) =>
  */
 async function sweepUser(tx: Transaction, user: ScannedUser): Promise<void> {
   const userId = user.id;
-  const [owner] = await lockAndMarkSwept(tx.db, { userId });
+  const [owner] = await lockAndMarkUserSwept(tx.db, { userId });
   if (!owner) return;
 
   const sessions = await selectUnsweptSessions(tx.db, user);

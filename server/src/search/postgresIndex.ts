@@ -29,7 +29,7 @@ function toTsquery(query: IndexQuery): string {
   return query.map((clause) => `(${clause.map(formatTerm).join(' | ')})`).join(' & ');
 }
 
-async function scanBestKnown(
+async function scanPopularDocuments(
   db: Db,
   query: IndexQuery,
   scanSize: number,
@@ -71,10 +71,10 @@ export const postgresIndex: SearchIndex = {
   // GIN returns matches unordered, so a frequent term would sort much of the table. Such a term
   // fills the page sooner from a scan in rank order.
   async findRanks(db, query, limit) {
-    let ranks = await scanBestKnown(db, query, SAMPLE_SIZE, limit);
+    let ranks = await scanPopularDocuments(db, query, SAMPLE_SIZE, limit);
     const sufficientScanSize = Math.ceil((2 * SAMPLE_SIZE * limit) / ranks.length);
     if (ranks.length < limit && sufficientScanSize <= MAX_SCAN_SIZE) {
-      ranks = await scanBestKnown(db, query, sufficientScanSize, limit);
+      ranks = await scanPopularDocuments(db, query, sufficientScanSize, limit);
     }
     return ranks.length === limit ? ranks : searchGinIndex(db, query, limit);
   },

@@ -1,7 +1,7 @@
 import { ENTRY_DEFAULTS, SESSION_DEFAULTS } from '@reading-habit/core/log/rows';
 import { LogWriter } from '@reading-habit/server/log/LogWriter';
 import {
-  createChallenger,
+  createParticipant,
   createDailySessions,
   getRewards,
   listRunStatuses,
@@ -30,7 +30,7 @@ describe('failing expired runs', () => {
     ['America/Los_Angeles', '2027-04-02T23:55-07:00', 'active'],
     ['America/Los_Angeles', '2027-04-03T00:00-07:00', 'failed'],
   ])('in %s at %s, a run that ends on 2 April is %s', async (timeZone, time, expectedStatus) => {
-    const reader = await createChallenger(server, { timeZone });
+    const reader = await createParticipant(server, { timeZone });
     server.clock.setTime(time);
     await server.runJobs();
     expect(await listRunStatuses(reader)).toEqual([expectedStatus]);
@@ -70,7 +70,7 @@ describe('failing expired runs', () => {
 
 describe('the award sweep', () => {
   test('concurrent sweeps grant missed awards once, even for an expired run', async () => {
-    const reader = await createChallenger(server, { currentDay: 50 });
+    const reader = await createParticipant(server, { currentDay: 50 });
     await writeUnpaidLog(reader.id, { isEligible: true });
     await Promise.all([server.runJobs(), server.runJobs()]);
     expect(await listRunStatuses(reader)).toEqual(['completed']);
@@ -81,7 +81,7 @@ describe('the award sweep', () => {
   });
 
   test('a reader is swept again after their log changes', async () => {
-    const reader = await createChallenger(server, { currentDay: 30 });
+    const reader = await createParticipant(server, { currentDay: 30 });
     await server.runJobs();
     await writeUnpaidLog(reader.id, { isEligible: true });
     await server.runJobs();
@@ -89,7 +89,7 @@ describe('the award sweep', () => {
   });
 
   test('imported history earns nothing', async () => {
-    const reader = await createChallenger(server, { currentDay: 30 });
+    const reader = await createParticipant(server, { currentDay: 30 });
     await writeUnpaidLog(reader.id, { isEligible: false });
     await server.runJobs();
     expect(await getRewards(reader)).toMatchObject({ points: 0, badgeCodes: [] });

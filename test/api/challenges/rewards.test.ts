@@ -1,5 +1,5 @@
 import {
-  createChallenger,
+  createParticipant,
   createDailySessions,
   getRewards,
   syncSessions,
@@ -31,7 +31,7 @@ describe('badges', () => {
   test.each([1, 4, 7])(
     'without a challenge, day %i of seven arriving last earns the streak badge',
     async (lastDay) => {
-      const reader = await createChallenger(server, { currentDay: 7 });
+      const reader = await createParticipant(server, { currentDay: 7 });
       await reader.api.abandonChallengeRun({ runId: reader.runId });
       const sessions = createDailySessions(1, 7);
       const lastSessions = sessions.splice(lastDay - 1, 1);
@@ -45,7 +45,7 @@ describe('badges', () => {
 });
 
 test('the summary totals the awards by reason', async () => {
-  const { api } = await createChallenger(server, { currentDay: 30, lastLoggedDay: 30 });
+  const { api } = await createParticipant(server, { currentDay: 30, lastLoggedDay: 30 });
   expect(await api.getRewardSummary()).toMatchObject({
     points: 450,
     awardCounts: [
@@ -57,7 +57,7 @@ test('the summary totals the awards by reason', async () => {
 
 describe('the points history', () => {
   test('names the book or date of each award, newest first', async () => {
-    const reader = await createChallenger(server, { lastLoggedDay: 1 });
+    const reader = await createParticipant(server, { lastLoggedDay: 1 });
     await reader.api.saveReview({ bookId: await finishNewBook(reader), text: 'Calm and clear.' });
     expect((await reader.api.listPointEvents({})).items).toMatchObject([
       { reason: 'review', amount: 10, bookTitle: 'Quiet Rivers' },
@@ -67,7 +67,7 @@ describe('the points history', () => {
   });
 
   test('pages through awards that share a timestamp', async () => {
-    const { api } = await createChallenger(server, { currentDay: 3, lastLoggedDay: 3 });
+    const { api } = await createParticipant(server, { currentDay: 3, lastLoggedDay: 3 });
     const firstPage = await api.listPointEvents({ limit: 2 });
     const lastPage = await api.listPointEvents({
       limit: 2,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {
-  createChallenger,
+  createParticipant,
   createDailySessions,
   getDayTime,
   getLatestRun,
@@ -15,7 +15,7 @@ const server = setUpTestServer();
 
 describe('joining', () => {
   test("a run starts on the reader's local date", async () => {
-    const reader = await createChallenger(server, { timeZone: 'Pacific/Auckland' });
+    const reader = await createParticipant(server, { timeZone: 'Pacific/Auckland' });
     expect(await getLatestRun(reader)).toMatchObject({
       status: 'active',
       startDate: '2027-03-02',
@@ -51,13 +51,13 @@ describe('joining', () => {
   });
 
   test('an expired run does not block a new one before the job has run', async () => {
-    const reader = await createChallenger(server, { currentDay: 34 });
+    const reader = await createParticipant(server, { currentDay: 34 });
     await reader.api.startChallengeRun({ length: 30 });
     expect(await listRunStatuses(reader)).toEqual(['active', 'failed']);
   });
 
   test('the date that completed a run does not serve the next', async () => {
-    const { api } = await createChallenger(server, { currentDay: 30, lastLoggedDay: 30 });
+    const { api } = await createParticipant(server, { currentDay: 30, lastLoggedDay: 30 });
     expect(await api.startChallengeRun({ length: 30 })).toMatchObject({
       startDate: '2027-03-31',
       loggedDates: [],
@@ -72,7 +72,7 @@ describe('logged dates', () => {
     ['a session recorded the next day counts', [{ createdAt: getDayTime(2) }], ['2027-03-01']],
     ['a session recorded two days later does not count', [{ createdAt: getDayTime(3) }], []],
   ])('%s', async (_name, sessionFields, expectedDates) => {
-    const reader = await createChallenger(server, { currentDay: 3 });
+    const reader = await createParticipant(server, { currentDay: 3 });
     await syncSessions(
       reader,
       sessionFields.map((fields) => createSessionChange(getDayTime(1), fields)),
@@ -86,7 +86,7 @@ describe('logged dates', () => {
     ['deleting a session removes its date', 15, { deleted: true }, []],
     ['redating a session moves its date', 15, { date: '2027-03-02' }, ['2027-03-02']],
   ])('%s', async (_name, minutes, changes, expectedDates) => {
-    const reader = await createChallenger(server, { currentDay: 2 });
+    const reader = await createParticipant(server, { currentDay: 2 });
     const session = createSessionChange(getDayTime(1), { minutes });
     await syncSessions(reader, [session]);
     await syncSessions(reader, [{ ...session, ...changes, updatedAt: getDayTime(2) }]);
@@ -101,7 +101,7 @@ describe('completion', () => {
   ] as const)(
     'the last date of a %i-day run pays its points and badge',
     async (length, expectedRewards) => {
-      const reader = await createChallenger(server, {
+      const reader = await createParticipant(server, {
         length,
         currentDay: length,
         lastLoggedDay: length - 1,
@@ -113,7 +113,7 @@ describe('completion', () => {
   );
 
   test('racing requests complete the run and pay once', async () => {
-    const reader = await createChallenger(server, { currentDay: 33, lastLoggedDay: 23 });
+    const reader = await createParticipant(server, { currentDay: 33, lastLoggedDay: 23 });
     await Promise.all(
       createDailySessions(24, 33).map((session) => syncSessions(reader, [session])),
     );
@@ -121,7 +121,7 @@ describe('completion', () => {
   });
 
   test('a late sync completes a failed run, beside a newer run', async () => {
-    const reader = await createChallenger(server, { currentDay: 40, lastLoggedDay: 29 });
+    const reader = await createParticipant(server, { currentDay: 40, lastLoggedDay: 29 });
     await reader.api.startChallengeRun({ length: 30 });
     await syncSessions(reader, createDailySessions(33, 33));
     expect(await listRunStatuses(reader)).toEqual(['active', 'completed']);
@@ -129,7 +129,7 @@ describe('completion', () => {
   });
 
   test('deleting a session takes nothing from a completed run', async () => {
-    const reader = await createChallenger(server, { currentDay: 31, lastLoggedDay: 29 });
+    const reader = await createParticipant(server, { currentDay: 31, lastLoggedDay: 29 });
     const session = createSessionChange(getDayTime(30));
     await syncSessions(reader, [session]);
     const completedRun = await getLatestRun(reader);
@@ -138,7 +138,7 @@ describe('completion', () => {
   });
 
   test('a repeated challenge pays again, and its badge is earned once', async () => {
-    const reader = await createChallenger(server, { currentDay: 30, lastLoggedDay: 30 });
+    const reader = await createParticipant(server, { currentDay: 30, lastLoggedDay: 30 });
     await reader.api.startChallengeRun({ length: 30 });
     server.clock.setTime(getDayTime(60));
     await syncSessions(reader, createDailySessions(31, 60));
@@ -155,8 +155,8 @@ describe('completion', () => {
     const batchSizes = fc.integer({ min: 4, max: 12 });
     await fc.assert(
       fc.asyncProperty(sessionOrders, batchSizes, timeZones, async (order, batchSize, timeZone) => {
-        const inOrderReader = await createChallenger(server);
-        const shuffledReader = await createChallenger(server, { currentDay: 36 });
+        const inOrderReader = await createParticipant(server);
+        const shuffledReader = await createParticipant(server, { currentDay: 36 });
         await syncSessions(
           inOrderReader,
           sessions.filter((session) => order.includes(session)),
@@ -176,20 +176,23 @@ describe('completion', () => {
 
 describe('abandoning', () => {
   test('a late sync never completes an abandoned run', async () => {
-    const reader = await createChallenger(server, { currentDay: 30, lastLoggedDay: 29 });
+    const reader = await createParticipant(server, { currentDay: 30, lastLoggedDay: 29 });
     await reader.api.abandonChallengeRun({ runId: reader.runId });
     await syncSessions(reader, createDailySessions(30, 30));
     expect(await listRunStatuses(reader)).toEqual(['abandoned']);
   });
 
   test('a repeated request succeeds', async () => {
-    const { api, runId } = await createChallenger(server);
+    const { api, runId } = await createParticipant(server);
     const abandonedRun = await api.abandonChallengeRun({ runId });
     expect(await api.abandonChallengeRun({ runId })).toEqual(abandonedRun);
   });
 
   test('a completed run cannot be abandoned', async () => {
-    const { api, runId } = await createChallenger(server, { currentDay: 30, lastLoggedDay: 30 });
+    const { api, runId } = await createParticipant(server, {
+      currentDay: 30,
+      lastLoggedDay: 30,
+    });
     await expect(api.abandonChallengeRun({ runId })).rejects.toMatchObject({
       code: 'challenge_ended',
     });

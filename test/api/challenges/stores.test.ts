@@ -1,5 +1,5 @@
 import {
-  createChallenger,
+  createParticipant,
   createDailySessions,
   getDayTime,
   getLatestRun,
@@ -24,7 +24,7 @@ async function startLoadedDevice(reader: TestReader, timeZone?: string) {
   return device;
 }
 
-async function logToday({ reader: { logStore } }: TestDevice, minutes = 15) {
+async function logSessionToday({ reader: { logStore } }: TestDevice, minutes = 15) {
   await logStore.addSession(`${LOG_BOOK_ID}:1`, {
     date: logStore.getToday(),
     minutes,
@@ -36,10 +36,10 @@ async function logToday({ reader: { logStore } }: TestDevice, minutes = 15) {
 describe('ChallengeStore', () => {
   test('previews an unsynced day after an offline restart', async () => {
     const device = await startLoadedDevice(
-      await createChallenger(server, { currentDay: 2, lastLoggedDay: 1 }),
+      await createParticipant(server, { currentDay: 2, lastLoggedDay: 1 }),
     );
     device.connectivity.setOnline(false);
-    await logToday(device);
+    await logSessionToday(device);
     await device.startApp();
 
     const { activeRun, streak } = device.reader.challengeStore;
@@ -49,20 +49,20 @@ describe('ChallengeStore', () => {
 
   test('previews a completion offline without awarding its points', async () => {
     const device = await startLoadedDevice(
-      await createChallenger(server, { currentDay: 30, lastLoggedDay: 29 }),
+      await createParticipant(server, { currentDay: 30, lastLoggedDay: 29 }),
     );
     device.connectivity.setOnline(false);
-    await logToday(device);
+    await logSessionToday(device);
 
     expect(device.reader.challengeStore.runs[0].status).toBe('completed');
     expect(device.reader.accountStore.account.points).toBe(29 * 5);
   });
 
   test('agrees with the server on a day whose entry another device removed', async () => {
-    const reader = await createChallenger(server);
+    const reader = await createParticipant(server);
     const [phone, tablet] = [await startLoadedDevice(reader), await startLoadedDevice(reader)];
     phone.connectivity.setOnline(false);
-    await logToday(phone);
+    await logSessionToday(phone);
     await tablet.reader.logStore.removeEntry(`${LOG_BOOK_ID}:1`);
     await tablet.reader.logStore.syncNow();
     phone.connectivity.setOnline(true);
@@ -73,7 +73,7 @@ describe('ChallengeStore', () => {
   });
 
   test('learns that another device abandoned the run', async () => {
-    const reader = await createChallenger(server);
+    const reader = await createParticipant(server);
     const { challengeStore } = (await startLoadedDevice(reader)).reader;
     await reader.api.abandonChallengeRun({ runId: reader.runId });
     await waitUntil(() => !challengeStore.activeRun);
@@ -81,14 +81,14 @@ describe('ChallengeStore', () => {
   });
 
   test('a fresh start replaces an unreachable run', async () => {
-    const reader = await createChallenger(server, { currentDay: 10 });
+    const reader = await createParticipant(server, { currentDay: 10 });
     const { challengeStore } = (await startLoadedDevice(reader)).reader;
     await challengeStore.joinChallenge(30);
     expect(await listRunStatuses(reader)).toEqual(['active', 'abandoned']);
   });
 
   test("a fresh start keeps a run that another device's sessions made reachable", async () => {
-    const reader = await createChallenger(server, { currentDay: 10 });
+    const reader = await createParticipant(server, { currentDay: 10 });
     const { challengeStore } = (await startLoadedDevice(reader)).reader;
     await syncSessions(reader, createDailySessions(1, 9));
     await expect(challengeStore.joinChallenge(30)).rejects.toMatchObject({
@@ -97,17 +97,17 @@ describe('ChallengeStore', () => {
   });
 
   test('moving from Tokyo to Los Angeles keeps the streak and pays no date twice', async () => {
-    const reader = await createChallenger(server, {
+    const reader = await createParticipant(server, {
       timeZone: 'Asia/Tokyo',
       currentDay: 9,
       lastLoggedDay: 9,
     });
     server.clock.setTime('2027-03-10T09:00+09:00');
     const device = await startLoadedDevice(reader, 'Asia/Tokyo');
-    await logToday(device);
+    await logSessionToday(device);
 
     device.timeZone = 'America/Los_Angeles';
-    await logToday(device);
+    await logSessionToday(device);
     const { today, streak } = device.reader.challengeStore;
     expect({ today, streak }).toEqual({ today: '2027-03-09', streak: 10 });
     expect((await getRewards(reader)).points).toBe(10 * 5);
@@ -119,16 +119,16 @@ describe('ChallengeStore', () => {
     await reader.api.startChallengeRun({ length: 30 });
     await syncSessions(reader, []);
     const device = await startLoadedDevice(reader, 'America/New_York');
-    await logToday(device);
+    await logSessionToday(device);
     server.clock.setTime('2026-11-01T01:30-05:00');
-    await logToday(device);
+    await logSessionToday(device);
 
     expect((await getLatestRun(reader)).loggedDates).toEqual(['2026-11-01']);
     expect((await getRewards(reader)).points).toBe(5);
   });
 
   test('a device clock that is weeks ahead does not fail the run', async () => {
-    const device = await startLoadedDevice(await createChallenger(server));
+    const device = await startLoadedDevice(await createParticipant(server));
     device.clockSkewMs = getDayTime(50) - getDayTime(1);
     await device.reader.logStore.syncNow();
     expect(device.reader.challengeStore.runs[0].status).toBe('active');
@@ -137,15 +137,15 @@ describe('ChallengeStore', () => {
 
 describe('RewardStore', () => {
   test('a new device celebrates no earlier award', async () => {
-    const device = await startLoadedDevice(await createChallenger(server, { lastLoggedDay: 1 }));
+    const device = await startLoadedDevice(await createParticipant(server, { lastLoggedDay: 1 }));
     expect(device.reader.rewardStore.celebration).toBeNull();
   });
 
   test('the awards of one sync make one celebration', async () => {
     const device = await startLoadedDevice(
-      await createChallenger(server, { currentDay: 30, lastLoggedDay: 29 }),
+      await createParticipant(server, { currentDay: 30, lastLoggedDay: 29 }),
     );
-    await logToday(device);
+    await logSessionToday(device);
     expect(await waitUntil(() => device.reader.rewardStore.celebration)).toEqual({
       points: 305,
       mainReason: 'challenge30',
@@ -155,20 +155,20 @@ describe('RewardStore', () => {
   });
 
   test('a sync made while the socket is down is celebrated', async () => {
-    const device = await startLoadedDevice(await createChallenger(server));
+    const device = await startLoadedDevice(await createParticipant(server));
     const { sessionStore } = await device.startApp();
     sessionStore.backend.live.dispose();
     await device.reader.accountStore.refreshAccount();
-    await logToday(device);
+    await logSessionToday(device);
     expect(await waitUntil(() => device.reader.rewardStore.celebration)).toMatchObject({
       points: 5,
     });
   });
 
   test('an award is not celebrated again after a restart', async () => {
-    const reader = await createChallenger(server);
+    const reader = await createParticipant(server);
     const device = await startLoadedDevice(reader);
-    await logToday(device);
+    await logSessionToday(device);
     await waitUntil(() => device.reader.rewardStore.celebration);
     await device.startApp();
 

@@ -80,9 +80,9 @@ async function populateRelations({ server, reader, friend }: Fixture) {
   await reader.api.registerDeviceToken({ token: ERASED_TEXT + randomUUID(), platform: 'ios' });
   await reader.api.followReader({ userId: friend.id });
   await friend.api.followReader({ userId: reader.id });
-  const stranger = await server.createReader();
-  await reader.api.blockReader({ userId: stranger.id });
-  await stranger.api.blockReader({ userId: reader.id });
+  const blockedReader = await server.createReader();
+  await reader.api.blockReader({ userId: blockedReader.id });
+  await blockedReader.api.blockReader({ userId: reader.id });
 }
 
 async function populateContent({ reader, friend }: Fixture, photoId: string) {

@@ -171,7 +171,7 @@ describe('with a book in progress on both devices', () => {
 describe.each(['phone', 'tablet'])(
   'a book started on both devices, with the %s syncing first',
   (first) => {
-    const syncBoth = () =>
+    const syncBothDevices = () =>
       first === 'phone' ? syncDevices(phone, tablet, phone) : syncDevices(tablet, phone);
 
     async function startOnDevice(device: TestDevice, note: string) {
@@ -183,7 +183,7 @@ describe.each(['phone', 'tablet'])(
     test('is one read while neither has finished it', async () => {
       await startOnDevice(phone, 'Phone');
       await startOnDevice(tablet, 'Tablet');
-      await syncBoth();
+      await syncBothDevices();
       expect(summarizeReads(phone)).toEqual([['reading', 'Phone', 'Tablet']]);
     });
 
@@ -192,7 +192,7 @@ describe.each(['phone', 'tablet'])(
       await syncDevices(phone);
       await getLog(phone).setStatus(ENTRY_ID, 'finished');
       await startOnDevice(tablet, 'Tablet');
-      await syncBoth();
+      await syncBothDevices();
       expect(summarizeReads(phone)).toEqual([
         ['reading', 'Tablet'],
         ['finished', 'Phone'],
@@ -203,7 +203,7 @@ describe.each(['phone', 'tablet'])(
       await startOnDevice(tablet, 'Tablet');
       await startOnDevice(phone, 'Phone');
       await getLog(phone).removeEntry(ENTRY_ID);
-      await syncBoth();
+      await syncBothDevices();
       expect(summarizeReads(phone)).toEqual([['reading', 'Tablet']]);
     });
   },

@@ -44,12 +44,12 @@ test.each(['all', 'friends'] as const)(
   'paging feed "%s" yields each visible post once, newest first',
   async (feed) => {
     const viewer = await server.createReader();
-    const stranger = await server.createReader();
+    const unfollowedReader = await server.createReader();
     const friends = await Promise.all(Array.from({ length: 6 }, () => server.createReader()));
     for (const friend of friends) await insertFriendship(server, viewer.id, friend.id);
     // Few distinct times, so that ties fall on page boundaries.
     const postArbitrary = fc.record({
-      userId: fc.constantFrom(stranger.id, ...friends.map(({ id }) => id)),
+      userId: fc.constantFrom(unfollowedReader.id, ...friends.map(({ id }) => id)),
       createdAt: fc.integer({ min: 1, max: 8 }),
       hidden: fc.constantFrom<0 | 1>(0, 0, 0, 1),
     });
@@ -64,7 +64,9 @@ test.each(['all', 'friends'] as const)(
           await tx.db.insertInto('posts').values(rows).execute();
         });
         const expectedIds = rows
-          .filter(({ hidden, userId }) => !hidden && (feed === 'all' || userId !== stranger.id))
+          .filter(
+            ({ hidden, userId }) => !hidden && (feed === 'all' || userId !== unfollowedReader.id),
+          )
           .reverse()
           .sort((left, right) => right.createdAt - left.createdAt)
           .map(({ id }) => id);

@@ -5,7 +5,7 @@ import { runEntryPoint } from '@reading-habit/production/process';
 import { eraseAccountsJob } from '@reading-habit/server/deletion/jobs';
 import type { Transaction } from '@reading-habit/server/transaction';
 
-async function killIfErased({ db }: Transaction) {
+async function killProcessAfterErasure({ db }: Transaction) {
   const userQuery = db.selectFrom('users').select('id').where('id', '=', process.argv[2]);
   if (await userQuery.executeTakeFirst()) return;
   console.log('Erased, not committed');
@@ -16,7 +16,8 @@ runEntryPoint((environment) =>
   runWithContext(environment, (context) =>
     eraseAccountsJob.run({
       ...context,
-      transaction: (work) => context.transaction((tx) => work(tx).finally(() => killIfErased(tx))),
+      transaction: (work) =>
+        context.transaction((tx) => work(tx).finally(() => killProcessAfterErasure(tx))),
     }),
   ),
 );

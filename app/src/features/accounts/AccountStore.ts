@@ -31,17 +31,17 @@ export class AccountStore {
     makeObservable(this, { account: observableRef });
 
     const { connectivity, live, userTopic } = dependencies;
-    const refresh = (): void => void this.refreshAccount();
+    const startRefresh = (): void => void this.refreshAccount();
     this.disposers = [
-      connectivity.addResumeListener(refresh),
+      connectivity.addResumeListener(startRefresh),
       live.subscribe(userTopic, {
-        onSubscribed: refresh,
+        onSubscribed: startRefresh,
         onEvent({ type }) {
-          if (type === 'points.awarded' || type === 'badge.awarded') refresh();
+          if (type === 'points.awarded' || type === 'badge.awarded') startRefresh();
         },
       }),
     ];
-    refresh();
+    startRefresh();
   }
 
   async updateAccount(changes: ApiInput<'updateAccount'>): Promise<void> {

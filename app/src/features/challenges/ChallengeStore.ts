@@ -34,20 +34,20 @@ export class ChallengeStore {
     });
 
     const { connectivity, live, userTopic } = dependencies;
-    const refresh = (): void => void storedRuns.refresh();
+    const startRefresh = (): void => void storedRuns.refresh();
     const checkDate = (): void => this.clockAtom.reportChanged();
     const interval = setInterval(checkDate, DATE_CHECK_INTERVAL_MS);
     this.disposers = [
       () => clearInterval(interval),
       () => storedRuns.dispose(),
       connectivity.addResumeListener(checkDate),
-      connectivity.addResumeListener(refresh),
+      connectivity.addResumeListener(startRefresh),
       live.subscribe(userTopic, {
-        onSubscribed: refresh,
-        onEvent: ({ type }) => type === 'challenge.changed' && refresh(),
+        onSubscribed: startRefresh,
+        onEvent: ({ type }) => type === 'challenge.changed' && startRefresh(),
       }),
     ];
-    refresh();
+    startRefresh();
   }
 
   /** Waits for the device's storage, never for the network. */

@@ -58,7 +58,7 @@ export function usePhotoUpload(maxCount: number, initialPhotos: PickedPhoto[] = 
     }
   }
 
-  async function pickAndUpload(source: PhotoSource, mode: 'add' | 'replace'): Promise<void> {
+  async function pickAndUploadPhotos(source: PhotoSource, mode: 'add' | 'replace'): Promise<void> {
     setPickFailure(null);
     setIsPicking(true);
     try {
@@ -81,8 +81,8 @@ export function usePhotoUpload(maxCount: number, initialPhotos: PickedPhoto[] = 
     isPicking,
     isFull: photos.length >= maxCount,
     pickFailure,
-    addPhotos: (source) => pickAndUpload(source, 'add'),
-    replacePhotos: (source) => pickAndUpload(source, 'replace'),
+    addPhotos: (source) => pickAndUploadPhotos(source, 'add'),
+    replacePhotos: (source) => pickAndUploadPhotos(source, 'replace'),
     removePhoto: (uri) => setPhotos((current) => current.filter((photo) => photo.uri !== uri)),
     reuploadPhotos() {
       for (const { uri } of photos) void uploadPhoto(uri);

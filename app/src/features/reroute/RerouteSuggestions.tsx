@@ -42,7 +42,7 @@ export const RerouteSuggestions = observer(function RerouteSuggestions({
     return !reads.some(({ status }) => status === 'finished' || status === 'dropped');
   }
 
-  function rerouteThrough(newBookId: string): void {
+  function rerouteWithBook(newBookId: string): void {
     if (!mutation.isPending) mutation.mutate({ ...drop, newBookId });
   }
 
@@ -58,7 +58,7 @@ export const RerouteSuggestions = observer(function RerouteSuggestions({
   return (
     <>
       {steps.map((step) => (
-        <StepCard key={step.bookId} step={step} onPress={() => rerouteThrough(step.bookId)} />
+        <StepCard key={step.bookId} step={step} onPress={() => rerouteWithBook(step.bookId)} />
       ))}
     </>
   );

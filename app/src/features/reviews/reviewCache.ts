@@ -3,7 +3,7 @@ import type { Page } from '@reading-habit/core/paging';
 import type { Review } from '@reading-habit/core/reviews/contract';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { getListCache } from '../../services/listCache';
-import { upsertInOrder } from '../../services/orderedPages';
+import { upsertOrderedItem } from '../../services/orderedPages';
 import { createQueryFilter } from '../../services/queryKeys';
 
 type OwnReviewResponse = ApiOutput<'getOwnReview'>;
@@ -11,7 +11,7 @@ type OwnReviewResponse = ApiOutput<'getOwnReview'>;
 export function cacheListedReview(queryClient: QueryClient, review: Review): void {
   queryClient.setQueriesData<InfiniteData<Page<Review>>>(
     createQueryFilter('listReviews', { bookId: review.bookId }),
-    (data) => data && { ...data, pages: upsertInOrder(data.pages, review) },
+    (data) => data && { ...data, pages: upsertOrderedItem(data.pages, review) },
   );
 }
 

@@ -2,7 +2,7 @@ import type { Page } from '@reading-habit/core/paging';
 import type { Post } from '@reading-habit/core/posts/contract';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useAccount, useBackend } from '../../services/hooks';
-import { upsertInOrder } from '../../services/orderedPages';
+import { upsertOrderedItem } from '../../services/orderedPages';
 import { createQueryFilter } from '../../services/queryKeys';
 import { useLiveTopic } from '../../services/useLiveTopic';
 import {
@@ -50,7 +50,8 @@ export function useLiveThoughts(
     await waitForPendingFetches(queryClient, [listFilter]);
     queryClient.setQueriesData<InfiniteData<Page<Post>>>(
       createQueryFilter('listThoughts', { bookId, fromPercent }),
-      (data) => data && { ...data, pages: upsertInOrder(data.pages, thought, compareByPercent) },
+      (data) =>
+        data && { ...data, pages: upsertOrderedItem(data.pages, thought, compareByPercent) },
     );
   }
 

@@ -23,7 +23,7 @@ function advanceMinutes(minutes: number) {
   jest.advanceTimersByTime(minutes * MINUTE_MS);
 }
 
-async function restartAfter(durationMs: number) {
+async function restartAfterDelay(durationMs: number) {
   dependencies.connectivity.setForeground(false);
   store.dispose();
   shiftWallClock(durationMs);
@@ -76,20 +76,20 @@ test('time counts while the phone sleeps', async () => {
 
 test('a running timer counts while the app is closed', async () => {
   advanceMinutes(4);
-  await restartAfter(8 * MINUTE_MS);
+  await restartAfterDelay(8 * MINUTE_MS);
   expect(store.elapsedMinutes).toBe(12);
 });
 
 test('a paused timer is unchanged after a restart', async () => {
   advanceMinutes(4);
   await store.setRunning(false);
-  await restartAfter(9 * HOUR_MS);
+  await restartAfterDelay(9 * HOUR_MS);
   expect([store.timer?.isRunning, store.elapsedMinutes]).toEqual([false, 4]);
 });
 
 test('a cleared timer is absent after a restart', async () => {
   await store.clearTimer();
-  await restartAfter(0);
+  await restartAfterDelay(0);
   expect(store.timer).toBeNull();
 });
 
@@ -107,7 +107,7 @@ test.each([HOUR_MS, -HOUR_MS])(
 
 test('a clock set back while the app is closed subtracts nothing', async () => {
   advanceMinutes(4);
-  await restartAfter(-HOUR_MS);
+  await restartAfterDelay(-HOUR_MS);
   advanceMinutes(3);
   expect(store.elapsedMinutes).toBe(7);
 });
@@ -117,6 +117,6 @@ test.each([
   [180, true],
   [601, true],
 ])('after %d minutes, isUnattended is %s', async (minutes, expected) => {
-  await restartAfter(minutes * MINUTE_MS);
+  await restartAfterDelay(minutes * MINUTE_MS);
   expect(store.isUnattended).toBe(expected);
 });

@@ -35,7 +35,7 @@ function isRedundant(subject: string, otherSubjects: string[]): boolean {
   return otherSubjects.some((other) => stems.some((stem) => other.includes(stem)));
 }
 
-function removeRedundant(subjects: string[], namedSubjects: string[] = []): string[] {
+function removeRedundantSubjects(subjects: string[], namedSubjects: string[] = []): string[] {
   return subjects.filter(
     (subject, index) => !isRedundant(subject, [...namedSubjects, ...subjects.slice(0, index)]),
   );
@@ -48,7 +48,7 @@ function chooseGenres(subjects: string[]): string[] {
     (subject) => isGenre(subject) && !(isNonFiction && subject.endsWith('fiction')),
   );
   const specificGenres = genres.filter((genre) => !BROAD_GENRES.includes(genre));
-  return removeRedundant(specificGenres.length > 0 ? specificGenres : genres).filter(
+  return removeRedundantSubjects(specificGenres.length > 0 ? specificGenres : genres).filter(
     (genre, index) => index === 0 || !PARENT_GENRE_PATTERN.test(genre),
   );
 }
@@ -82,8 +82,8 @@ export function collectSubjectFacts(
 
   return {
     sharedGenres: sharedGenres.map(toSubjectPhrase),
-    sharedTopics: removeRedundant(sharedTopics, sharedGenres).map(toSubjectPhrase),
+    sharedTopics: removeRedundantSubjects(sharedTopics, sharedGenres).map(toSubjectPhrase),
     ownGenres: ownGenres.map(toSubjectPhrase),
-    ownTopics: removeRedundant(ownTopics, namedSubjects).map(toSubjectPhrase),
+    ownTopics: removeRedundantSubjects(ownTopics, namedSubjects).map(toSubjectPhrase),
   };
 }

@@ -15,10 +15,10 @@ export type Clause = (facts: ReasonFacts) => string | false | null | undefined;
 
 const SHORT_BOOK_PAGES = 220;
 const NOTABLE_LENGTH_RATIO = 1.3;
-const NOTABLE_PAGE_GAP = 70;
+const NOTABLE_PAGE_DIFFERENCE = 70;
 const SIMILAR_LENGTH_TOLERANCE = 0.15;
-const NOTABLE_YEAR_GAP = 15;
-const CENTURIES_YEAR_GAP = 200;
+const NOTABLE_YEAR_DIFFERENCE = 15;
+const CENTURIES_YEAR_DIFFERENCE = 200;
 const LONG_WORD_PATTERN = /\p{L}{6,}/gu;
 
 function formatSeriesName(name: string): string {
@@ -38,7 +38,7 @@ function describeBook([genre, secondGenre]: string[], topics: string[]): string 
 }
 
 /** A shared genre alone is unspecific, so the book's own topic completes it. */
-function describeLikeness({
+function describeSimilarity({
   sharedGenres,
   sharedTopics,
   ownTopics: [ownTopic],
@@ -68,7 +68,7 @@ export const LINK_CLAUSES: Clause[] = [
     isBeforeSource &&
     isMuchLonger(source, book) &&
     addPrefix('Warm up with', describeBook(sharedGenres, sharedTopics)),
-  (facts) => addPrefix(`Like ${getMainTitle(facts.source.title)},`, describeLikeness(facts)),
+  (facts) => addPrefix(`Like ${getMainTitle(facts.source.title)},`, describeSimilarity(facts)),
   ({ book, sharedTopics }) =>
     sharedTopics.length > 1 && `${book.authors[0]}’s take on ${joinTopics(sharedTopics)}`,
   ({ sharedTopics: [sharedTopic], ownTopics: [ownTopic] }) =>
@@ -77,7 +77,7 @@ export const LINK_CLAUSES: Clause[] = [
     sharedTopics.length === 0 && genre && ownTopic && `Also ${genre}, with ${ownTopic} as a theme`,
   ({ book, ownGenres, sharedTopics, ownTopics }) =>
     addPrefix(`From ${book.authors[0]},`, describeBook(ownGenres, [...sharedTopics, ...ownTopics])),
-  (facts) => describeLikeness(facts)?.replace(/^an?/, 'Another'),
+  (facts) => describeSimilarity(facts)?.replace(/^an?/, 'Another'),
 ];
 
 function findSharedTitleWord({ source, book }: ReasonFacts): string | undefined {
@@ -96,7 +96,7 @@ export const WEAK_LINK_CLAUSES: Clause[] = [
     source.publishedYear !== null &&
     book.publishedYear !== null &&
     source.publishedYear !== book.publishedYear &&
-    Math.abs(source.publishedYear - book.publishedYear) < NOTABLE_YEAR_GAP &&
+    Math.abs(source.publishedYear - book.publishedYear) < NOTABLE_YEAR_DIFFERENCE &&
     `From ${book.authors[0]}, a book of the same period`,
 ];
 
@@ -109,17 +109,19 @@ function isMuchLonger(first: BookProfile, second: BookProfile): boolean {
   if (!first.pageCount || !second.pageCount) return false;
   return (
     first.pageCount >= second.pageCount * NOTABLE_LENGTH_RATIO &&
-    first.pageCount >= second.pageCount + NOTABLE_PAGE_GAP
+    first.pageCount >= second.pageCount + NOTABLE_PAGE_DIFFERENCE
   );
 }
 
-function describeYearGap({ source, book }: ReasonFacts): string | false {
+function describeYearDifference({ source, book }: ReasonFacts): string | false {
   if (source.publishedYear === null || book.publishedYear === null) return false;
-  const yearGap = Math.abs(book.publishedYear - source.publishedYear);
+  const yearDifference = Math.abs(book.publishedYear - source.publishedYear);
   const direction = book.publishedYear < source.publishedYear ? 'earlier' : 'later';
   // The years of very old books are estimates.
-  if (yearGap >= CENTURIES_YEAR_GAP) return `, from centuries ${direction}`;
-  return yearGap >= NOTABLE_YEAR_GAP && `, published ${yearGap} years ${direction}`;
+  if (yearDifference >= CENTURIES_YEAR_DIFFERENCE) return `, from centuries ${direction}`;
+  return (
+    yearDifference >= NOTABLE_YEAR_DIFFERENCE && `, published ${yearDifference} years ${direction}`
+  );
 }
 
 /** Endings that say what sets a book apart, most useful first. */
@@ -133,7 +135,7 @@ export const DETAIL_CLAUSES: Clause[] = [
   ({ book: { series, title } }) =>
     series &&
     `; it opens ${title.includes(series.name) ? 'a series' : formatSeriesName(series.name)}`,
-  describeYearGap,
+  describeYearDifference,
   ({ source, book }) =>
     Number(book.publishedYear) > 0 &&
     book.publishedYear === source.publishedYear &&

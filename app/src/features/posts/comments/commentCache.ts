@@ -2,7 +2,7 @@ import type { Page } from '@reading-habit/core/paging';
 import type { PostComment } from '@reading-habit/core/posts/contract';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { getListCache } from '../../../services/listCache';
-import { upsertInOrder } from '../../../services/orderedPages';
+import { upsertOrderedItem } from '../../../services/orderedPages';
 import { createQueryFilter } from '../../../services/queryKeys';
 import { updateCachedPost } from '../postCache';
 
@@ -34,7 +34,7 @@ export function cacheComment(queryClient: QueryClient, comment: PostComment): vo
   editComments(queryClient, postId, () =>
     queryClient.setQueriesData<CommentPages>(
       createQueryFilter('listComments', { postId }),
-      (data) => data && { ...data, pages: upsertInOrder(data.pages, comment) },
+      (data) => data && { ...data, pages: upsertOrderedItem(data.pages, comment) },
     ),
   );
 }
