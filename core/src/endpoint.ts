@@ -16,7 +16,7 @@ export interface Endpoint {
   input: v.GenericSchema<object, object> & { entries: v.ObjectEntries };
   /** The JSON response. Without `output` or `download`, the response has no body. */
   output?: v.GenericSchema;
-  /** The request body is a file's bytes, and the input fields travel in the query string. */
+  /** The request body is a file's bytes, and the input fields are sent in the query string. */
   upload?: true;
   /** The response body is a file of this media type. */
   download?: string;

@@ -3,7 +3,7 @@ const FULL_WIDTH_CHARACTER = /[\u2E80-\uD7AF\uF900-\uFAFF\uFF00-\uFF60\u{1F000}-
 const UNBREAKABLE_RUN = /[\u2E80-\u9FFF]|[^\s\u2E80-\u9FFF-]+-?|-/gu;
 const FONT_SIZE_STEP = 0.25;
 
-/** Estimates a character's width in Literata SemiBold, in ems, erring on the wide side. */
+/** Estimates a character's width in Literata SemiBold, in ems, as an upper bound. */
 function estimateCharacterWidth(character: string): number {
   if (FULL_WIDTH_CHARACTER.test(character)) return 1;
   if (/[mwMW]/.test(character)) return 0.98;

@@ -23,7 +23,7 @@ export const MAX_PAGE_COUNT = 100_000;
 export const MAX_SESSION_MINUTES = 600;
 export const MAX_SESSION_NOTE_LENGTH = 2000;
 export const MAX_READ_NUMBER = 999;
-/** A book's id, with room for a suffix. */
+/** The length of a book's id plus a suffix. */
 export const MAX_ROW_ID_LENGTH = MAX_ID_LENGTH + 32;
 
 export const ENTRY_STATUSES = ['reading', 'want', 'finished', 'dropped'] as const;

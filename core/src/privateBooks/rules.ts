@@ -1,4 +1,4 @@
-/** Includes deleted books, whose rows are kept. It leaves room for the largest import. */
+/** Includes deleted books, whose rows are kept. It allows for the largest import. */
 export const MAX_PRIVATE_BOOKS_PER_READER = 100_000;
 
 const UUID_LENGTH = 36;

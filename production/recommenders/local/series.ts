@@ -3,7 +3,7 @@ import type { Db } from '@reading-habit/server/db/database';
 import { isBoxSetOrTieIn } from './editions';
 import { createProfile, getSharedSubjects, hasSharedAuthor, type BookProfile } from './profile';
 
-/** Leaves room for three other authors in a path of ten. */
+/** Reserves three steps of a ten-step path for other authors. */
 const MAX_SERIES_STEPS = 7;
 /** A series of at most this many books is included whole. */
 const SHORT_SERIES_LENGTH = 5;

@@ -61,7 +61,7 @@ export async function revokeAuthSessions(
   await deletion.execute();
 
   const message: RevocationMessage = { kind: 'revocation', userId, authSessionId };
-  // Other servers must close the sockets even if this process dies right after the commit.
+  // Other servers must close the sockets even if this process crashes right after the commit.
   if (tx.db.engine === 'postgres') await notifyOnCommit(tx.db, message);
   tx.afterCommit(({ liveBus }) => liveBus.send(message));
 }

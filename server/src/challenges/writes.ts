@@ -39,7 +39,7 @@ async function updateRun(
   return run;
 }
 
-/** Stores the result of `evaluateRun` if it differs, and pays a completion. `owner` must be locked. */
+/** Stores the result of `evaluateRun` if it differs, and awards a completion. `owner` must be locked. */
 export async function reconcileRun(
   tx: Transaction,
   owner: RunOwner,

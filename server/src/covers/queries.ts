@@ -17,7 +17,7 @@ export function getSourceKind(source: string): CoverSourceKind {
   return /^\d{13}$/.test(source) ? 'isbn' : 'url';
 }
 
-/** Stores the settings that queries of books read. A changed template forgets the misses. */
+/** Stores the settings that queries of books read. A changed template clears the misses. */
 export async function storeCoverService(
   { db }: Transaction,
   service: CoverService | null,

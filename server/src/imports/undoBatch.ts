@@ -101,7 +101,7 @@ async function revertBook(
   }
 }
 
-/** Reverts some of the import's books, sparing the touched ones. Returns false if none was left. */
+/** Reverts some of the import's books, skipping the edited ones. Returns false if none was left. */
 export async function undoNextBatch(tx: Transaction, { id, userId }: ImportKey): Promise<boolean> {
   const writes = await takeNextWrites(tx.db, id);
   if (writes.length === 0) return false;

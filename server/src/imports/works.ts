@@ -33,7 +33,7 @@ function hasOnlyWantStatus(reads: ImportedRead[]): boolean {
 
 /**
  * Adds a further row to `work`. Each finished or dropped read stays a read of its own. An open read
- * joins its like, and a row that only wants the book joins a row that says more.
+ * merges into one with the same status, and a row with status `want` into any other row.
  */
 export function addRecord(work: ImportedWork, record: ImportRecord): ImportProblem | null {
   work.rowCount++;

@@ -90,7 +90,7 @@ export class PostgresBus implements LiveBus {
     this.localBus.send({ kind: 'reset' });
   }
 
-  /** A connection that only listens cannot tell silence from a dead network, so it is probed. */
+  /** An idle LISTEN connection does not detect a network failure, so it is probed. */
   private async checkConnection(): Promise<void> {
     if (!this.client) await this.reconnect();
     else if (!this.drainPromise) await this.tryQuery('select 1');

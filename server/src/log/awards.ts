@@ -23,7 +23,7 @@ export async function awardAppliedRows(
   }
   await reconcileDates(tx, owner, listAffectedDates(applied.sessions));
 
-  // Only the transition pays, so that editing an imported finished read earns nothing.
+  // Only the transition is awarded, so that editing an imported finished read earns nothing.
   const finishedBookIds = applied.entries
     .filter(({ previous, current }) => isFinishedRead(current) && !isFinishedRead(previous))
     .map(({ current }) => current.bookId);

@@ -13,7 +13,7 @@ interface NewReport {
 }
 
 /**
- * Finds the reporter's open report, or their spent report of this same version. Without the latter,
+ * Finds the reporter's open report, or their resolved report of this same version. Without the latter,
  * the same three readers could overrule every dismissal.
  */
 function findEarlierReport(

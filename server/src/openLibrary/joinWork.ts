@@ -27,7 +27,7 @@ function listOtherTitles(mainTitle: string, documents: Work[]): string[] {
   return [...titlesByKey.values()].slice(0, MAX_OTHER_TITLES);
 }
 
-/** True if the work's title is borne only by editions in other languages than the preferred ones. */
+/** True if the work's title occurs only on editions in other languages than the preferred ones. */
 function hasForeignTitle(
   work: Work,
   preferredEditions: Edition[],

@@ -54,8 +54,8 @@ const selectFirstRoadmap = prepareQuery((db, params: { userId: string }) =>
 );
 
 /**
- * Pays neither `finishBook` nor `review`, because a stored finish or review may have been imported.
- * Only the request that makes one pays for it.
+ * Awards neither `finishBook` nor `review`, because a stored finish or review may be imported.
+ * Only the request that creates one awards its points.
  */
 async function sweepUser(tx: Transaction, user: ScannedUser): Promise<void> {
   const userId = user.id;

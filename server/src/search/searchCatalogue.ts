@@ -29,7 +29,7 @@ const selectRanksByTitle = prepareQuery((db, params: { titleKey: string; limit: 
     .$narrowType<{ searchRank: number }>(),
 );
 
-/** A mistyped query of one or two words can match a few books by accident. */
+/** A mistyped query of one or two words can have a few false positive matches. */
 function isConclusive(matchCount: number, words: string[]): boolean {
   return matchCount >= (words.length >= MIN_CONCLUSIVE_WORD_COUNT ? 1 : MIN_CONCLUSIVE_MATCH_COUNT);
 }

@@ -32,7 +32,7 @@ export type ContentTableName = {
   [Name in keyof Schema]: Selectable<Schema[Name]> extends Content ? Name : never;
 }[keyof Schema];
 
-/** These vanish when their author requests deletion. Other content stays, as "deleted reader". */
+/** These are hidden once their author requests deletion. Other content stays, as "deleted reader". */
 const TABLES_ERASED_WITH_AUTHOR: ContentTableName[] = ['reviews', 'roadmaps'];
 
 /** A SQL predicate. It binds `viewerId` without inspecting it, so it works in `prepareQuery`. */

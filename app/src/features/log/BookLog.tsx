@@ -33,7 +33,7 @@ export const BookLog = observer(function BookLog({
   const { matches } = query;
   const hasEntries = logStore.entries.length > 0;
   const hasMatches = (status: EntryStatus): boolean => matches[status].length > 0;
-  // A new query leaves a status without matches, so that its results are never out of sight.
+  // A new query leaves a status without matches, so that its results are always visible.
   const isSelectionKept =
     selection && (selection.queryKey === query.key || hasMatches(selection.status));
   const status = isSelectionKept

@@ -36,7 +36,7 @@ function PostLoader({ postId }: { postId: string }): ReactElement {
   const { data: post, error, refetch } = useApiQuery('getPost', { postId });
   const isUnavailable = hasErrorCode(error, 'not_found');
 
-  // This copy is the freshest, so the lists under this screen follow it.
+  // This copy is the most recent, so it replaces the one in the cached lists.
   useEffect(() => {
     if (isUnavailable) removeListedPost(queryClient, postId);
     else if (post) updateListedPost(queryClient, postId, () => post);

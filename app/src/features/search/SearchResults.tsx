@@ -10,7 +10,7 @@ import { List } from '../../ui/List';
 import { searchPrivateBooks } from '../privateBooks/searchPrivateBooks';
 import { messages } from './messages';
 
-/** Further private books follow the catalogue's results, so that they never bury them. */
+/** Further private books follow the catalogue's results, so that those stay near the top. */
 const LEADING_PRIVATE_BOOK_COUNT = 3;
 
 interface SearchResultsProps {

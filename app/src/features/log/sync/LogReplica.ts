@@ -129,7 +129,7 @@ export class LogReplica {
   private prepareRows(kind: RowKind, sentRows: SyncedRow[], response: SyncResponse): Mutation[] {
     const table: SyncedTable<SyncedRow> = this.tables[kind];
     const confirmations = table.prepareConfirm(response[kind], response.cursor);
-    // The sent rows come back on the last page. Dequeued any earlier, they would vanish until then.
+    // The sent rows come back on the last page. Dequeued any earlier, they would be absent until then.
     if (response.hasMore) return confirmations;
 
     const rejections = response.rejected.filter((rejection) => rejection.kind === kind);

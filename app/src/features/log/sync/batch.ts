@@ -6,7 +6,7 @@ import {
   type SyncedRow,
 } from '@reading-habit/core/log/rows';
 
-// A UTF-16 code unit takes at most 3 bytes of UTF-8. Dividing by 4 leaves room for the envelope.
+// A UTF-16 code unit takes at most 3 bytes of UTF-8. Dividing by 4 reserves bytes for the envelope.
 const MAX_BATCH_JSON_LENGTH = SYNC_LIMITS.maxRequestBytes / 4;
 
 export interface QueuedRow {
