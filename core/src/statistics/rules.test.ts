@@ -7,7 +7,7 @@ import { MAX_YEAR_BUCKETS, type Period } from './periods';
 import { calculateStatistics } from './rules';
 
 const calculatePeriodStatistics = (period: Period, ...reads: LoggedRead[]) =>
-  calculateStatistics(reads, period, '2027-03-10');
+  calculateStatistics(reads, period);
 
 const createSession = (date: string, minutes: number, pagesRead = 0) => ({
   date,

@@ -74,11 +74,7 @@ function countRatings(ratings: readonly number[]): Statistics['ratingCounts'] {
   });
 }
 
-export function calculateStatistics(
-  reads: readonly LoggedRead[],
-  period: Period,
-  today: LocalDate,
-): Statistics {
+export function calculateStatistics(reads: readonly LoggedRead[], period: Period): Statistics {
   const activities = reads.flatMap(listActivities).filter(({ date }) => isInPeriod(date, period));
   const sessions = reads
     .flatMap((read) => read.sessions)

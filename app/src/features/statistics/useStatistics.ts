@@ -11,15 +11,14 @@ export interface StatisticsProps {
 
 /** Recalculates only when the log changes. The caller must be a MobX observer. */
 export function useStatistics(logStore: LogStore, period: Period): Statistics {
-  const today = logStore.getToday();
   return useMemo(
     () =>
       computed(() => {
         const reads = logStore
           .attachBooks(logStore.entries)
           .map(({ entry, book }) => ({ entry, book, sessions: logStore.listSessions(entry.id) }));
-        return calculateStatistics(reads, period, today);
+        return calculateStatistics(reads, period);
       }),
-    [logStore, period, today],
+    [logStore, period],
   ).get();
 }
