@@ -2,6 +2,7 @@ import type { Book, BookSummary } from '@reading-habit/core/books/contract';
 import { createNotFoundError } from '@reading-habit/core/errors';
 import { COVER_URL_COLUMN, toCoverUrl } from '../covers/coverUrl';
 import type { Db } from '../db/database';
+import { isInList, prepareQuery } from '../db/preparedQuery';
 import type { BookRow } from './tables';
 
 export const BOOK_SUMMARY_COLUMNS = [
@@ -42,20 +43,23 @@ export function toBook(row: BookSummaryRow & Pick<BookRow, 'description'>): Book
   return { ...toBookSummary(row), description: row.description };
 }
 
+const selectVisibleBooks = prepareQuery(
+  (db, params: { bookIds: string[]; viewerId: string | null }) =>
+    db
+      .selectFrom('books')
+      .select(BOOK_SUMMARY_COLUMNS)
+      .where(isInList(db, 'books.id', params.bookIds))
+      .where((eb) => eb('ownerId', 'is', null).or('ownerId', '=', params.viewerId)),
+);
+
 /** Returns, by id, the catalogue books among `bookIds` and the private ones that `viewerId` owns. */
 export async function findVisibleBooks(
   db: Db,
   bookIds: string[],
   viewerId: string | null,
 ): Promise<Map<string, BookSummary>> {
-  // PostgreSQL rejects an empty IN list.
   if (bookIds.length === 0) return new Map();
-  const rows = await db
-    .selectFrom('books')
-    .select(BOOK_SUMMARY_COLUMNS)
-    .where('id', 'in', bookIds)
-    .where((eb) => eb('ownerId', 'is', null).or('ownerId', '=', viewerId))
-    .execute();
+  const rows = await selectVisibleBooks(db, { bookIds, viewerId });
   return new Map(rows.map((row) => [row.id, toBookSummary(row)]));
 }
 

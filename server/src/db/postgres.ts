@@ -3,6 +3,7 @@ import { Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 import type { Database, Db } from './database';
 import { migrateToLatest } from './migrate';
+import { withNamedStatements } from './namedStatements';
 import type { Schema } from './schema';
 import { enableSocketTimeout } from './socketTimeout';
 
@@ -44,7 +45,7 @@ export async function openPostgresDatabase(
   logger: Logger,
 ): Promise<Database> {
   const pool = createPool(databaseUrl, timeoutMs, logger);
-  const dialect = new PostgresDialect({ pool });
+  const dialect = new PostgresDialect({ pool: withNamedStatements(pool) });
   const db = toDb(new Kysely<Schema>({ dialect }));
   await migrateToLatest(db);
   // Only now, because a migration can take any time.

@@ -1,7 +1,7 @@
 import type { Relation } from '@reading-habit/core/follows/contract';
 import type { Page, PageInput } from '@reading-habit/core/paging';
 import type { ReaderSummary } from '@reading-habit/core/readers/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import type { AliasableExpression, SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { isOlderThanCursor, toPage, toPageParams } from '../db/paging';
 import type { Schema } from '../db/schema';
@@ -34,11 +34,14 @@ function selectVisibleFollows(
   return params.relation === 'friends' ? query.where('isMutual', '=', 1) : query;
 }
 
-export async function countRelatedReaders(db: Db, params: RelationParams): Promise<number> {
-  const { readerCount } = await selectVisibleFollows(db, params)
+/** A scalar subquery. It inspects only `relation`, so it works in `prepareQuery`. */
+export function selectRelatedReaderCount(
+  db: Db,
+  params: RelationParams,
+): AliasableExpression<number> {
+  return selectVisibleFollows(db, params)
     .select((eb) => eb.fn.countAll<number>().as('readerCount'))
-    .executeTakeFirstOrThrow();
-  return readerCount;
+    .$asScalar();
 }
 
 export async function listRelatedReaders(
@@ -67,13 +70,4 @@ export async function listFollowedIds(db: Db, userId: string): Promise<string[]>
     .where('userId', '=', userId)
     .execute();
   return rows.map(({ followeeId }) => followeeId);
-}
-
-export async function isFollowing(db: Db, key: FollowKey): Promise<boolean> {
-  const row = await db
-    .selectFrom('follows')
-    .select('userId')
-    .where((eb) => eb.and(key))
-    .executeTakeFirst();
-  return row !== undefined;
 }

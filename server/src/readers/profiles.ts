@@ -4,7 +4,7 @@ import { RECENT_REVIEW_COUNT } from '@reading-habit/core/readers/rules';
 import { findVisibleBooks } from '../books/queries';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
-import { countRelatedReaders, isFollowing } from '../follows/queries';
+import { selectRelatedReaderCount } from '../follows/queries';
 import { selectVisibleReviews, toReview } from '../reviews/queries';
 import { selectEarnedBadges } from '../rewards/queries';
 import { isProfileVisibleTo, type ViewerParams } from '../visibility/readers';
@@ -12,10 +12,31 @@ import { READER_SUMMARY_COLUMNS, toReaderSummary } from './summaries';
 
 type ProfileParams = ViewerParams & { userId: string };
 
-const selectVisibleProfile = prepareQuery((db, params: ProfileParams) =>
+const selectVisibleProfile = prepareQuery((db, { userId, viewerId }: ProfileParams) =>
   db
     .selectFrom('users')
     .select(['users.id', 'users.bio', ...READER_SUMMARY_COLUMNS])
+    .select((eb) => [
+      selectRelatedReaderCount(db, { userId, viewerId, relation: 'followers' }).as('followerCount'),
+      selectRelatedReaderCount(db, { userId, viewerId, relation: 'following' }).as(
+        'followingCount',
+      ),
+      selectRelatedReaderCount(db, { userId, viewerId, relation: 'friends' }).as('friendCount'),
+      eb
+        .selectFrom('follows')
+        .select('follows.createdAt')
+        .where('follows.userId', '=', userId)
+        .where('follows.followeeId', '=', viewerId)
+        .as('followedViewerAt'),
+    ])
+    .where('users.id', '=', userId)
+    .where(isProfileVisibleTo('users.id', { viewerId })),
+);
+
+const selectVisibleProfileId = prepareQuery((db, params: ProfileParams) =>
+  db
+    .selectFrom('users')
+    .select('users.id')
     .where('users.id', '=', params.userId)
     .where(isProfileVisibleTo('users.id', params)),
 );
@@ -39,7 +60,7 @@ async function listRecentReviews(db: Db, params: ProfileParams): Promise<Profile
 }
 
 export async function isProfileVisible(db: Db, params: ProfileParams): Promise<boolean> {
-  const rows = await selectVisibleProfile(db, params);
+  const rows = await selectVisibleProfileId(db, params);
   return rows.length > 0;
 }
 
@@ -54,11 +75,11 @@ export async function getProfile(db: Db, userId: string, viewerId: string): Prom
     bio: row.bio,
     badges: badges.map(({ code }) => ({ code })),
     counts: {
-      followers: await countRelatedReaders(db, { ...params, relation: 'followers' }),
-      following: await countRelatedReaders(db, { ...params, relation: 'following' }),
-      friends: await countRelatedReaders(db, { ...params, relation: 'friends' }),
+      followers: row.followerCount,
+      following: row.followingCount,
+      friends: row.friendCount,
     },
-    followsViewer: await isFollowing(db, { userId, followeeId: viewerId }),
+    followsViewer: row.followedViewerAt !== null,
     hidden: row.authorProfileHidden === 1,
     recentReviews: await listRecentReviews(db, params),
   };

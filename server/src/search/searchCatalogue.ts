@@ -5,7 +5,7 @@ import { toIndexKey } from '../books/keys';
 import { matchBooksByIsbn } from '../books/matching';
 import { BOOK_SUMMARY_COLUMNS, toBook } from '../books/queries';
 import type { Db } from '../db/database';
-import { prepareQuery } from '../db/preparedQuery';
+import { isInList, prepareQuery } from '../db/preparedQuery';
 import {
   findAbbreviatedRanks,
   findCorrectedRanks,
@@ -29,6 +29,13 @@ const selectRanksByTitle = prepareQuery((db, params: { titleKey: string; limit: 
     .$narrowType<{ searchRank: number }>(),
 );
 
+const selectBooksByRank = prepareQuery((db, params: { ranks: number[] }) =>
+  db
+    .selectFrom('books')
+    .select([...BOOK_SUMMARY_COLUMNS, 'description', 'otherTitles', 'searchRank'])
+    .where(isInList(db, 'searchRank', params.ranks)),
+);
+
 /** A mistyped query of one or two words can have a few false positive matches. */
 function isConclusive(matchCount: number, words: string[]): boolean {
   return matchCount >= (words.length >= MIN_CONCLUSIVE_WORD_COUNT ? 1 : MIN_CONCLUSIVE_MATCH_COUNT);
@@ -48,11 +55,7 @@ async function searchByIsbn(db: Db, isbn: string): Promise<Book[]> {
 /** Keeps the order of `ranks`, without repeats. A book rewritten since the lookup is left out. */
 async function loadHits(db: Db, query: string, ranks: number[]): Promise<Hit[]> {
   if (ranks.length === 0) return [];
-  const rows = await db
-    .selectFrom('books')
-    .select([...BOOK_SUMMARY_COLUMNS, 'description', 'otherTitles', 'searchRank'])
-    .where('searchRank', 'in', ranks)
-    .execute();
+  const rows = await selectBooksByRank(db, { ranks });
   const rowsByRank = new Map(rows.map((row) => [row.searchRank, row]));
   const queryWords = foldText(query).split(' ');
   return [...new Set(ranks)].flatMap((rank) => {
