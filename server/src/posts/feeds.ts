@@ -27,7 +27,7 @@ function selectPostPage(db: Db, params: FeedParams): PostQuery {
 const FEED_QUERIES = {
   all: prepareQuery(selectPostPage),
   friends: prepareQuery((db, params: FeedParams) =>
-    selectNewestPosts(db, params).where('posts.id', 'in', selectFriendPostIds(db, params)),
+    selectNewestPosts(db, params).where('posts.id', 'in', selectFriendPostIds(params)),
   ),
 };
 

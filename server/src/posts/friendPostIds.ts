@@ -1,35 +1,40 @@
-import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
-import type { Db } from '../db/database';
+// A plain join either scans all posts by time, which is slow for a reader with few friends, or sorts
+// all the friends' posts, which is slow for one with many. Both strategies here have a cost that
+// follows the number of friends, however many posts exist.
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { isOlderThanCursor, type PageParams } from '../db/paging';
-import type { Schema } from '../db/schema';
 import { isVisibleTo } from '../visibility/filter';
+import { isAuthorVisibleTo } from '../visibility/readers';
+
+/** Scanning this many index entries costs less than one seek of a friend's newest post. */
+const SCANNED_POSTS_PER_FRIEND = 10;
 
 export type FeedParams = PageParams & { viewerId: string };
 
-/** The visible posts after the cursor, newest first, of the enclosing query's `friend`. */
-function selectPostsOfFriend(
-  db: Db,
-  params: FeedParams,
-): SelectQueryBuilder<Schema, 'posts', { createdAt: number }> {
-  return db
-    .selectFrom('posts')
-    .select('posts.createdAt')
-    .where(isCandidatePost(params))
-    .orderBy('posts.createdAt', 'desc');
-}
-
-function isCandidatePost(params: FeedParams): Expression<boolean> {
-  return sql<boolean>`${sql.ref('posts.userId')} = ${sql.ref('friend.id')}
-    and ${isOlderThanCursor('posts.createdAt', 'posts.id', params)}
-    and ${isVisibleTo('posts', params)}`;
+function selectFriendIds({ viewerId }: FeedParams): RawBuilder<string> {
+  return sql`(select "followeeId" as id from follows where "userId" = ${viewerId} and "isMutual" = 1)`;
 }
 
 /**
- * Selects the ids of one page of the Friends feed.
- *
- * A plain join either scans all posts by time, which is slow for a reader with few friends, or sorts
- * all the friends' posts, which is slow for one with many. This costs one seek in `postsByUser` per
- * friend, and then reads about `rowLimit` squared entries of it, however many posts exist:
+ * Finds the start of the page among everybody's newest posts. With many friends, that is all of it.
+ * IS TRUE stops both planners from turning the filter into a join, which would lose the order.
+ */
+function scanNewestPosts(params: FeedParams): RawBuilder<string> {
+  return sql`
+    select id from (
+      select id, "createdAt", hidden, "userId" from posts
+      where ${isOlderThanCursor('createdAt', 'id', params)}
+      order by "createdAt" desc, id desc
+      limit (select count(*) * ${SCANNED_POSTS_PER_FRIEND} from ${selectFriendIds(params)} as friend)
+    ) as posts
+    where ("userId" in ${selectFriendIds(params)}) is true and ${isVisibleTo('posts', params)}
+    order by "createdAt" desc, id desc
+    limit ${params.rowLimit}`;
+}
+
+/**
+ * Finds the whole page, with one seek in `postsByUser` per friend and about `rowLimit` squared more
+ * entries of it:
  *
  * 1. Find the time of each friend's newest post after the cursor.
  * 2. Keep the `rowLimit` most recent friends, and ties. No other friend can have a post on the page.
@@ -37,52 +42,34 @@ function isCandidatePost(params: FeedParams): Expression<boolean> {
  *    lacks, and CROSS JOIN fixes SQLite's join order. Unless `candidates` is materialized,
  *    PostgreSQL answers the final ORDER BY by scanning all posts by time.
  */
-export function selectFriendPostIds(db: Db, params: FeedParams): Expression<string> {
-  const newestPostTime = selectPostsOfFriend(db, params).limit(1);
-  const pageEndPostTime = newestPostTime.offset(params.rowLimit);
-  return db
-    .with(
-      (cte) => cte('friends').materialized(),
-      (query) =>
-        query
-          .selectFrom(
-            query
-              .selectFrom('follows')
-              .select('followeeId as id')
-              .where('userId', '=', params.viewerId)
-              .where('isMutual', '=', 1)
-              .as('friend'),
-          )
-          .select(['friend.id', newestPostTime.as('newestAt')]),
+function mergeFriendPosts(params: FeedParams, isRequired: Expression<boolean>): RawBuilder<string> {
+  const isPostOfFriend = sql`posts."userId" = friend.id and posts.hidden = 0
+    and ${isOlderThanCursor('posts.createdAt', 'posts.id', params)}`;
+  const newestPostTime = sql`select "createdAt" from posts where ${isPostOfFriend}
+    order by "createdAt" desc limit 1`;
+  return sql`
+    with friends as materialized (
+      select id, (${newestPostTime}) as "newestAt" from ${selectFriendIds(params)} as friend
+      where ${isRequired} and ${isAuthorVisibleTo('friend.id', params)}
+    ),
+    candidates as materialized (
+      select posts.id, posts."createdAt" from friends as friend cross join posts
+      where friend."newestAt" >= coalesce((
+          select "newestAt" from friends where "newestAt" is not null
+          order by "newestAt" desc limit 1 offset ${params.rowLimit}
+        ), 0)
+        and ${isPostOfFriend}
+        and posts."createdAt" >= coalesce((${newestPostTime} offset ${params.rowLimit}), 0)
     )
-    .with('rankedFriends', (query) =>
-      query
-        .selectFrom('friends')
-        .select(['id', sql<number>`rank() over (order by "newestAt" desc)`.as('recencyRank')])
-        .where('newestAt', 'is not', null),
-    )
-    .with(
-      (cte) => cte('recentFriends').materialized(),
-      (query) =>
-        query
-          .selectFrom('rankedFriends as friend')
-          .select(['friend.id', sql<number>`coalesce(${pageEndPostTime}, 0)`.as('oldestAt')])
-          .where('recencyRank', '<=', params.rowLimit),
-    )
-    .with(
-      (cte) => cte('candidates').materialized(),
-      (query) =>
-        query
-          .selectFrom('recentFriends as friend')
-          .crossJoin('posts')
-          .select(['posts.id', 'posts.createdAt'])
-          .where(isCandidatePost(params))
-          .whereRef('posts.createdAt', '>=', 'friend.oldestAt'),
-    )
-    .selectFrom('candidates')
-    .select('id')
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(params.rowLimit)
-    .$asScalar();
+    select id from candidates order by "createdAt" desc, id desc limit ${params.rowLimit}`;
+}
+
+/** Selects the ids of one page of the Friends feed. An id can appear twice. */
+export function selectFriendPostIds(params: FeedParams): RawBuilder<string> {
+  const isScanIncomplete = sql<boolean>`(select count(*) from scanned) < ${params.rowLimit}`;
+  return sql`(
+    with scanned as materialized (${scanNewestPosts(params)})
+    select id from scanned
+    union all select id from (${mergeFriendPosts(params, isScanIncomplete)}) as merged
+  )`;
 }

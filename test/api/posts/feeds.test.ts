@@ -40,9 +40,14 @@ test("an unknown book's list is not found", async () => {
   await expect(reader.api.listBookPosts({ bookId: 'unknown' })).rejects.toMatchObject(NOT_FOUND);
 });
 
-test.each(['all', 'friends'] as const)(
-  'paging feed "%s" yields each visible post once, newest first',
-  async (feed) => {
+// 70 posts exceed what the Friends feed scans for six friends, so it must merge their posts.
+test.each([
+  ['all', 0],
+  ['friends', 0],
+  ['friends', 70],
+] as const)(
+  'paging feed "%s" past %i more posts of a stranger yields each visible post once, newest first',
+  async (feed, strangerPostCount) => {
     const viewer = await server.createReader();
     const unfollowedReader = await server.createReader();
     const friends = await Promise.all(Array.from({ length: 6 }, () => server.createReader()));
@@ -54,11 +59,21 @@ test.each(['all', 'friends'] as const)(
       hidden: fc.constantFrom<0 | 1>(0, 0, 0, 1),
     });
 
+    const strangerPosts = Array(strangerPostCount).fill({
+      userId: stranger.id,
+      createdAt: 7,
+      hidden: 0,
+    });
+
     const property = fc.asyncProperty(
       fc.array(postArbitrary, { minLength: 10, maxLength: 30 }),
       fc.integer({ min: 1, max: 4 }),
       async (posts, limit) => {
-        const rows = posts.map((post) => ({ ...DRAFT, ...post, id: createId() }));
+        const rows = [...posts, ...strangerPosts].map((post) => ({
+          ...DRAFT,
+          ...post,
+          id: createId(),
+        }));
         await server.context.transaction(async (tx) => {
           await tx.db.deleteFrom('posts').execute();
           await tx.db.insertInto('posts').values(rows).execute();
