@@ -8,11 +8,18 @@ import type { Viewer } from '../auth/sessions';
 import type { EventMessage, RevocationMessage } from './bus';
 
 const MAX_BUFFERED_BYTES = 1024 * 1024;
+/** Each send is a system call, so a crowded topic would otherwise stall every request. */
+export const CONNECTIONS_PER_TURN = 250;
 
 export interface Connection {
   socket: WebSocket;
   viewer: Viewer | null;
   topics: Set<Topic>;
+}
+
+interface Broadcast {
+  payload: Buffer;
+  excludedUserIds: Set<string>;
 }
 
 function encodeMessage(message: ServerMessage): Buffer {
@@ -25,6 +32,13 @@ function sendPayload({ socket }: Connection, payload: Buffer): void {
   else socket.send(payload, { binary: false });
 }
 
+function sendBroadcasts(connection: Connection, broadcasts: Broadcast[]): void {
+  for (const { payload, excludedUserIds } of broadcasts) {
+    const isExcluded = connection.viewer !== null && excludedUserIds.has(connection.viewer.id);
+    if (!isExcluded) sendPayload(connection, payload);
+  }
+}
+
 export function sendMessage(connection: Connection, message: ServerMessage): void {
   sendPayload(connection, encodeMessage(message));
 }
@@ -32,6 +46,8 @@ export function sendMessage(connection: Connection, message: ServerMessage): voi
 /** This process's subscriptions, by topic. */
 export class LiveHub {
   private readonly connectionsByTopic = new Map<Topic, Set<Connection>>();
+  /** Holds a topic only while a broadcast to it is unfinished. Later ones wait here, in order. */
+  private readonly queuedBroadcastsByTopic = new Map<Topic, Broadcast[]>();
 
   subscribe(connection: Connection, topic: Topic): void {
     const connections = this.connectionsByTopic.get(topic) ?? new Set();
@@ -51,15 +67,13 @@ export class LiveHub {
   }
 
   broadcastEvent({ topic, event, excludedUserIds }: EventMessage): void {
-    const connections = this.connectionsByTopic.get(topic);
-    if (!connections) return;
+    if (!this.connectionsByTopic.has(topic)) return;
 
     const payload = encodeMessage({ ...event, topic });
-    const excludedIds = new Set(excludedUserIds);
-    for (const connection of connections) {
-      const isExcluded = connection.viewer !== null && excludedIds.has(connection.viewer.id);
-      if (!isExcluded) sendPayload(connection, payload);
-    }
+    const broadcast = { payload, excludedUserIds: new Set(excludedUserIds) };
+    const queuedBroadcasts = this.queuedBroadcastsByTopic.get(topic);
+    if (queuedBroadcasts) queuedBroadcasts.push(broadcast);
+    else this.sendInChunks(topic, [broadcast]);
   }
 
   closeRevokedConnections({ userId, authSessionId }: RevocationMessage): void {
@@ -67,6 +81,25 @@ export class LiveHub {
       if (!authSessionId || connection.viewer?.authSessionId === authSessionId) {
         connection.socket.close(UNAUTHORIZED_CLOSE_CODE, 'Token revoked');
       }
+    }
+  }
+
+  /** Sends to one chunk of subscribers per event-loop turn, and then starts on what was queued. */
+  private sendInChunks(
+    topic: Topic,
+    broadcasts: Broadcast[],
+    connections = [...(this.connectionsByTopic.get(topic) ?? [])],
+  ): void {
+    for (const connection of connections.splice(0, CONNECTIONS_PER_TURN)) {
+      if (connection.topics.has(topic)) sendBroadcasts(connection, broadcasts);
+    }
+    const queuedBroadcasts = this.queuedBroadcastsByTopic.get(topic) ?? [];
+    if (connections.length > 0) {
+      this.queuedBroadcastsByTopic.set(topic, queuedBroadcasts);
+      setImmediate(() => this.sendInChunks(topic, broadcasts, connections));
+    } else {
+      this.queuedBroadcastsByTopic.delete(topic);
+      if (queuedBroadcasts.length > 0) this.sendInChunks(topic, queuedBroadcasts);
     }
   }
 }
