@@ -5,6 +5,7 @@ import type {
   Note,
   PrivateBook,
   ReadingSession,
+  RowKind,
 } from '@reading-habit/core/log/rows';
 import { getCountedPercent } from '@reading-habit/core/log/rules';
 import { MAX_PRIVATE_BOOKS_PER_READER } from '@reading-habit/core/privateBooks/rules';
@@ -70,6 +71,7 @@ export class LogWriter {
   private usedVersion: number;
   /** The owner's `logVersion` once the transaction commits. */
   reservedVersion: number;
+  readonly writtenKinds = new Set<RowKind>();
 
   private constructor(
     readonly tx: Transaction,
@@ -123,7 +125,7 @@ export class LogWriter {
       tags: JSON.stringify(entry.deleted ? [] : entry.tags),
       deleted: Number(entry.deleted),
       userId: this.owner.id,
-      version: await this.allocateVersion(),
+      version: await this.allocateVersion('entries'),
     });
   }
 
@@ -134,7 +136,7 @@ export class LogWriter {
       isEligible: Number(session.isEligible),
       deleted: Number(session.deleted),
       userId: this.owner.id,
-      version: await this.allocateVersion(),
+      version: await this.allocateVersion('sessions'),
     });
   }
 
@@ -144,7 +146,7 @@ export class LogWriter {
       text: note.deleted ? '' : note.text,
       deleted: Number(note.deleted),
       userId: this.owner.id,
-      version: await this.allocateVersion(),
+      version: await this.allocateVersion('notes'),
     });
   }
 
@@ -153,7 +155,7 @@ export class LogWriter {
       ...goal,
       deleted: Number(goal.deleted),
       userId: this.owner.id,
-      version: await this.allocateVersion(),
+      version: await this.allocateVersion('goals'),
     });
   }
 
@@ -167,11 +169,12 @@ export class LogWriter {
   private async writePrivateBooks(books: PrivateBook[]): Promise<void> {
     const versionedBooks = [];
     for (const book of books)
-      versionedBooks.push({ ...book, version: await this.allocateVersion() });
+      versionedBooks.push({ ...book, version: await this.allocateVersion('privateBooks') });
     await upsertPrivateBooks(this.tx.db, this.owner.id, versionedBooks);
   }
 
-  private async allocateVersion(): Promise<number> {
+  private async allocateVersion(kind: RowKind): Promise<number> {
+    this.writtenKinds.add(kind);
     if (this.usedVersion === this.reservedVersion) {
       this.reservedVersion = (await reserveVersions(this.tx, this.owner.id, 1)).logVersion;
     }

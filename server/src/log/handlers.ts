@@ -78,8 +78,14 @@ async function pushAndPullRows(
   };
   const rejected = await applyRows(push, request);
   await awardAppliedRows(tx, writer.owner, push.applied);
+  // A device that was up to date can lack only what this request wrote.
+  const kinds = cursor === writer.initialVersion ? [...writer.writtenKinds] : ROW_KINDS;
   // Pulled under the lock, so that the last page holds the outcome of every row that was sent.
-  const page = await pullPage(tx.db, { userId, cursor, lastVersion: writer.reservedVersion });
+  const page = await pullPage(
+    tx.db,
+    { userId, cursor, lastVersion: writer.reservedVersion },
+    kinds,
+  );
   await writer.close();
   return { ...page, rejected };
 }

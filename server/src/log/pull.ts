@@ -1,4 +1,5 @@
 import { SYNC_LIMITS, type SyncResponse } from '@reading-habit/core/log/contract';
+import { ROW_KINDS, type RowKind } from '@reading-habit/core/log/rows';
 import { sql, type RawBuilder } from 'kysely';
 import { BOOK_SUMMARY_COLUMNS, toBookSummary } from '../books/queries';
 import type { Db } from '../db/database';
@@ -86,9 +87,14 @@ const selectEntryBooks = prepareQuery((db, range: VersionRange) =>
 
 /**
  * Returns the first page of `range`. It needs no snapshot: a row that is rewritten between two
- * queries moves past `lastVersion`, and so arrives with a later request.
+ * queries moves past `lastVersion`, and so arrives with a later request. `kinds` must include every
+ * kind that has a row in `range`.
  */
-export async function pullPage(db: Db, range: VersionRange): Promise<LogPage> {
+export async function pullPage(
+  db: Db,
+  range: VersionRange,
+  kinds: readonly RowKind[] = ROW_KINDS,
+): Promise<LogPage> {
   if (range.cursor === range.lastVersion) {
     return {
       cursor: range.cursor,
@@ -101,11 +107,11 @@ export async function pullPage(db: Db, range: VersionRange): Promise<LogPage> {
       books: [],
     };
   }
-  const privateBookRows = await selectPrivateBooks(db, range);
-  const entryRows = await selectEntries(db, range);
-  const sessionRows = await selectSessions(db, range);
-  const noteRows = await selectNotes(db, range);
-  const goalRows = await selectGoals(db, range);
+  const privateBookRows = kinds.includes('privateBooks') ? await selectPrivateBooks(db, range) : [];
+  const entryRows = kinds.includes('entries') ? await selectEntries(db, range) : [];
+  const sessionRows = kinds.includes('sessions') ? await selectSessions(db, range) : [];
+  const noteRows = kinds.includes('notes') ? await selectNotes(db, range) : [];
+  const goalRows = kinds.includes('goals') ? await selectGoals(db, range) : [];
 
   const versions = [...privateBookRows, ...entryRows, ...sessionRows, ...noteRows, ...goalRows]
     .map((row) => row.version)
