@@ -7,6 +7,9 @@ const MAX_INPUT_SIDE = 16_000;
 const JPEG_QUALITY = 82;
 const JPEG_AND_PNG_SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'];
 
+// No image is decoded twice, so the cache would only hold memory.
+sharp.cache(false);
+
 export interface EncodedPhoto {
   width: number;
   height: number;
