@@ -43,7 +43,9 @@ test('a post with photos is written, liked, discussed live and deleted', async (
   await getButton(visitor, 'Want to read').click();
   await expect(visitor.getByText('In your log')).toBeVisible();
   await getButton(visitor, 'Photo 2 of 2').click();
-  await expect(visitor.getByRole('img', { name: 'Photo 2 of 2' })).toBeInViewport();
+  const secondPhoto = visitor.getByRole('img', { name: 'Photo 2 of 2' });
+  await expect(secondPhoto).toBeInViewport();
+  await expect(secondPhoto).toHaveJSProperty('naturalWidth', 800);
   await getButton(visitor, 'Previous photo').click();
   await expect(visitor.getByText('Photo 1 of 2')).toBeVisible();
   await getButton(visitor, 'Close photos').click();
@@ -93,6 +95,26 @@ test('a draft survives a lost response and a restart, and posts once', async ({
   expect((await reader.api.listPosts({})).items).toMatchObject([{ text: TEXT }]);
   await page.goto('/compose');
   await expect(getPostField(page)).toHaveValue('');
+});
+
+test('a failed upload holds the post back until its retry succeeds', async ({
+  server,
+  openApp,
+}) => {
+  const reader = await server.createReader();
+  const page = await openApp({ reader, path: '/compose', expectedLoadFailures: [/ERR_FAILED/] });
+  await page.route('**/photos', (route) => route.abort());
+  await getPostField(page).fill(TEXT);
+  await addTwoPhotos(page);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Post', exact: true })).toBeDisabled();
+
+  await page.unroute('**/photos');
+  await getButton(page, 'Upload again').click();
+  await getButton(page, 'Post').click();
+
+  await expect(page.getByText('Posted')).toBeVisible();
+  expect((await reader.api.listPosts({})).items[0].photos).toHaveLength(2);
 });
 
 test('a like shows at once, and rolls back when its request fails', async ({ server, openApp }) => {

@@ -27,7 +27,7 @@ export const photoEndpoints = {
     errors: ['limit_exceeded'],
   },
   getPhoto: {
-    summary: 'Get a photo',
+    summary: "Get a photo. A post's photo needs a token",
     method: 'GET',
     path: '/photos/:photoId',
     access: 'guest',

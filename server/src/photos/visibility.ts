@@ -27,11 +27,13 @@ type TargetVisibilityCheck = (
 /** A photo is served only while its target is visible. A new target type must add its check. */
 const TARGET_VISIBILITY_CHECKS: Record<PhotoTargetType, TargetVisibilityCheck> = {
   avatar: (db, userId) => isProfileVisible(db, { userId, viewerId: null }),
-  post: (db, postId) => isPostVisible(db, { postId, viewerId: null }),
+  // Like its post, it needs a token. The check has no viewer, so hiding applies to the author too.
+  post: async (db, postId, viewerId) =>
+    viewerId !== null && isPostVisible(db, { postId, viewerId: null }),
   curation: (db, curationId, viewerId) => isCurationVisible(db, { curationId, viewerId }),
 };
 
-/** `viewerId` is usually undefined, because an image element sends no token. */
+/** `viewerId` is undefined for a request with no token. */
 export async function isPhotoVisible(db: Db, photoId: string, viewerId?: string): Promise<boolean> {
   const [photo] = await selectPhotoOfActiveOwner(db, { photoId, viewerId: viewerId ?? null });
   if (!photo) return false;

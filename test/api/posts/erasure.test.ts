@@ -1,4 +1,3 @@
-import { erasePosts } from '@reading-habit/server/posts/erasePosts';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createPostFixture, DRAFT, fetchStatus, NOT_FOUND } from './postFixtures';
 
@@ -12,8 +11,9 @@ async function createErasedFixture(mode: 'anonymise' | 'delete') {
   const { id: viewerPostId } = await viewer.api.createPost(DRAFT);
   await author.api.setPostLike({ postId: viewerPostId });
   await author.api.createComment({ postId: viewerPostId, text: 'So did I' });
-  await server.context.transaction((tx) => erasePosts(tx, author.id, mode));
-  return { api: viewer.api, erasedPostId: postId, viewerPostId, photo };
+  await author.api.requestDeletion({ erasePosts: mode === 'delete' });
+  await server.runJobs();
+  return { viewer, api: viewer.api, erasedPostId: postId, viewerPostId, photo };
 }
 
 describe.each(['anonymise', 'delete'] as const)('mode "%s"', (mode) => {
@@ -24,9 +24,9 @@ describe.each(['anonymise', 'delete'] as const)('mode "%s"', (mode) => {
   });
 
   test("stops serving the reader's photos", async () => {
-    const { photo } = await createErasedFixture(mode);
+    const { viewer, photo } = await createErasedFixture(mode);
 
-    expect(await fetchStatus(server, photo.url)).toBe(404);
+    expect(await fetchStatus(server, viewer, photo.url)).toBe(404);
   });
 });
 

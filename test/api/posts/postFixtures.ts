@@ -13,8 +13,9 @@ export async function uploadPhoto(reader: TestReader) {
   return reader.api.uploadPhoto({}, { file: await createJpeg() });
 }
 
-export async function fetchStatus(server: TestServer, path: string) {
-  return (await fetch(server.url + path, { method: 'HEAD' })).status;
+export async function fetchStatus(server: TestServer, { token }: TestReader, path: string) {
+  const headers = { Authorization: `Bearer ${token}` };
+  return (await fetch(server.url + path, { method: 'HEAD', headers })).status;
 }
 
 export function insertFriendship(server: TestServer, userId: string, friendId: string) {

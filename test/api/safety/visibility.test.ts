@@ -157,10 +157,9 @@ describe('a suspension', () => {
     expect(await listClosedRoutes(viewer)).toEqual(ALL_ROUTES);
   });
 
-  test('closes photo addresses to a request with no token', async () => {
+  test('closes the avatar address to a request with no token', async () => {
     await suspendAuthor();
 
-    expect(await isFound(server.guest.getPhoto({ photoId: content.photo.id }))).toBe(false);
     expect(await isFound(server.guest.getPhoto({ photoId: content.avatar.id }))).toBe(false);
   });
 

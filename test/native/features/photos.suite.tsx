@@ -62,14 +62,20 @@ test('a denied camera is explained, and the form stays usable', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
 
-test('a denied gallery is explained', async () => {
+test('a denied gallery is explained, and the post continues without photos', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: 'permission' });
-  await renderApp({ reader: await server.createReader(), path: '/settings/profile' });
+  const reader = await server.createReader();
+  const app = await renderApp({ reader, path: '/compose' });
+  fireEvent.changeText(await screen.findByLabelText('Your post'), 'No photo needed');
 
-  await pressButton('Add photo');
+  await pressButton('Add photos');
   await pressButton('Choose from gallery');
-
   expect(await screen.findByText(/Allow access to your photos/)).toBeVisible();
+  await pressButton('Post');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
+  const { items } = await reader.api.listPosts();
+  expect(items[0]).toMatchObject({ text: 'No photo needed', photos: [] });
 });
 
 test('the picker keeps no more photos than its limit', async () => {

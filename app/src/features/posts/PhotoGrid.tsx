@@ -1,12 +1,11 @@
 import type { Photo } from '@reading-habit/core/photos/contract';
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
-import { resolveServerUrl } from '../../device/serverUrl';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { messages } from './messages';
 import { PhotoViewer } from './PhotoViewer';
+import { PostPhoto } from './PostPhoto';
 
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 2;
@@ -39,8 +38,8 @@ export function PhotoGrid({ photos }: { photos: Photo[] }): ReactElement | null 
         }}
         style={[styles.tile, isFullWidth && getFullWidthStyle(photo, photos.length)]}
       >
-        <Image
-          source={resolveServerUrl(isFullWidth ? photo.url : photo.smallUrl)}
+        <PostPhoto
+          url={isFullWidth ? photo.url : photo.smallUrl}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

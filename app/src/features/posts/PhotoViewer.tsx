@@ -1,5 +1,4 @@
 import type { Photo } from '@reading-habit/core/photos/contract';
-import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,7 +6,6 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { resolveServerUrl } from '../../device/serverUrl';
 import { IconButton } from '../../ui/IconButton';
 import { SCROLL_REGION_PROPS } from '../../ui/keyboardAccess';
 import { Overlay } from '../../ui/Overlay';
@@ -16,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { ThemeProvider } from '../../ui/theme';
 import { darkColors, spacing } from '../../ui/tokens';
 import { messages } from './messages';
+import { PostPhoto } from './PostPhoto';
 
 /** ScrollView zooms on iOS only. */
 const MAX_ZOOM_SCALE = 3;
@@ -70,8 +69,8 @@ function PhotoPager({ photos, initialIndex }: Omit<PhotoViewerProps, 'onClose'>)
       >
         {photos.map((photo, index) => (
           <ScrollView key={photo.id} maximumZoomScale={MAX_ZOOM_SCALE} style={{ width, height }}>
-            <Image
-              source={resolveServerUrl(photo.url)}
+            <PostPhoto
+              url={photo.url}
               accessibilityLabel={messages.viewer.position(index + 1, photos.length)}
               contentFit="contain"
               style={{ width, height }}
