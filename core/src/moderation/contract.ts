@@ -5,7 +5,13 @@ import { createPageSchema, pageInputEntries } from '../paging';
 import { photoSchema } from '../photos/contract';
 import { readerInputSchema } from '../readers/contract';
 import { createTextSchema, idSchema, timestampSchema } from '../schemas';
-import { DECISION_ACTIONS, ITEM_ACTIONS, MAX_REASON_LENGTH, REPORT_TARGET_TYPES } from './rules';
+import {
+  CONTENT_KINDS,
+  DECISION_ACTIONS,
+  ITEM_ACTIONS,
+  MAX_REASON_LENGTH,
+  REPORT_TARGET_TYPES,
+} from './rules';
 
 export const reasonSchema = createTextSchema(1, MAX_REASON_LENGTH);
 
@@ -15,6 +21,9 @@ const reportTargetSchema = v.object({
   targetId: idSchema,
 });
 export type ReportTarget = v.InferOutput<typeof reportTargetSchema>;
+
+/** Equal to `targetType` once the item is deleted. */
+const contentKindSchema = v.picklist(CONTENT_KINDS);
 
 /** A copy of an item, in one shape for every target type. */
 const snapshotSchema = v.object({
@@ -42,6 +51,7 @@ export type ItemVersion = v.InferOutput<typeof itemVersionSchema>;
 const queueItemSchema = v.object({
   id: v.string(),
   ...reportTargetSchema.entries,
+  kind: contentKindSchema,
   author: authorSchema,
   isAuthorSuspended: v.boolean(),
   isAutoHidden: v.boolean(),
@@ -60,6 +70,7 @@ const decisionSchema = v.object({
   reader: authorSchema,
   /** Null for a decision on a reader's account. */
   target: v.nullable(reportTargetSchema),
+  kind: v.nullable(contentKindSchema),
   /** The reported text, or the reason for a suspension. */
   detail: v.string(),
   canRestore: v.boolean(),

@@ -7,6 +7,10 @@ export const MAX_REASON_LENGTH = 500;
 export const REPORT_TARGET_TYPES = ['post', 'comment', 'review', 'profile', 'roadmap'] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
+/** What readers call an item. A thought is reported as a post, and a reply as a comment. */
+export const CONTENT_KINDS = [...REPORT_TARGET_TYPES, 'thought', 'reply'] as const;
+export type ContentKind = (typeof CONTENT_KINDS)[number];
+
 export type ReportStatus = 'open' | 'hidden' | 'dismissed';
 
 export const ITEM_ACTIONS = ['hide', 'dismiss', 'restore'] as const;

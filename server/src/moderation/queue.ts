@@ -67,6 +67,7 @@ async function loadQueueItem(
     id: row.id,
     targetType: row.targetType,
     targetId: row.targetId,
+    kind: content?.kind ?? row.targetType,
     author: toAuthor(row),
     isAuthorSuspended: row.suspendedAt !== null,
     isAutoHidden: row.isHidden === 1,

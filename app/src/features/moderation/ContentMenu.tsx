@@ -1,5 +1,6 @@
 import type { Author } from '@reading-habit/core/accounts/contract';
 import type { ReportTarget } from '@reading-habit/core/moderation/contract';
+import type { ContentKind } from '@reading-habit/core/moderation/rules';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import ShieldBan from 'lucide-react-native/icons/shield-ban';
@@ -9,7 +10,7 @@ import { useAccount } from '../../services/hooks';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu';
 import { useRequireReader } from '../auth/useRequireReader';
 import { useBlocking } from '../blocks/useBlocking';
-import { messages, type ContentKind } from './messages';
+import { messages } from './messages';
 import { ReportSheet } from './ReportSheet';
 import { SuspendSheet, type SuspendSheetProps } from './SuspendSheet';
 

@@ -27,7 +27,7 @@ export function DecisionList(): ReactElement {
 }
 
 function DecisionCard({ decision }: { decision: Decision }): ReactElement {
-  const { action, target, detail, moderator, createdAt } = decision;
+  const { action, target, kind, detail, moderator, createdAt } = decision;
   const restoration = useDecision();
   const isSanction = action === 'hide' || action === 'suspend';
   return (
@@ -35,7 +35,7 @@ function DecisionCard({ decision }: { decision: Decision }): ReactElement {
       <Row>
         <AuthorLink author={decision.reader}>
           <Text variant="caption" color="muted">
-            {target ? messages.targetNames[target.targetType] : messages.account}
+            {kind ? messages.targetNames[kind] : messages.account}
           </Text>
         </AuthorLink>
         <Tag tone={isSanction ? 'danger' : 'action'} label={messages.outcomes[action]} />

@@ -31,7 +31,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactElement {
       <Row>
         <AuthorLink author={author}>
           <Text variant="caption" color="muted">
-            {messages.queueSummary(targetType, reportCount)}
+            {messages.queueSummary(item.kind, reportCount)}
           </Text>
         </AuthorLink>
         {item.isAutoHidden && <Tag tone="accent" icon={EyeOff} label={messages.autoHidden} />}

@@ -1,9 +1,10 @@
 import { hasErrorCode } from '@reading-habit/core/errors';
 import type { ReportTarget } from '@reading-habit/core/moderation/contract';
+import type { ContentKind } from '@reading-habit/core/moderation/rules';
 import type { ReactElement } from 'react';
 import { showSaveError, useApiMutation } from '../../services/useApiMutation';
 import { showToast } from '../../ui/toast';
-import { messages, type ContentKind } from './messages';
+import { messages } from './messages';
 import { ReasonSheet } from './ReasonSheet';
 
 interface ReportSheetProps {

@@ -1,9 +1,6 @@
-import type { DecisionAction, ReportTargetType } from '@reading-habit/core/moderation/rules';
+import type { ContentKind, DecisionAction } from '@reading-habit/core/moderation/rules';
 import type { ConfirmOptions } from '../../ui/confirm';
 import { formatCount } from '../../ui/format';
-
-/** What readers call an item. A thought is reported as a post, and a reply as a comment. */
-export type ContentKind = ReportTargetType | 'thought' | 'reply';
 
 const TARGET_NAMES: Record<ContentKind, string> = {
   post: 'Post',
@@ -66,7 +63,7 @@ export const messages = {
   context: (text: string): string => `On “${text}”`,
   changedVersion: 'Since edited or deleted',
   currentVersion: 'As it is now',
-  queueSummary: (type: ReportTargetType, reportCount: number): string =>
+  queueSummary: (type: ContentKind, reportCount: number): string =>
     `${TARGET_NAMES[type]} · ${formatCount(reportCount, 'report')}`,
   reportedPhoto: 'Reported photo',
   photoFailed: 'Couldn’t load this photo',

@@ -1,5 +1,5 @@
+import type { ContentKind } from '@reading-habit/core/moderation/rules';
 import type { Post } from '@reading-habit/core/posts/contract';
-import type { ContentKind } from '../moderation/messages';
 import { messages as thoughtMessages } from '../thoughts/messages';
 import { messages } from './messages';
 

@@ -1,9 +1,12 @@
 import type { Snapshot } from '@reading-habit/core/moderation/contract';
+import type { ContentKind } from '@reading-habit/core/moderation/rules';
 import type { Db } from '../../db/database';
 import type { Transaction } from '../../transaction';
 
 export interface TargetContent {
   authorId: string | null;
+  /** Defaults to the target type. */
+  kind?: ContentKind;
   /** What the target is about. It can be another reader's text, so reports keep no copy. */
   context: string | null;
   snapshot: Snapshot;

@@ -8,12 +8,18 @@ export const commentTarget: TargetAdapter = {
     const comment = await db
       .selectFrom('comments')
       .leftJoin('posts', 'posts.id', 'comments.postId')
-      .select(['comments.userId', 'comments.text', 'posts.text as postText'])
+      .select([
+        'comments.userId',
+        'comments.text',
+        'posts.text as postText',
+        'posts.type as postType',
+      ])
       .where('comments.id', '=', commentId)
       .executeTakeFirst();
     if (!comment) return undefined;
     return {
       authorId: comment.userId,
+      kind: comment.postType === 'thought' ? 'reply' : 'comment',
       context: comment.postText,
       snapshot: { text: comment.text, rating: null, photos: [] },
     };

@@ -9,6 +9,7 @@ export const postTarget: TargetAdapter = {
       .selectFrom('posts')
       .leftJoin('books', 'books.id', 'posts.bookId')
       .select(['posts.userId', 'posts.text', 'posts.photos', 'posts.privateBook', 'books.title'])
+      .select('posts.type')
       .where('posts.id', '=', postId)
       .executeTakeFirst();
     if (!post) return undefined;
@@ -17,6 +18,7 @@ export const postTarget: TargetAdapter = {
     const photos = parsePostPhotos(post).map(({ id, width, height }) => ({ id, width, height }));
     return {
       authorId: post.userId,
+      kind: post.type === 'thought' ? 'thought' : 'post',
       context: book.title,
       snapshot: { text: post.text, rating: null, photos },
     };
