@@ -189,6 +189,7 @@ describe('live events', () => {
       topic: `book:${bookId}`,
       review,
       stats: { reviewCount: 1, averageRating: 5 },
+      countDelta: 1,
     });
   });
 

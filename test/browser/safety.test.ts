@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createAuthoredContent, reportTarget } from '../support/moderation';
+import { createAuthoredContent, createReaders, reportTarget } from '../support/moderation';
 import { expect, test } from './fixtures';
 import { pressButton } from './locators';
 
@@ -111,4 +111,21 @@ test("sign-in leads a guest to the privacy page and the operator's contact", asy
   await pressButton(page, 'Privacy');
 
   await expect(page.getByText('no-reply@example.test')).toBeVisible();
+});
+
+test("a live review brings no blocked reader's rating into the average", async ({
+  server,
+  openApp,
+}) => {
+  const bookId = 'frankenstein';
+  const [reader, blockedReader, reviewer] = await createReaders(server, 3);
+  await blockedReader.api.saveReview({ bookId, text: 'Dull', rating: 1 });
+  await reader.api.blockReader({ userId: blockedReader.id });
+  const page = await openApp({ reader, path: `/book/${bookId}` });
+  await page.getByText('live', { exact: true }).waitFor();
+  await page.waitForLoadState('networkidle');
+
+  await reviewer.api.saveReview({ bookId, text: 'Electric', rating: 5 });
+
+  await expect(page.getByText('5.0', { exact: true })).toBeVisible();
 });

@@ -45,8 +45,8 @@ export type ReviewStats = v.InferOutput<typeof reviewStatsSchema>;
 
 /** Published on the book's topic. It carries all that changed, so subscribers need no refetch. */
 export type ReviewEvent =
-  | { type: 'review.saved'; review: Review; stats: ReviewStats }
-  | { type: 'review.removed'; reviewId: string; stats: ReviewStats };
+  | { type: 'review.saved'; review: Review; stats: ReviewStats; countDelta: number }
+  | { type: 'review.removed'; reviewId: string; stats: ReviewStats; countDelta: number };
 
 export const reviewEndpoints = {
   listReviews: {

@@ -47,14 +47,22 @@ async function writeReview(
   const review = await findOwnReview(tx.db, current);
   const stats = await updateReviewTotals(tx, previous, current);
 
+  const countDelta =
+    Number(isPublicReview(current)) - Number(previous !== undefined && isPublicReview(previous));
   const topic = `book:${current.bookId}` as const;
   if (review)
-    await publishContentEvent(tx, current, topic, { type: 'review.saved', review, stats });
+    await publishContentEvent(tx, current, topic, {
+      type: 'review.saved',
+      review,
+      stats,
+      countDelta,
+    });
   if (previous && !isPublicReview(current)) {
     await publishContentEvent(tx, previous, topic, {
       type: 'review.removed',
       reviewId: current.id,
       stats,
+      countDelta,
     });
   }
   return review;

@@ -18,6 +18,18 @@ export function useLiveReviews(bookId: string): boolean {
   const accountId = useAccount()?.id;
   const filters = LIVE_ENDPOINT_NAMES.map((name) => createQueryFilter(name, { bookId }));
 
+  /** `stats` are a guest's. A block makes this reader's count differ, and then they are refetched. */
+  function applyStats({ stats, countDelta }: ReviewEvent): void {
+    const bookFilter = createQueryFilter('getBook', { bookId });
+    for (const [queryKey, book] of queryClient.getQueriesData<BookDetail>(bookFilter)) {
+      if (book && book.reviewCount + countDelta === stats.reviewCount) {
+        queryClient.setQueryData(queryKey, { ...book, ...stats });
+      } else {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    }
+  }
+
   async function applyEvent(event: ReviewEvent): Promise<void> {
     await waitForPendingFetches(queryClient, filters);
     if (event.type === 'review.removed') {
@@ -27,10 +39,7 @@ export function useLiveReviews(bookId: string): boolean {
     } else {
       cacheListedReview(queryClient, event.review);
     }
-    queryClient.setQueriesData<BookDetail>(
-      createQueryFilter('getBook', { bookId }),
-      (book) => book && { ...book, ...event.stats },
-    );
+    applyStats(event);
   }
 
   return useLiveTopic(`book:${bookId}`, {
