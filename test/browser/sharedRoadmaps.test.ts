@@ -141,14 +141,39 @@ test("a roadmap found on a book's page is attached to a post", async ({ openApp 
   await expect(page.getByRole('article')).toContainText('Roadmap by Mina');
 });
 
-test('a companion leaves', async ({ openApp }) => {
+test('the composer attaches a published roadmap, and offers no private one', async ({
+  openApp,
+}) => {
+  const { roadmapId } = await publishRoadmap(mina);
+  await mina.api.updateRoadmap({ roadmapId, title: 'Path in public' });
+  await mina.api.createRoadmap({ title: 'Path in private', steps: [{ bookId: 'emma' }] });
+  const page = await openApp({ reader: mina, path: '/compose' });
+  await expect(page.getByText(/^Path in/)).toHaveText(['Path in public']);
+
+  await pressButton(page, 'Path in public');
+  await page.getByRole('textbox', { name: 'Your post' }).fill('Come along');
+  await pressButton(page, 'Post');
+
+  await expect.poll(() => mina.api.listPosts()).toMatchObject({ items: [{ roadmapId }] });
+});
+
+test("a companion follows another's step until leaving", async ({ openApp }) => {
   const { id } = await jonas.api.joinRoadmap(await publishRoadmap(mina));
-  const page = await openApp({ reader: jonas, path: `/shared-roadmap/${id}` });
+  await mina.api.joinRoadmap({ roadmapId: id });
+  const page = await openApp({ reader: jonas, path: 'about:blank' });
+  await page.clock.install();
+  await page.goto(`/shared-roadmap/${id}`);
+  await expect(getStep(page, 'Frankenstein')).toContainText('Mina is here');
+
+  const entries = [createEntryChange({ bookId: 'frankenstein', status: 'finished' })];
+  await mina.api.syncLog({ cursor: 0, entries });
+  await page.clock.fastForward('00:20');
+  await expect(getStep(page, 'Dracula')).toContainText('Mina is here');
 
   await pressButton(page, 'Leave roadmap');
   await pressButton(page, 'Leave');
-
-  await expect(page.getByText('No companions yet')).toBeVisible();
+  await expect(getVisibleText(page, '1 companion')).toBeVisible();
+  await expect(page.getByText('Mina is here')).toBeHidden();
 });
 
 test('a curation becomes a roadmap in one tap', async ({ server, openApp }) => {

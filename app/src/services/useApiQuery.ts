@@ -17,7 +17,12 @@ export interface ApiQueryOptions {
 export function useApiQuery<Name extends EndpointName>(
   name: Name,
   input: ApiInput<Name>,
-  { enabled, persist, keepPrevious }: ApiQueryOptions = {},
+  {
+    enabled,
+    persist,
+    keepPrevious,
+    refetchIntervalMs,
+  }: ApiQueryOptions & { refetchIntervalMs?: number } = {},
 ): UseQueryResult<ApiOutput<Name>> {
   const callEndpoint = useCallEndpoint(name);
   const { namespace, queryPersister } = useBackend();
@@ -26,6 +31,7 @@ export function useApiQuery<Name extends EndpointName>(
     queryKey,
     queryFn: () => callEndpoint(input),
     enabled,
+    refetchInterval: refetchIntervalMs,
     persister: persist ? queryPersister.persisterFn : undefined,
     placeholderData: keepPrevious ? keepPreviousData : keepGuestData(queryKey),
   });

@@ -52,10 +52,12 @@ const selectFriendCompanions = prepareQuery((db, params: CompanionParams) =>
 
 /** Throws `forbidden` unless the viewer has joined, even if they are the publisher. */
 async function authorizeCompanion(db: Db, params: RoadmapViewerParams): Promise<CompanionParams> {
-  const { userId, joinedAt } = await getSharedRoadmapRow(db, params);
+  const { userId, joinedAt, hidden } = await getSharedRoadmapRow(db, params);
   if (joinedAt === null) {
     throw new ApiError('forbidden', `Join roadmap "${params.roadmapId}" to see its companions`);
   }
+  // Only the publisher can open a hidden roadmap, so its companions have no way to leave it.
+  if (hidden) throw new ApiError('forbidden', `Roadmap "${params.roadmapId}" is hidden`);
   return { ...params, publisherId: userId };
 }
 

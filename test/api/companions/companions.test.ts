@@ -1,6 +1,6 @@
 import { MAX_FEATURED_COMPANIONS, MAX_JOINED_ROADMAPS } from '@reading-habit/core/companions/rules';
 import { createEntryChange } from '../../support/logRows';
-import { createReaders } from '../../support/moderation';
+import { createReaders, reportTarget } from '../../support/moderation';
 import { publishRoadmap } from '../../support/roadmaps';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import type { TestReader } from '../../support/testServer';
@@ -73,6 +73,16 @@ test('a publisher who joins shows their step', async () => {
   await publisher.api.joinRoadmap(roadmap);
 
   expect(await findCompanion(publisher.id)).toMatchObject({ stepIndex: 1 });
+});
+
+test("the publisher of a hidden roadmap sees no companion's step", async () => {
+  await publisher.api.joinRoadmap(roadmap);
+
+  await reportTarget(server, { targetType: 'roadmap', targetId: roadmap.roadmapId }, 3);
+
+  const expected = { code: 'forbidden' };
+  await expect(publisher.api.listCompanions(roadmap)).rejects.toMatchObject(expected);
+  await expect(publisher.api.getFeaturedCompanions(roadmap)).rejects.toMatchObject(expected);
 });
 
 test('leaving ends the sharing in both directions', async () => {

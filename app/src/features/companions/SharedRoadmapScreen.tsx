@@ -66,7 +66,7 @@ export const SharedRoadmapScreen = observer(function SharedRoadmapScreen({
         </AuthorLink>
         <FollowButton author={author} />
       </Row>
-      <CompanionsRow roadmap={roadmap} />
+      {!roadmap.hidden && <CompanionsRow roadmap={roadmap} />}
       {isJoined && <CompletionBar title={title} steps={steps} />}
       <SharedSteps roadmap={roadmap} />
       <CopyRoadmapButton variant="quiet" roadmapId={id} onCopied={openRoadmap} />

@@ -85,7 +85,7 @@ export const messages = {
   },
 
   attachment: {
-    label: 'Roadmap',
+    label: 'Roadmap (optional)',
     remove: 'Remove roadmap',
     unavailable: 'This roadmap is no longer shared',
     failed: 'Couldn’t load the roadmap',

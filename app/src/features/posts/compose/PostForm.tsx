@@ -69,10 +69,8 @@ export function PostForm({ initialDraft }: { initialDraft: PostDraft }): ReactEl
         style={styles.text}
       />
       <SpoilerSwitch control={control} name="isSpoiler" />
-      {roadmapField.value ? (
-        <RoadmapField roadmapId={roadmapField.value} onRemove={() => roadmapField.onChange(null)} />
-      ) : null}
       <BookField book={bookField.value} onChange={bookField.onChange} />
+      <RoadmapField roadmapId={roadmapField.value} onChange={roadmapField.onChange} />
       <Field label={messages.compose.photosLabel(MAX_POST_PHOTOS)}>
         <PhotoPicker upload={upload} />
       </Field>
