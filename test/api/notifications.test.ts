@@ -39,6 +39,11 @@ function setHidden(commentId: string, isHidden: boolean) {
   return server.context.transaction((tx) => setCommentHidden(tx, commentId, isHidden));
 }
 
+async function suspendActor() {
+  const moderator = await server.createReader({ role: 'moderator' });
+  await moderator.api.suspendReader({ userId: actor.id, reason: 'Spam' });
+}
+
 async function expectNoNotifications() {
   expect(await listNotifications()).toEqual([]);
   expect(await countUnread()).toBe(0);
@@ -125,6 +130,20 @@ describe('visibility', () => {
     expect(socket.listMessages('notifications.changed')).toHaveLength(2);
   });
 
+  test.each([
+    ['blocks the recipient', () => actor.api.blockReader({ userId: author.id })],
+    ['requests deletion', () => actor.api.requestDeletion()],
+    ['is suspended', suspendActor],
+  ])('a follow is withdrawn live when the follower %s', async (_name, removeActor) => {
+    await followAuthor();
+
+    await removeActor();
+
+    await expectNoNotifications();
+    await socket.flush();
+    expect(socket.listMessages('notifications.changed')).toHaveLength(2);
+  });
+
   test('a restored comment is listed again without a second push', async () => {
     const { id } = await createComment();
     await server.context.backgroundTasks.waitUntilIdle();
@@ -136,26 +155,11 @@ describe('visibility', () => {
     expect(await listPushMessages()).toHaveLength(1);
   });
 
-  async function suspendActor() {
-    const moderator = await server.createReader({ role: 'moderator' });
-    await moderator.api.suspendReader({ userId: actor.id, reason: 'spam' });
-  }
-
-  function requestActorDeletion() {
-    return server.context.transaction((tx) =>
-      tx.db
-        .updateTable('users')
-        .set({ deletionRequestedAt: tx.now })
-        .where('id', '=', actor.id)
-        .execute(),
-    );
-  }
-
   test.each([
     ['is blocked', () => author.api.blockReader({ userId: actor.id })],
     ['blocks the recipient', () => actor.api.blockReader({ userId: author.id })],
     ['is suspended', suspendActor],
-    ['requests deletion', requestActorDeletion],
+    ['requests deletion', () => actor.api.requestDeletion()],
   ])('an actor who %s is in no list or count', async (_name, removeActor) => {
     await createComment();
     await followAuthor();

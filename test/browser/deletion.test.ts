@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createEntryChange } from '../support/logRows';
 import { expect, test } from './fixtures';
 import { getVisibleText, pressButton } from './locators';
+import { signIn } from './signInSteps';
 
 const POST = { type: 'experience', text: 'Missed my stop twice this week.' } as const;
 
@@ -71,4 +72,21 @@ test('a reader erases their posts too, after a failed request', async ({ openApp
   await server.runJobs();
   const otherReader = await server.createReader();
   expect((await otherReader.api.listPosts()).items).toEqual([]);
+});
+
+test('a suspended reader deletes their data from the sign-in screen', async ({
+  openApp,
+  server,
+}) => {
+  const reader = await server.createReader();
+  const moderator = await server.createReader({ role: 'moderator' });
+  await moderator.api.suspendReader({ userId: reader.id, reason: 'Spam' });
+  const page = await openApp({ path: '/sign-in', expectedLoadFailures: [/status of 403/] });
+  await signIn(page, server, reader.email);
+
+  await confirmDeletion(page);
+
+  await expect(page.getByText('Your request is confirmed')).toBeVisible();
+  await server.runJobs();
+  expect((await moderator.api.listSuspendedReaders()).items).toEqual([]);
 });

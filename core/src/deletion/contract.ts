@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { authEndpoints } from '../auth/contract';
 import type { Endpoints } from '../endpoint';
 
 export const deletionEndpoints = {
@@ -12,5 +13,14 @@ export const deletionEndpoints = {
       erasePosts: v.optional(v.boolean(), false),
     }),
     status: 202,
+  },
+  requestSuspendedDeletion: {
+    summary: 'Close a suspended account, which has no token, and erase its data with its posts',
+    method: 'POST',
+    path: '/deletion-requests',
+    access: 'guest',
+    input: authEndpoints.signIn.input,
+    status: 202,
+    errors: ['invalid_code', 'not_found'],
   },
 } satisfies Endpoints;

@@ -4,8 +4,9 @@ import { findOrCreateUser } from '../accounts/queries';
 import type { Handlers } from '../http/handler';
 import { authMessages } from './messages';
 import { createAuthSession, revokeAuthSessions } from './sessions';
-import { consumeCodeAttempt, issueSignInCode, redeemSignInCode } from './signInCodes';
+import { issueSignInCode } from './signInCodes';
 import { enforceSignInLimits } from './signInLimits';
+import { verifySignInCode } from './verifySignInCode';
 
 export const authHandlers: Handlers<typeof authEndpoints> = {
   async requestSignInCode(context, { input: { email }, clientAddress }) {
@@ -32,11 +33,7 @@ export const authHandlers: Handlers<typeof authEndpoints> = {
     const { config } = context;
     const { email } = input;
     const claims = await context.transaction(async (tx) => {
-      await enforceSignInLimits(tx, config, 'submitCode', { email, clientAddress });
-      // A failure returns null, because throwing would roll back the attempt counters.
-      if (!(await consumeCodeAttempt(tx, config.sessionSecret, email))) return null;
-      await enforceSignInLimits(tx, config, 'compareCode', { email, clientAddress });
-      if (!(await redeemSignInCode(tx, config.sessionSecret, input))) return null;
+      if (!(await verifySignInCode(tx, config, { ...input, clientAddress }))) return null;
 
       const user = await findOrCreateUser(tx, email);
       if (user.suspendedAt !== null) {

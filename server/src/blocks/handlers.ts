@@ -35,7 +35,16 @@ async function createBlock(tx: Transaction, userId: string, blockedUserId: strin
   }
   await deleteFollow(tx, { userId, followeeId: blockedUserId });
   await deleteFollow(tx, { userId: blockedUserId, followeeId: userId });
-  publishNotificationsChanged(tx, userId);
+  for (const id of [userId, blockedUserId]) publishNotificationsChanged(tx, id);
+}
+
+async function deleteBlock(tx: Transaction, userId: string, blockedUserId: string): Promise<void> {
+  const { numDeletedRows } = await tx.db
+    .deleteFrom('blocks')
+    .where((eb) => eb.and({ userId, blockedUserId }))
+    .executeTakeFirst();
+  if (numDeletedRows === 0n) return;
+  for (const id of [userId, blockedUserId]) publishNotificationsChanged(tx, id);
 }
 
 export const blockHandlers: Handlers<typeof blockEndpoints> = {
@@ -57,13 +66,6 @@ export const blockHandlers: Handlers<typeof blockEndpoints> = {
   blockReader: (context, { input, viewer }) =>
     context.transaction((tx) => createBlock(tx, viewer.id, input.userId)),
 
-  async unblockReader(context, { input, viewer }) {
-    await context.transaction((tx) =>
-      tx.db
-        .deleteFrom('blocks')
-        .where('userId', '=', viewer.id)
-        .where('blockedUserId', '=', input.userId)
-        .execute(),
-    );
-  },
+  unblockReader: (context, { input, viewer }) =>
+    context.transaction((tx) => deleteBlock(tx, viewer.id, input.userId)),
 };

@@ -1,6 +1,6 @@
 import { MAX_JOINED_ROADMAPS } from '@reading-habit/core/companions/rules';
 import { ApiError } from '@reading-habit/core/errors';
-import { lockUser } from '../accounts/queries';
+import { lockUnsuspendedUser } from '../readers/locks';
 import type { Transaction } from '../transaction';
 import { getSharedRoadmapRow, selectJoinedRoadmaps } from './sharedRoadmaps';
 
@@ -26,7 +26,7 @@ export async function joinRoadmap(
   userId: string,
   roadmapId: string,
 ): Promise<void> {
-  await lockUser(tx, userId);
+  await lockUnsuspendedUser(tx, userId);
   await lockRoadmap(tx, roadmapId);
   const { joinedAt } = await getSharedRoadmapRow(tx.db, { roadmapId, viewerId: userId });
   if (joinedAt !== null) return;
@@ -46,6 +46,7 @@ export async function leaveRoadmap(
   userId: string,
   roadmapId: string,
 ): Promise<void> {
+  await lockUnsuspendedUser(tx, userId);
   await lockRoadmap(tx, roadmapId);
   const deletedRow = await tx.db
     .deleteFrom('companions')
@@ -56,14 +57,21 @@ export async function leaveRoadmap(
   if (deletedRow) await incrementCompanionCount(tx, roadmapId, -1);
 }
 
-/** Leaves every joined roadmap, which corrects its count. Call it before deleting the user's row. */
-export async function eraseCompanionships(tx: Transaction, userId: string): Promise<void> {
-  // A fixed lock order prevents a deadlock between two erasures.
-  const rows = await tx.db
-    .selectFrom('companions')
-    .select('roadmapId')
-    .where('userId', '=', userId)
-    .orderBy('roadmapId')
+/** Adds `delta` to the count of each roadmap that the locked user has joined. */
+export async function incrementJoinedRoadmapCounts(
+  tx: Transaction,
+  userId: string,
+  delta: number,
+): Promise<void> {
+  const joinedIds = tx.db.selectFrom('companions').select('roadmapId').where('userId', '=', userId);
+  // Locked first, so that the update skips a roadmap that was unpublished meanwhile. The fixed order
+  // prevents a deadlock.
+  for (const { roadmapId } of await joinedIds.orderBy('roadmapId').execute()) {
+    await lockRoadmap(tx, roadmapId);
+  }
+  await tx.db
+    .updateTable('roadmaps')
+    .set((eb) => ({ companionCount: eb('companionCount', '+', delta) }))
+    .where('id', 'in', joinedIds)
     .execute();
-  for (const { roadmapId } of rows) await leaveRoadmap(tx, userId, roadmapId);
 }

@@ -14,11 +14,13 @@ import { prepareQuery } from '../db/preparedQuery';
 import type { Schema } from '../db/schema';
 import { selectSteps, toStep, type StepRow } from '../roadmaps/queries';
 import type { RoadmapRow } from '../roadmaps/tables';
+import { selectVisibleCount } from '../visibility/counts';
 import { isVisibleTo, type ViewerParams } from '../visibility/filter';
 
 export type RoadmapViewerParams = ViewerParams & { roadmapId: string };
 
-type SharedRoadmapRow = RoadmapRow & AuthorRow & { publishedAt: number; joinedAt: number | null };
+type SharedRoadmapRow = RoadmapRow &
+  AuthorRow & { publishedAt: number; joinedAt: number | null; visibleCompanionCount: number };
 
 /** The base of every query that returns a roadmap to someone other than its owner. */
 function selectSharedRoadmaps(
@@ -30,6 +32,7 @@ function selectSharedRoadmaps(
     .leftJoin('users', 'users.id', 'roadmaps.userId')
     .selectAll('roadmaps')
     .select(AUTHOR_COLUMNS)
+    .select(selectVisibleCount('roadmaps.companionCount', params).as('visibleCompanionCount'))
     .select((eb) =>
       eb
         .selectFrom('companions')
@@ -97,7 +100,7 @@ async function loadSharedRoadmap(
     title: row.title,
     author: toAuthor(row),
     steps: stepRows.map((stepRow) => toSharedStep(stepRow, viewerId)),
-    companionCount: row.companionCount,
+    companionCount: row.visibleCompanionCount,
     isJoined: row.joinedAt !== null,
     hidden: row.hidden === 1,
     publishedAt: row.publishedAt,

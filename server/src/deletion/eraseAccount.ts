@@ -1,7 +1,7 @@
-import { eraseCompanionships } from '../companions/membership';
 import { eraseLog } from '../log/eraseLog';
 import { erasePosts } from '../posts/erasePosts';
 import { lockReader } from '../readers/locks';
+import { incrementStoredCounts } from '../readers/storedCounts';
 import { deleteReview } from '../reviews/writes';
 import type { Transaction } from '../transaction';
 import { anonymiseReports } from './anonymiseReports';
@@ -36,7 +36,8 @@ export async function eraseAccount(tx: Transaction, userId: string): Promise<voi
   await eraseLog(tx, userId);
   await deleteReviews(tx, userId);
   await erasePosts(tx, userId, user.postErasureMode);
-  await eraseCompanionships(tx, userId);
+  // A suspension has subtracted the reader already.
+  if (user.suspendedAt === null) await incrementStoredCounts(tx, userId, -1);
   await anonymiseReports(tx, userId);
   await expirePhotos(tx, userId);
   await tx.db.deleteFrom('users').where('id', '=', userId).execute();

@@ -98,6 +98,7 @@ export const EXPORTED_TABLES: Partial<Record<keyof Schema, ExportedTable>> = {
         .where('ownerId', '=', userId),
   },
   posts: {
+    // Omits the stored counts, which include readers across a block.
     select: selectOwnRows('posts', [
       'id',
       'type',
@@ -107,8 +108,6 @@ export const EXPORTED_TABLES: Partial<Record<keyof Schema, ExportedTable>> = {
       'roadmapId',
       'percent',
       'isSpoiler',
-      'likeCount',
-      'commentCount',
       'hidden',
       'createdAt',
     ]),

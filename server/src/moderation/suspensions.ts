@@ -8,7 +8,9 @@ import { revokeAuthSessions } from '../auth/sessions';
 import type { Db } from '../db/database';
 import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
+import { publishActorChanged } from '../notifications/writes';
 import { lockReader } from '../readers/locks';
+import { incrementStoredCounts } from '../readers/storedCounts';
 import type { Transaction } from '../transaction';
 import { recordDecision } from './decisionLog';
 import { REPORT_TARGETS } from './targets';
@@ -45,6 +47,8 @@ async function setSuspended(tx: Transaction, userId: string, isSuspended: boolea
       if (!hiddenIds.has(id)) await adapter.setHidden(tx, id, isSuspended);
     }
   }
+  await incrementStoredCounts(tx, userId, isSuspended ? -1 : 1);
+  await publishActorChanged(tx, userId);
 }
 
 /** Idempotent. */

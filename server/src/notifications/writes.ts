@@ -21,6 +21,17 @@ export function publishNotificationsChanged(tx: Transaction, userId: string | nu
   if (userId) tx.publish(`user:${userId}`, { type: 'notifications.changed' });
 }
 
+/** Call it when the actor's visibility changes, to reload each list that has a row about them. */
+export async function publishActorChanged(tx: Transaction, actorId: string): Promise<void> {
+  const recipients = await tx.db
+    .selectFrom('notifications')
+    .select('userId')
+    .distinct()
+    .where('actorId', '=', actorId)
+    .execute();
+  for (const { userId } of recipients) publishNotificationsChanged(tx, userId);
+}
+
 async function createNotification(
   tx: Transaction,
   values: Omit<NotificationValues, 'id' | 'createdAt'>,

@@ -4,16 +4,6 @@ import { deleteCommentRow } from './commentWrites';
 import { lockComment } from './locks';
 import { deletePostRow } from './postWrites';
 
-async function deleteLikes(tx: Transaction, userId: string): Promise<void> {
-  const likedPostIds = tx.db.selectFrom('postLikes').select('postId').where('userId', '=', userId);
-  await tx.db
-    .updateTable('posts')
-    .set((eb) => ({ likeCount: eb('likeCount', '-', 1) }))
-    .where('id', 'in', likedPostIds)
-    .execute();
-  await tx.db.deleteFrom('postLikes').where('userId', '=', userId).execute();
-}
-
 async function deleteContent(tx: Transaction, userId: string): Promise<void> {
   const posts = await tx.db.selectFrom('posts').selectAll().where('userId', '=', userId).execute();
   for (const post of posts) await deletePostRow(tx, post);
@@ -42,15 +32,14 @@ async function anonymiseContent(tx: Transaction, userId: string): Promise<void> 
 }
 
 /**
- * Removes a reader's likes and post photos, and either deletes their posts and comments or leaves
- * them without an author. Idempotent. Call it before deleting the row in `users`.
+ * Removes a reader's post photos, and either deletes their posts and comments or leaves them
+ * without an author. Idempotent. Call it before deleting the row in `users`.
  */
 export async function erasePosts(
   tx: Transaction,
   userId: string,
   mode: 'anonymise' | 'delete',
 ): Promise<void> {
-  await deleteLikes(tx, userId);
   if (mode === 'delete') await deleteContent(tx, userId);
   else await anonymiseContent(tx, userId);
 }

@@ -1,7 +1,9 @@
 import type { LikeState } from '@reading-habit/core/posts/contract';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Transaction } from '../transaction';
+import { selectVisibleCount } from '../visibility/counts';
 import { lockVisiblePost } from './locks';
+import type { PostViewerParams } from './queries';
 
 interface LikeKey {
   userId: string;
@@ -31,6 +33,13 @@ const incrementLikeCount = prepareQuery((db, params: { postId: string; delta: nu
     .where('id', '=', params.postId),
 );
 
+const selectLikeCount = prepareQuery((db, params: PostViewerParams) =>
+  db
+    .selectFrom('posts')
+    .select(selectVisibleCount('posts.likeCount', params).as('likeCount'))
+    .where('id', '=', params.postId),
+);
+
 /** Idempotent: the count changes only when a row of `postLikes` is inserted or deleted. */
 export async function setPostLike(
   tx: Transaction,
@@ -42,5 +51,20 @@ export async function setPostLike(
     ? (await insertLike(tx.db, { ...key, createdAt: tx.now })).length
     : -(await deleteLike(tx.db, key)).length;
   if (delta !== 0) await incrementLikeCount(tx.db, { postId: post.id, delta });
-  return { isLiked, likeCount: post.likeCount + delta };
+  const [row] = await selectLikeCount(tx.db, { postId: post.id, viewerId: key.userId });
+  return { isLiked, likeCount: row?.likeCount ?? 0 };
+}
+
+/** Adds `delta` to the count of each post that the locked user likes. */
+export async function incrementLikedPostCounts(
+  tx: Transaction,
+  userId: string,
+  delta: number,
+): Promise<void> {
+  const likedPostIds = tx.db.selectFrom('postLikes').select('postId').where('userId', '=', userId);
+  await tx.db
+    .updateTable('posts')
+    .set((eb) => ({ likeCount: eb('likeCount', '+', delta) }))
+    .where('id', 'in', likedPostIds)
+    .execute();
 }

@@ -1,6 +1,6 @@
 import { createNotFoundError } from '@reading-habit/core/errors';
-import { lockUser } from '../accounts/queries';
 import { prepareQuery } from '../db/preparedQuery';
+import { lockUnsuspendedUser } from '../readers/locks';
 import type { Transaction } from '../transaction';
 import { isPostVisible } from './queries';
 import type { CommentRow, PostRow } from './tables';
@@ -35,7 +35,7 @@ export async function lockVisiblePost(
   userId: string,
   postId: string,
 ): Promise<PostRow> {
-  await lockUser(tx, userId);
+  await lockUnsuspendedUser(tx, userId);
   const post = await lockPost(tx, postId);
   if (!post || !(await isPostVisible(tx.db, { postId, viewerId: userId }))) {
     throw createNotFoundError('post', postId);

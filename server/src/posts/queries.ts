@@ -9,11 +9,9 @@ import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Schema } from '../db/schema';
 import { toPhoto } from '../photos/queries';
+import { selectVisibleCount } from '../visibility/counts';
 import { isUnlockedFor, isVisibleTo, type ViewerParams } from '../visibility/filter';
 import type { PostRow } from './tables';
-
-/** A longer thread shows its stored count, so that the cost of a feed page stays bounded. */
-const MAX_COMMENTS_COUNTED_PER_VIEWER = 200;
 
 export type PostViewerParams = ViewerParams & { postId: string };
 
@@ -21,7 +19,9 @@ export type VisiblePostRow = PostRow &
   AuthorRow & {
     unlockedText: string | null;
     likedAt: number | null;
-    visibleCommentCount: number | null;
+    visibleLikeCount: number;
+    publicCommentCount: number;
+    ownHiddenCommentCount: number;
   };
 
 /** The base of every query that returns posts to a client. */
@@ -42,19 +42,17 @@ export function selectVisiblePosts(
         .whereRef('postLikes.postId', '=', 'posts.id')
         .where('postLikes.userId', '=', params.viewerId)
         .as('likedAt'),
+      selectVisibleCount('posts.likeCount', params).as('visibleLikeCount'),
+      selectVisibleCount('posts.commentCount', params).as('publicCommentCount'),
       eb
-        .case()
-        .when('posts.commentCount', '<=', MAX_COMMENTS_COUNTED_PER_VIEWER)
-        .then(
-          eb
-            .selectFrom('comments')
-            .select(eb.fn.countAll<number>().as('count'))
-            .whereRef('comments.postId', '=', 'posts.id')
-            .where(isVisibleTo('comments', params))
-            .$asScalar(),
-        )
-        .end()
-        .as('visibleCommentCount'),
+        .selectFrom('comments')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('comments.postId', '=', 'posts.id')
+        .where('comments.userId', '=', params.viewerId)
+        .where('comments.hidden', '=', 1)
+        .$asScalar()
+        .$notNull()
+        .as('ownHiddenCommentCount'),
     ])
     .where(isVisibleTo('posts', params));
 }
@@ -81,9 +79,9 @@ export function toPost(row: VisiblePostRow, booksById: Map<string, BookSummary>)
     privateBook: row.privateBook ? (JSON.parse(row.privateBook) as SharedPrivateBook) : null,
     roadmapId: author.id === null ? null : row.roadmapId,
     photos: arePhotosServed ? parsePostPhotos(row) : [],
-    likeCount: row.likeCount,
+    likeCount: row.visibleLikeCount,
     isLiked: row.likedAt !== null,
-    commentCount: row.visibleCommentCount ?? row.commentCount,
+    commentCount: row.publicCommentCount + row.ownHiddenCommentCount,
     hidden: row.hidden === 1,
     createdAt: row.createdAt,
     author,

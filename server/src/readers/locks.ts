@@ -1,4 +1,6 @@
+import { lockUser } from '../accounts/queries';
 import type { UserRow } from '../accounts/tables';
+import { createInvalidTokenError } from '../auth/sessions';
 import type { Transaction } from '../transaction';
 
 /** Like `lockUser`, for a reader other than the requester: a missing row is not an error. */
@@ -9,6 +11,12 @@ export function lockReader(tx: Transaction, userId: string): Promise<UserRow | u
     .where('id', '=', userId)
     .returningAll()
     .executeTakeFirst();
+}
+
+/** Like `lockUser`, but also rejects a request that a suspension overtook. */
+export async function lockUnsuspendedUser(tx: Transaction, userId: string): Promise<void> {
+  const { suspendedAt } = await lockUser(tx, userId);
+  if (suspendedAt !== null) throw createInvalidTokenError();
 }
 
 /** Serialises the follows and blocks between two readers. The fixed order prevents a deadlock. */

@@ -11,7 +11,8 @@ import {
 
 // The one rule for who may see what a reader wrote. Hidden content reaches its author alone, a
 // suspended reader's reaches nobody, and none crosses a block in either direction.
-// Reads apply it with `isVisibleTo`, counts with `isPublic`, and live events with `publishContentEvent`.
+// Reads apply it with `isVisibleTo`, counts with `isPublic` and `selectVisibleCount`, and live events
+// with `publishContentEvent`.
 //
 // A visible thought can also be locked: the viewer learns that it exists, but gets neither its text
 // nor its replies. Reads apply that with `isUnlockedFor`, and no live event carries either.

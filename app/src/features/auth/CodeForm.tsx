@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE_LENGTH, signInCodeSchema } from '@reading-habit/core/auth/contract';
+import { hasErrorCode } from '@reading-habit/core/errors';
 import { useMutation } from '@tanstack/react-query';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { Row } from '../../ui/Row';
 import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/toast';
 import { fontFamily } from '../../ui/tokens';
+import { SuspendedDeletionButton } from '../deletion/SuspendedDeletionButton';
 import { messages } from './messages';
 import { describeSignInError } from './signInErrors';
 
@@ -72,6 +74,9 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
         loading={signIn.isPending || signIn.isSuccess}
         onPress={() => submitCode(code)}
       />
+      {hasErrorCode(signIn.error, 'account_suspended') && (
+        <SuspendedDeletionButton credentials={{ email, code }} onError={showError} />
+      )}
       <Row wrap justify="space-between">
         <Button variant="text" label={messages.changeEmail} onPress={onChangeEmail} />
         <Button

@@ -18,14 +18,7 @@ export function DeletionForm({ request }: { request: DeletionRequest }): ReactEl
   const confirm = useConfirm();
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: messages.confirmTitle,
-      message: erasePosts ? messages.confirmErasingPosts : messages.confirmKeepingPosts,
-      confirmLabel: messages.confirmLabel,
-      cancelLabel: messages.cancelLabel,
-      destructive: true,
-    });
-    if (isConfirmed) request.mutate({ erasePosts });
+    if (await confirm(messages.confirmation({ erasePosts }))) request.mutate({ erasePosts });
   }
 
   return (

@@ -1,4 +1,5 @@
 import { DELETED_READER_NICKNAME } from '@reading-habit/core/accounts/rules';
+import type { ConfirmOptions } from '../../ui/confirm';
 
 export const messages = {
   title: 'Delete my data',
@@ -22,11 +23,16 @@ export const messages = {
   erasePosts: 'Also erase my posts and comments',
   offline: 'You’re offline. Deleting your data needs a connection.',
   failed: 'Couldn’t send your request. Please try again.',
-  confirmTitle: 'Delete your data for good?',
-  confirmKeepingPosts: `Your account, log, reviews and photos will be erased. Your posts and comments stay as “${DELETED_READER_NICKNAME}”.`,
-  confirmErasingPosts: 'Your account, log, reviews, photos, posts and comments will be erased.',
-  confirmLabel: 'Delete for good',
-  cancelLabel: 'Keep my account',
+  confirmation: ({ erasePosts }: { erasePosts: boolean }): ConfirmOptions => ({
+    title: 'Delete your data for good?',
+    message: erasePosts
+      ? 'Your account, log, reviews, photos, posts and comments will be erased.'
+      : `Your account, log, reviews and photos will be erased. Your posts and comments stay as “${DELETED_READER_NICKNAME}”.`,
+    confirmLabel: 'Delete for good',
+    cancelLabel: 'Keep my account',
+    destructive: true,
+  }),
+
   confirmedTitle: 'Your request is confirmed',
   confirmedMessage:
     'Your account is closed and its data is off this device. The rest is erased within 30 days, usually in minutes.',

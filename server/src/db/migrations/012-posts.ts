@@ -13,6 +13,7 @@ const INDEXES = [
     table: 'comments',
     columns: ['postId', 'createdAt', 'id', 'hidden', 'userId'],
   },
+  { name: 'commentsByPostAuthor', table: 'comments', columns: ['postId', 'userId', 'hidden'] },
   { name: 'postLikesByUser', table: 'postLikes', columns: ['userId'] },
 ];
 

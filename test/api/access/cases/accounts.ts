@@ -13,6 +13,10 @@ export const accountCases: AccessCases = {
   signOut: { createInput: () => ({ everywhere: true }), expectedStatus: 204 },
   getAccount: { expectedStatus: 200 },
   requestDeletion: { expectedStatus: 202 },
+  requestSuspendedDeletion: {
+    createInput: ({ email }) => ({ email, code: '123456' }),
+    expectedStatus: 400,
+  },
   updateAccount: {
     createInput: async (owner) => ({ avatarPhotoId: await uploadPhoto(owner) }),
     expectedStatus: 404,
