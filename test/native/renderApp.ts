@@ -32,8 +32,9 @@ const fetchWhileOnline: typeof fetch = async (url, init) => {
 /** Unmounts the app, and leaves its stores offline so that they close their sockets and timers. */
 async function terminateApp() {
   const wasOnline = getNetworkState().isConnected;
-  await cleanupAsync();
+  // Before unmounting, which unsubscribes the app from NetInfo.
   setDeviceOnline(false);
+  await cleanupAsync();
   // Configuring NetInfo removes its listeners.
   NetInfo.configure({ reachabilityUrl: '', reachabilityShouldRun: () => false });
   launchController.abort();
