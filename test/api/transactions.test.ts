@@ -43,7 +43,7 @@ test('a failing side effect does not fail its transaction', async () => {
   expect(result).toBe('committed');
 });
 
-test('concurrent awards for one source pay once', async () => {
+test('concurrent awards for one source add points once', async () => {
   const { id, api } = await server.createReader();
 
   await Promise.all(Array.from({ length: 20 }, () => awardReviewPoints(id, 'book')));

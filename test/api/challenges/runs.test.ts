@@ -112,7 +112,7 @@ describe('completion', () => {
     },
   );
 
-  test('racing requests complete the run and pay once', async () => {
+  test('racing requests complete the run and award it once', async () => {
     const reader = await createParticipant(server, { currentDay: 33, lastLoggedDay: 23 });
     await Promise.all(
       createDailySessions(24, 33).map((session) => syncSessions(reader, [session])),
@@ -137,7 +137,7 @@ describe('completion', () => {
     expect(await getLatestRun(reader)).toEqual(completedRun);
   });
 
-  test('a repeated challenge pays again, and its badge is earned once', async () => {
+  test('a repeated challenge earns points again, and its badge is earned once', async () => {
     const reader = await createParticipant(server, { currentDay: 30, lastLoggedDay: 30 });
     await reader.api.startChallengeRun({ length: 30 });
     server.clock.setTime(getDayTime(60));

@@ -96,7 +96,7 @@ describe('ChallengeStore', () => {
     });
   });
 
-  test('moving from Tokyo to Los Angeles keeps the streak and pays no date twice', async () => {
+  test('moving from Tokyo to Los Angeles keeps the streak and awards no date twice', async () => {
     const reader = await createParticipant(server, {
       timeZone: 'Asia/Tokyo',
       currentDay: 9,

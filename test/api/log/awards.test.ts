@@ -66,7 +66,7 @@ describe('sessions', () => {
     expect(await syncAndGetPoints()).toBe(5);
   });
 
-  test('10 March, logged in Tokyo and again in Los Angeles, keeps its date and pays once', async () => {
+  test('10 March, logged in Tokyo and again in Los Angeles, keeps its date and earns one award', async () => {
     const { device, logStore, addSession, syncAndGetPoints } = await startReadingAt(
       '2027-03-10T08:00+09:00',
       'Asia/Tokyo',
@@ -177,7 +177,7 @@ describe('finished books', () => {
   });
 });
 
-test('racing requests pay for a date and a book once', async () => {
+test('racing requests award a date and a book once', async () => {
   const { api } = await server.createReader();
   const now = server.clock.now();
   await Promise.all(
