@@ -4,8 +4,6 @@ import type { MailMessage } from '@reading-habit/server/ports';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export type SmtpListener = Awaited<ReturnType<typeof startSmtpListener>>;
-
 /** Starts a real SMTP server on loopback that keeps the messages it receives. */
 export async function startSmtpListener(port = 0) {
   const messages: MailMessage[] = [];

@@ -41,7 +41,7 @@ export const authorSchema = v.object({
 export type Author = v.InferOutput<typeof authorSchema>;
 
 /** The signed-in reader's own account. `nickname` is null until profile set-up. */
-export const accountSchema = v.object({
+const accountSchema = v.object({
   id: v.string(),
   email: v.string(),
   nickname: v.nullable(v.string()),

@@ -6,7 +6,7 @@ import { readerInputSchema, readerSummarySchema } from '../readers/contract';
 export const MAX_BLOCKED_READERS = 1000;
 
 /** Only what is needed to choose whom to unblock. */
-export const blockedReaderSchema = v.pick(readerSummarySchema, ['id', 'nickname']);
+const blockedReaderSchema = v.pick(readerSummarySchema, ['id', 'nickname']);
 export type BlockedReader = v.InferOutput<typeof blockedReaderSchema>;
 
 export const blockEndpoints = {

@@ -4,7 +4,7 @@ import type { Endpoints } from '../endpoint';
 import { reviewStatsSchema } from '../reviews/contract';
 import { idSchema } from '../schemas';
 
-export const bookDetailSchema = v.object({
+const bookDetailSchema = v.object({
   ...bookSchema.entries,
   ...reviewStatsSchema.entries,
   /** The titles of translations and other editions. */

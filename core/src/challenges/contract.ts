@@ -9,7 +9,7 @@ export type ChallengeLength = (typeof CHALLENGE_LENGTHS)[number];
 const lengthSchema = v.picklist(CHALLENGE_LENGTHS);
 
 /** One reader's attempt at a challenge. */
-export const challengeRunSchema = v.object({
+const challengeRunSchema = v.object({
   id: v.string(),
   /** The number of counted dates that completes the run. */
   length: lengthSchema,

@@ -9,7 +9,7 @@ import { MAX_FEATURED_COMPANIONS } from './rules';
 const roadmapInputSchema = v.object({ roadmapId: idSchema });
 
 /** A published roadmap. It holds nothing from any reader's log. */
-export const sharedRoadmapSchema = v.object({
+const sharedRoadmapSchema = v.object({
   id: v.string(),
   title: v.string(),
   author: authorSchema,

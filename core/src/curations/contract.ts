@@ -28,7 +28,7 @@ export function createBookListSchema<Item>(
 const bookIdsSchema = createBookListSchema(idSchema);
 const statusSchema = v.picklist(CURATION_STATUSES);
 
-export const curationSummarySchema = v.object({
+const curationSummarySchema = v.object({
   id: v.string(),
   title: v.string(),
   note: v.string(),
@@ -42,7 +42,7 @@ export const curationSummarySchema = v.object({
 });
 export type CurationSummary = v.InferOutput<typeof curationSummarySchema>;
 
-export const curationSchema = v.object({
+const curationSchema = v.object({
   ...curationSummarySchema.entries,
   books: v.array(bookSummarySchema),
 });

@@ -20,7 +20,7 @@ import {
 } from '../schemas';
 
 export const MAX_PAGE_COUNT = 100_000;
-export const MAX_SESSION_MINUTES = 600;
+const MAX_SESSION_MINUTES = 600;
 export const MAX_SESSION_NOTE_LENGTH = 2000;
 export const MAX_READ_NUMBER = 999;
 /** The length of a book's id plus a suffix. */

@@ -13,7 +13,7 @@ import {
   REPORT_TARGET_TYPES,
 } from './rules';
 
-export const reasonSchema = createTextSchema(1, MAX_REASON_LENGTH);
+const reasonSchema = createTextSchema(1, MAX_REASON_LENGTH);
 
 /** A profile's `targetId` is its reader's id. */
 const reportTargetSchema = v.object({

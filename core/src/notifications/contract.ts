@@ -5,7 +5,7 @@ import { createPageSchema, pageInputEntries } from '../paging';
 import { emptyInputSchema, timestampSchema } from '../schemas';
 import { MAX_UNREAD_COUNT, NOTIFICATION_TYPES } from './rules';
 
-export const notificationSchema = v.object({
+const notificationSchema = v.object({
   id: v.string(),
   type: v.picklist(NOTIFICATION_TYPES),
   /** The reader who commented or followed. */

@@ -1,11 +1,11 @@
 import { addDays, countDaysBetween, type LocalDate } from '../dates';
 import type { ReadingSession } from '../log/rows';
 
-export const PACE_WINDOW_DAYS = 28;
+const PACE_WINDOW_DAYS = 28;
 /** With pages logged on fewer dates than this, there is no pace. */
 export const MIN_PACE_DATE_COUNT = 3;
 /** A faster session includes pages read earlier, as when a book is first logged halfway through. */
-export const MAX_PAGES_PER_MINUTE = 5;
+const MAX_PAGES_PER_MINUTE = 5;
 
 export interface Pace {
   /** Per calendar day, including the days without reading. */

@@ -69,7 +69,7 @@ export const postSchema = v.object({
 });
 export type Post = v.InferOutput<typeof postSchema>;
 
-export const commentSchema = v.object({
+const commentSchema = v.object({
   id: v.string(),
   postId: v.string(),
   text: v.string(),

@@ -11,7 +11,7 @@ export const SUGGESTION_REASON_TYPES = [
 ] as const;
 export type SuggestionReasonType = (typeof SUGGESTION_REASON_TYPES)[number];
 
-export const MIN_LIKED_RATING = 4;
+const MIN_LIKED_RATING = 4;
 const MAX_RATING_DIFFERENCE = 1;
 
 /** Compares two readers' reviews of one book. Returns null when their ratings disagree. */

@@ -19,7 +19,7 @@ export const readerSummarySchema = v.object({
 export type ReaderSummary = v.InferOutput<typeof readerSummarySchema>;
 
 /** All that one reader may know of another. The counts omit readers whom the viewer cannot see. */
-export const profileSchema = v.object({
+const profileSchema = v.object({
   ...readerSummarySchema.entries,
   bio: v.nullable(v.string()),
   /** Without their dates, which would reveal part of the private log. */

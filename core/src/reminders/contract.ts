@@ -20,7 +20,7 @@ export const reminderScheduleSchema = v.object({
 });
 export type ReminderSchedule = v.InferOutput<typeof reminderScheduleSchema>;
 
-export const reminderSchema = v.object({
+const reminderSchema = v.object({
   id: v.string(),
   time: v.string(),
   /** Distinct and ascending. 0 is Sunday. */

@@ -2,7 +2,7 @@
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** iOS keeps this many scheduled notifications for an app, and drops the rest. */
-export const MAX_PENDING_NOTIFICATIONS = 64;
+const MAX_PENDING_NOTIFICATIONS = 64;
 
 /** A reminder takes one notification for each of its weekdays. */
 export const MAX_REMINDERS = Math.floor(MAX_PENDING_NOTIFICATIONS / WEEKDAYS.length);

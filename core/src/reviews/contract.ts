@@ -6,7 +6,7 @@ import { createIntegerSchema, createTextSchema, idSchema, timestampSchema } from
 import { hasVisibleCharacter, isSingleLine } from './rules';
 
 export const MAX_REVIEW_LENGTH = 100;
-export const MIN_RATING = 1;
+const MIN_RATING = 1;
 export const MAX_RATING = 5;
 
 /** What a reader writes. The form and the endpoint share it. */

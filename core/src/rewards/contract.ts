@@ -8,11 +8,10 @@ export const earnedBadgeSchema = v.object({
   code: v.picklist(BADGE_CODES),
   earnedAt: timestampSchema,
 });
-export type EarnedBadge = v.InferOutput<typeof earnedBadgeSchema>;
 
 const pointReasonSchema = v.picklist(POINT_REASONS);
 
-export const pointEventSchema = v.object({
+const pointEventSchema = v.object({
   id: v.string(),
   reason: pointReasonSchema,
   /** What earned it: a session's local date, a book's id or a challenge run's id. */
@@ -24,7 +23,7 @@ export const pointEventSchema = v.object({
 });
 export type PointEvent = v.InferOutput<typeof pointEventSchema>;
 
-export const rewardSummarySchema = v.object({
+const rewardSummarySchema = v.object({
   points: v.number(),
   badges: v.array(earnedBadgeSchema),
   /** The number of awards for each reason that has any. */

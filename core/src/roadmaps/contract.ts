@@ -41,7 +41,7 @@ export const stepSchema = v.object({
 export type Step = v.InferOutput<typeof stepSchema>;
 
 /** A step with the status that the reader's log gives it. */
-export const trackedStepSchema = v.object({
+const trackedStepSchema = v.object({
   ...stepSchema.entries,
   status: v.picklist(STEP_STATUSES),
 });

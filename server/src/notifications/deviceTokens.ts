@@ -4,7 +4,7 @@ import { prepareQuery } from '../db/preparedQuery';
 import type { Transaction } from '../transaction';
 import type { PushTicketRow } from './tables';
 
-export const MAX_PUSH_DEVICES = 10;
+const MAX_PUSH_DEVICES = 10;
 
 /** The reader's most recently registered devices. */
 export const selectDeviceTokens = prepareQuery((db, params: { userId: string; now: number }) =>

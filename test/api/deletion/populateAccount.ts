@@ -11,7 +11,7 @@ import { createJpeg } from '../../support/testPhotos';
 import type { TestReader, TestServer } from '../../support/testServer';
 
 /** Part of every text that erasure must remove. One word, so that folding leaves it intact. */
-export const ERASED_TEXT = 'erasedtextmarker';
+const ERASED_TEXT = 'erasedtextmarker';
 /** The text of the reader's posts, thoughts and comments. */
 export const POSTED_TEXT = 'postedtextmarker';
 
