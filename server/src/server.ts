@@ -12,6 +12,12 @@ import { createLiveServer } from './live/liveServer';
 import type { Ports } from './ports';
 import { OperatorError } from './settings';
 
+/**
+ * Above Caddy's idle timeout of two minutes. Otherwise the proxy can send a request on a connection
+ * that this server is closing, and then responds with 502.
+ */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+
 export interface RunningServer {
   /** The listening address, with no trailing slash. */
   url: string;
@@ -36,6 +42,7 @@ export async function startServer(
   }
 
   const httpServer = createServer(createHttpApp(context, webApp));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   try {
     await once(httpServer.listen(config.port, config.host), 'listening');
   } catch (error) {

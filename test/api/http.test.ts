@@ -21,6 +21,14 @@ test.each([
   });
 });
 
+test("the keep-alive timeout exceeds a proxy's idle timeout of two minutes", async () => {
+  const { headers } = await fetch(`${server.url}/health`);
+
+  const timeoutSeconds = Number(headers.get('Keep-Alive')?.replace('timeout=', ''));
+
+  expect(timeoutSeconds).toBeGreaterThan(120);
+});
+
 test('an oversized body returns a 413 that states the limit', async () => {
   const body = JSON.stringify({ email: 'x'.repeat(DEFAULT_MAX_BODY_BYTES) });
 
