@@ -1,3 +1,4 @@
+import { LIVE_LIMITS } from '@reading-habit/core/live/contract';
 import { createImport } from '@reading-habit/server/imports/createImport';
 import { runImport } from '@reading-habit/server/imports/runner';
 import { toOutageError } from '@reading-habit/server/outages';
@@ -13,7 +14,7 @@ import {
   startReadingDevice,
   waitUntilHealthy,
 } from './support/servers';
-import { describeOnPostgres } from './support/suite';
+import { addCleanup, describeOnPostgres } from './support/suite';
 
 const OUTAGE_ERROR = { status: 503, code: 'database_unavailable' };
 
@@ -117,5 +118,24 @@ describeOnPostgres('when the network drops all database traffic', () => {
 
     expect(error).toMatchObject(OUTAGE_ERROR);
     expect(await reader.api.updateAccount({ bio: 'Back' })).toMatchObject({ role: 'reader' });
+  });
+});
+
+describeOnPostgres("while a socket's authentication waits for the database", () => {
+  const storage = setUpSharedStorage();
+
+  test('the messages that queue behind it count against its rate limit', async () => {
+    server = await startProxiedServer({ ...storage, RATE_LIMIT_FACTOR: '1' });
+    const { token } = await server.createReader();
+    const socket = await openTestSocket(server.url);
+    server.proxy.dropTraffic();
+    addCleanup(server.proxy.cutConnections);
+
+    socket.sendJson({ type: 'authenticate', token });
+    for (let index = 0; index < LIVE_LIMITS.maxMessagesPerMinute; index++) {
+      socket.sendJson({ type: 'ping' });
+    }
+
+    expect(await socket.waitForCloseCode()).toBe(1008);
   });
 });

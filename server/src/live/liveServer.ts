@@ -25,7 +25,7 @@ const CLOSE_CODE_BY_ERROR: Partial<Record<ErrorCode, number>> = {
   storage_unavailable: TRY_AGAIN_CLOSE_CODE,
 };
 
-export interface LiveServer {
+interface LiveServer {
   handleUpgrade: UpgradeHandler;
   close(): void;
 }
@@ -67,13 +67,15 @@ export function createLiveServer(context: Context): LiveServer {
     }
 
     enqueueStep(() => connectLimiter.consume(clientAddress));
-    socket.on('message', (data) =>
+    socket.on('message', (data) => {
+      if (socket.readyState !== socket.OPEN) return;
+      // Counted on arrival, so that the queue stays bounded while a step waits for the database.
+      messageLimiter.consume(connectionId).catch((error) => reportError(connection, error));
       enqueueStep(async () => {
         if (socket.readyState !== socket.OPEN) return;
-        await messageLimiter.consume(connectionId);
         await handleClientMessage(context, hub, connection, data.toString());
-      }),
-    );
+      });
+    });
     socket.on('pong', () => heartbeat.recordPong(socket));
     socket.on('close', () => enqueueStep(() => hub.removeConnection(connection)));
     // On a protocol error, such as an oversized message, ws closes the socket itself.
