@@ -9,7 +9,7 @@ const devSettingsSchema = v.object({
   DEV_LAN: v.optional(v.picklist(['0', '1'], 'must be 0 or 1'), '0'),
 });
 
-export interface DevConfig extends Config {
+interface DevConfig extends Config {
   /** The server and Metro accept connections from the local network. */
   isLanEnabled: boolean;
 }

@@ -11,7 +11,7 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 const PREFERRED_PORT = 8081;
 const POLL_INTERVAL_MS = 250;
 
-export interface Metro {
+interface Metro {
   port: number;
   /** Proxies to Metro, so that the web app shares the API's origin as it does in production. */
   webApp: WebApp;

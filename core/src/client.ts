@@ -40,7 +40,7 @@ export type ApiClient = {
 
 type InputFields = Record<string, unknown>;
 
-export interface EncodedRequest {
+interface EncodedRequest {
   path: string;
   headers: Record<string, string>;
   body?: RequestOptions['file'] | string;

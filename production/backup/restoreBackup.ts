@@ -15,7 +15,7 @@ const DATA_ENTRY_NAMES = [
   SQLITE_FILE_NAME,
 ];
 
-export interface RestoreResult {
+interface RestoreResult {
   backupCreatedAt: string;
   /** Where the previous database and photos now are. Null if there were none. */
   replacedDirectory: string | null;

@@ -52,7 +52,7 @@ export function evaluateRun(
   return { ...run, loggedDates, status: hasExpired(run, today) ? 'failed' : run.status };
 }
 
-export interface RunProgress {
+interface RunProgress {
   /** 1 on `startDate`. Less before it, and up to `length + SPARE_DAY_COUNT`. */
   dayNumber: number;
   /** The number of further dates that the run can miss. */

@@ -7,7 +7,7 @@ const MAX_PENDING_NOTIFICATIONS = 64;
 /** A reminder takes one notification for each of its weekdays. */
 export const MAX_REMINDERS = Math.floor(MAX_PENDING_NOTIFICATIONS / WEEKDAYS.length);
 
-export interface WeeklyTrigger {
+interface WeeklyTrigger {
   weekday: number;
   hour: number;
   minute: number;

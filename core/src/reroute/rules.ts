@@ -3,7 +3,7 @@ import type { BookSummary } from '../books/contract';
 export const DROP_REASONS = ['tooHeavy', 'notForMe'] as const;
 export type DropReason = (typeof DROP_REASONS)[number];
 
-export interface Reroute {
+interface Reroute {
   droppedBookId: string;
   reason: DropReason;
   newBookId: string;

@@ -7,7 +7,7 @@ import { hasVisibleCharacter, isSingleLine } from './rules';
 
 export const MAX_REVIEW_LENGTH = 100;
 const MIN_RATING = 1;
-export const MAX_RATING = 5;
+const MAX_RATING = 5;
 
 /** What a reader writes. The form and the endpoint share it. */
 export const reviewDraftSchema = v.object({

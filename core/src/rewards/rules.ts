@@ -41,7 +41,7 @@ function getMinPoints(level: number): number {
   return LEVEL_POINT_FACTOR * (level - 1) ** 2;
 }
 
-export interface LevelProgress {
+interface LevelProgress {
   level: number;
   pointsToNextLevel: number;
   /** From 0 at the level's first point to under 100. */

@@ -4,7 +4,7 @@ import { countDaysInYear, countElapsedDays, getYear } from './periods';
 
 export type GoalStatus = 'reached' | 'ahead' | 'onTrack' | 'behind' | 'ended';
 
-export interface GoalProgress {
+interface GoalProgress {
   percent: number;
   status: GoalStatus;
   /** The absolute difference between the books finished and those due by now. */

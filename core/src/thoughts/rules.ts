@@ -1,7 +1,7 @@
 import type { ThoughtCount } from './contract';
 
 /** Both ends are inclusive. */
-export interface PercentRange {
+interface PercentRange {
   fromPercent: number;
   toPercent: number;
 }

@@ -4,7 +4,7 @@ import type { BookProfile } from './profile';
 import { extractSubjectTerms, extractWordTerms, sumTerms } from './terms';
 
 /** Similarities from 0 to 1 between the source book and each book of the model, by rank. */
-export interface Similarities {
+interface Similarities {
   subjects: Float32Array;
   words: Float32Array;
   /** The same two measures, between all the books of the two authors. */

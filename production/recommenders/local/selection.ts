@@ -13,7 +13,7 @@ const DEMANDING_DIFFICULTY = 0.7;
 const MAX_SCORE_DROP = 1.5;
 
 /** The books around the source and its series, each list from approachable to demanding. */
-export interface PathMatches {
+interface PathMatches {
   before: Match[];
   after: Match[];
 }

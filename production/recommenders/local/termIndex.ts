@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 /** The weight of each term in one document or query. */
 export type TermWeights = Map<string, number>;
 
-export interface TermIndexOptions {
+interface TermIndexOptions {
   maxDocumentCount: number;
   /** A document's further terms are dropped. */
   maxTermsPerDocument: number;

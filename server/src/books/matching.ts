@@ -15,7 +15,7 @@ export interface BookReference {
   isbns?: string[];
 }
 
-export interface MatchOptions {
+interface MatchOptions {
   /** Books last supplied by this source do not match. */
   excludedSourceKey?: string;
 }

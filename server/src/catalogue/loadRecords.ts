@@ -7,7 +7,7 @@ import type { CatalogueRecord } from './record';
 /** Records per transaction. On SQLite, a running server's writes wait for one batch. */
 const BATCH_SIZE = 1000;
 
-export interface CatalogueSource {
+interface CatalogueSource {
   /** Identifies this content, such as its checksum. A rerun must pass the same key. */
   key: string;
   /** Records from `parseRecord`. */

@@ -11,7 +11,7 @@ const REQUEST_HEADERS = {
   'User-Agent': 'ReadingHabit cover cache',
 };
 
-export interface DownloadOptions {
+interface DownloadOptions {
   /** The only origin that may have a private address. */
   trustedOrigin: string;
   maxBytes: number;

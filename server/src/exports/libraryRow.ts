@@ -41,7 +41,7 @@ export const LIBRARY_COLUMNS = [
   'Other Reads',
 ] as const;
 
-export type LibraryRow = Partial<Record<(typeof LIBRARY_COLUMNS)[number], string | number | null>>;
+type LibraryRow = Partial<Record<(typeof LIBRARY_COLUMNS)[number], string | number | null>>;
 
 const BINDING_NAMES: Record<BookFormat, string> = {
   paper: 'Paper',

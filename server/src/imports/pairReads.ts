@@ -10,7 +10,7 @@ export interface KnownEntry extends LogEntry {
   isUntouched: boolean;
 }
 
-export interface ReadPair {
+interface ReadPair {
   read: ImportedRead;
   sourceKey: string;
   /** The entry that already stands for the read. */

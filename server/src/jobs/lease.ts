@@ -8,7 +8,7 @@ import type { JobTables } from './tables';
 
 const RENEWALS_PER_LEASE = 4;
 
-export interface LeaseOptions {
+interface LeaseOptions {
   /** How long the lease stays valid without a renewal, such as after a crash. */
   durationMs: number;
   /** Claims the job even if it is not due. */

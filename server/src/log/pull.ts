@@ -15,7 +15,7 @@ interface VersionRange {
   lastVersion: number;
 }
 
-export type LogPage = Omit<SyncResponse, 'serverTime' | 'rejected'>;
+type LogPage = Omit<SyncResponse, 'serverTime' | 'rejected'>;
 
 // One row more than a page shows whether another page follows.
 const QUERY_LIMIT = SYNC_LIMITS.maxResponseRows + 1;

@@ -85,7 +85,7 @@ const selectReadingStats = prepareQuery((db, params: { bookId: string }) =>
   db.selectFrom('bookReadingStats').selectAll().where('bookId', '=', params.bookId),
 );
 
-export interface ReadingStats {
+interface ReadingStats {
   readerCount: number;
   /** A whole percent. Null when the book has no readers. */
   averageProgress: number | null;

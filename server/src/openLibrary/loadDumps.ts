@@ -26,7 +26,7 @@ export interface DumpListener extends LoadListener {
   onJoinStart?(): void;
 }
 
-export interface DumpCounts extends LoadCounts {
+interface DumpCounts extends LoadCounts {
   /** Works with no title or no author in the dumps. */
   incomplete: number;
 }

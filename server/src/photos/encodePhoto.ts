@@ -10,7 +10,7 @@ const JPEG_AND_PNG_SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'];
 // No image is decoded twice, so the cache would only hold memory.
 sharp.cache(false);
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   width: number;
   height: number;
   variants: Record<PhotoVariant, Buffer>;

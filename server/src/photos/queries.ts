@@ -10,7 +10,7 @@ import type { PhotoTargetType } from './tables';
 export const MAX_UNATTACHED_PHOTOS = 40;
 const UNATTACHED_PHOTO_TTL_MS = DAY_MS;
 
-export interface PhotoTarget {
+interface PhotoTarget {
   targetType: PhotoTargetType;
   targetId: string;
 }

@@ -8,7 +8,7 @@ import { prepareQuery } from '../db/preparedQuery';
 import type { Transaction } from '../transaction';
 import type { RewardTables } from './tables';
 
-export interface PointAward {
+interface PointAward {
   userId: string;
   reason: PointReason;
   /** What earned it: a session's local date, a book's id or a challenge run's id. */

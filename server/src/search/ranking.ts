@@ -9,7 +9,7 @@ export const RERANKED_COUNT = 30;
 const LEADING_BEST_KNOWN_COUNT = 2;
 
 /** Whether the query is the book's whole title: as written, with a typo, or with words cut short. */
-export interface TitleMatch {
+interface TitleMatch {
   isExact: boolean;
   isMistyped: boolean;
   isUnfinished: boolean;

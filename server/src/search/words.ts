@@ -12,7 +12,7 @@ const PLAIN_WORDS_PATTERN = /^[A-Za-z]{1,20}( [A-Za-z]{1,20})*$/;
 const INITIALS_PATTERN = /(?<!\S)\p{L}( \p{L})+(?!\S)/gu;
 
 /** Truncates by code point, so that no surrogate pair is split. */
-export function truncateText(text: string, maxLength: number): string {
+function truncateCodePoints(text: string, maxLength: number): string {
   return text.length > maxLength ? [...text].slice(0, maxLength).join('') : text;
 }
 
@@ -26,11 +26,13 @@ function splitIntoBigrams(run: string): string[] {
 }
 
 function splitByScript(word: string, splitRun: (run: string) => string[]): string[] {
-  if (!isUnspacedScript(word)) return [truncateText(word, MAX_WORD_LENGTH)];
+  if (!isUnspacedScript(word)) return [truncateCodePoints(word, MAX_WORD_LENGTH)];
   return word
     .split(UNSPACED_RUN_PATTERN)
     .filter(Boolean)
-    .flatMap((run) => (isUnspacedScript(run) ? splitRun(run) : truncateText(run, MAX_WORD_LENGTH)));
+    .flatMap((run) =>
+      isUnspacedScript(run) ? splitRun(run) : truncateCodePoints(run, MAX_WORD_LENGTH),
+    );
 }
 
 /**

@@ -21,7 +21,7 @@ export { isUnlockedFor } from './progress';
 export type { ViewerParams };
 
 /** The columns that every table of reader-written content has. */
-export interface Content {
+interface Content {
   /** The author. Null once the content is anonymised. */
   userId: string | null;
   hidden: 0 | 1;
@@ -29,7 +29,7 @@ export interface Content {
   percent?: number | null;
 }
 
-export type ContentTableName = {
+type ContentTableName = {
   [Name in keyof Schema]: Selectable<Schema[Name]> extends Content ? Name : never;
 }[keyof Schema];
 

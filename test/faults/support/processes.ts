@@ -53,7 +53,7 @@ export async function runEntryPoint(relativePath: string, args: string[], settin
   return { exitCode: await exitCode, output: readOutput() };
 }
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
+type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** Runs what `npm start` runs, and resolves once it listens. */
 export async function startServerProcess(settings: Environment = {}) {

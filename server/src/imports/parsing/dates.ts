@@ -19,7 +19,7 @@ const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const RANGE_SEPARATOR_PATTERN = /[-–—]|\bto\b/g;
 
 /** What a text means in each order. Null where it is no date in that order. */
-export type DateReadings = Record<DateOrder, LocalDate | null>;
+type DateReadings = Record<DateOrder, LocalDate | null>;
 
 /** The unparsed ends of a range. An open end is empty. */
 export interface DateRange {

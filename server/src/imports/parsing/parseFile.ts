@@ -11,7 +11,7 @@ import { truncateText } from './text';
 
 const MAX_PROBLEM_TITLE_LENGTH = 80;
 
-export interface ParsedFile {
+interface ParsedFile {
   rowCount: number;
   /** One for each row, or none if there is an `error`. */
   records: ImportRecord[];
