@@ -1,3 +1,4 @@
+import type { LogEntry } from '@reading-habit/core/log/rows';
 import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import { queryInChunks } from '../db/chunks';
 import { loadBookLogs } from '../log/bookLogs';
@@ -24,7 +25,12 @@ async function takeNextBatch(tx: Transaction, userId: string): Promise<ImportedW
   return batch ? (JSON.parse(batch.works) as ImportedWork[]) : null;
 }
 
-async function writePlans(tx: Transaction, key: ImportKey, plans: WorkPlan[]): Promise<void> {
+async function writePlans(
+  tx: Transaction,
+  key: ImportKey,
+  plans: WorkPlan[],
+  storedEntries: Map<string, LogEntry[]>,
+): Promise<void> {
   const { id: importId, userId } = key;
   const writes = plans.flatMap((plan) =>
     plan.writes.map((write) => ({ ...write, importId, userId })),
@@ -32,6 +38,7 @@ async function writePlans(tx: Transaction, key: ImportKey, plans: WorkPlan[]): P
   await queryInChunks(writes, (chunk) => tx.db.insertInto('importWrites').values(chunk).execute());
 
   const writer = await LogWriter.open(tx, userId, writes.length);
+  for (const [bookId, entries] of storedEntries) writer.cacheBookEntries(bookId, entries);
   await writer.addPrivateBooks(plans.flatMap(({ privateBook }) => privateBook ?? []));
   for (const { entries, notes } of plans) {
     for (const entry of entries) await writer.writeEntry(entry);
@@ -73,6 +80,7 @@ export async function writeNextBatch(tx: Transaction, key: ImportKey): Promise<b
     }))
     .where('id', '=', key.id)
     .execute();
-  await writePlans(tx, key, plans);
+  const storedEntries = new Map(bookIds.map((bookId) => [bookId, getBookLog(bookId).entries]));
+  await writePlans(tx, key, plans, storedEntries);
   return true;
 }

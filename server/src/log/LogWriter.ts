@@ -21,6 +21,7 @@ import {
   toEntry,
   upsertEntry,
   upsertSession,
+  type ReadingStatsDelta,
 } from './queries';
 
 export type LogOwner = Pick<UserRow, 'id' | 'timeZone' | 'createdAt' | 'logVersion'>;
@@ -47,17 +48,19 @@ export async function updateReadingStats(
   previousEntries: Map<string, LogEntry[]>,
   currentEntries: Map<string, LogEntry[]>,
 ): Promise<void> {
+  const deltas: ReadingStatsDelta[] = [];
   // A fixed lock order prevents a deadlock between two readers of the same books.
   for (const bookId of [...previousEntries.keys()].sort()) {
     const previous = getCountedPercent(previousEntries.get(bookId) ?? []);
     const current = getCountedPercent(currentEntries.get(bookId) ?? []);
     if (current === previous) continue;
-    await incrementReadingStats(tx.db, {
+    deltas.push({
       bookId,
       readerCount: Number(current !== null) - Number(previous !== null),
       percentSum: (current ?? 0) - (previous ?? 0),
     });
   }
+  await incrementReadingStats(tx.db, deltas);
 }
 
 /**
@@ -95,10 +98,18 @@ export class LogWriter {
     if (!entries) {
       const rows = await selectBookEntries(this.tx.db, { userId: this.owner.id, bookId });
       entries = rows.map(toEntry);
-      this.initialEntries.set(bookId, entries);
-      this.currentEntries.set(bookId, entries);
+      this.cacheBookEntries(bookId, entries);
     }
     return entries;
+  }
+
+  /**
+   * Saves a query for a caller that has read all of a book's entries, deleted ones too, under the
+   * owner's lock. It must precede any write to that book.
+   */
+  cacheBookEntries(bookId: string, entries: LogEntry[]): void {
+    this.initialEntries.set(bookId, entries);
+    this.currentEntries.set(bookId, entries);
   }
 
   /** Throws `limit_exceeded` before any write. */

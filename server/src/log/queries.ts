@@ -4,6 +4,8 @@ import {
   type LogEntry,
   type ReadingSession,
 } from '@reading-habit/core/log/rows';
+import type { Compilable } from 'kysely';
+import { queryInChunks } from '../db/chunks';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import type { LogTables } from './tables';
@@ -69,17 +71,34 @@ export const selectSession = prepareQuery((db, params: { userId: string; id: str
     .where('id', '=', params.id),
 );
 
-export const incrementReadingStats = prepareQuery((db, delta: LogTables['bookReadingStats']) =>
-  db
+export type ReadingStatsDelta = LogTables['bookReadingStats'];
+
+function buildStatsUpsert(db: Db, deltas: ReadingStatsDelta[]): Compilable {
+  return db
     .insertInto('bookReadingStats')
-    .values(pickColumns(delta, ['bookId', 'readerCount', 'percentSum']))
+    .values(deltas)
     .onConflict((conflict) =>
       conflict.column('bookId').doUpdateSet((eb) => ({
-        readerCount: eb('bookReadingStats.readerCount', '+', delta.readerCount),
-        percentSum: eb('bookReadingStats.percentSum', '+', delta.percentSum),
+        readerCount: eb('bookReadingStats.readerCount', '+', eb.ref('excluded.readerCount')),
+        percentSum: eb('bookReadingStats.percentSum', '+', eb.ref('excluded.percentSum')),
       })),
-    ),
+    );
+}
+
+const upsertOneBookStats = prepareQuery((db, delta: ReadingStatsDelta) =>
+  buildStatsUpsert(db, [pickColumns(delta, ['bookId', 'readerCount', 'percentSum'])]),
 );
+
+/** Locks the rows in the order of `deltas`, which must not repeat a book. */
+export async function incrementReadingStats(db: Db, deltas: ReadingStatsDelta[]): Promise<void> {
+  const [delta] = deltas;
+  if (delta && deltas.length === 1) await upsertOneBookStats(db, delta);
+  else
+    await queryInChunks(
+      deltas,
+      async (chunk) => (await db.executeQuery(buildStatsUpsert(db, chunk))).rows,
+    );
+}
 
 const selectReadingStats = prepareQuery((db, params: { bookId: string }) =>
   db.selectFrom('bookReadingStats').selectAll().where('bookId', '=', params.bookId),
