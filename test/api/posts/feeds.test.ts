@@ -46,8 +46,8 @@ test.each([
   ['friends', 0],
   ['friends', 70],
 ] as const)(
-  'paging feed "%s" past %i more posts of a stranger yields each visible post once, newest first',
-  async (feed, strangerPostCount) => {
+  'paging feed "%s" past %i more posts of an unfollowed reader yields each visible post once, newest first',
+  async (feed, unfollowedPostCount) => {
     const viewer = await server.createReader();
     const unfollowedReader = await server.createReader();
     const friends = await Promise.all(Array.from({ length: 6 }, () => server.createReader()));
@@ -59,8 +59,8 @@ test.each([
       hidden: fc.constantFrom<0 | 1>(0, 0, 0, 1),
     });
 
-    const strangerPosts = Array(strangerPostCount).fill({
-      userId: stranger.id,
+    const unfollowedPosts = Array(unfollowedPostCount).fill({
+      userId: unfollowedReader.id,
       createdAt: 7,
       hidden: 0,
     });
@@ -69,7 +69,7 @@ test.each([
       fc.array(postArbitrary, { minLength: 10, maxLength: 30 }),
       fc.integer({ min: 1, max: 4 }),
       async (posts, limit) => {
-        const rows = [...posts, ...strangerPosts].map((post) => ({
+        const rows = [...posts, ...unfollowedPosts].map((post) => ({
           ...DRAFT,
           ...post,
           id: createId(),
