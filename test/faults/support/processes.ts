@@ -53,8 +53,6 @@ export async function runEntryPoint(relativePath: string, args: string[], settin
   return { exitCode: await exitCode, output: readOutput() };
 }
 
-type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** Runs what `npm start` runs, and resolves once it listens. */
 export async function startServerProcess(settings: Environment = {}) {
   const entryPoint = await spawnEntryPoint('production/main.ts', [], settings);
