@@ -1,8 +1,7 @@
 import type { CurationSummary } from '@reading-habit/core/curations/contract';
 import { Image, type ImageSource } from 'expo-image';
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { BookCover } from '../../ui/BookCover';
 import { Column } from '../../ui/Column';
 import { COVER_TEXT_COLOR, getCoverColor } from '../../ui/coverColors';
@@ -26,7 +25,7 @@ interface CurationCoverProps {
   photoSource: ImageSource | null;
 }
 
-/** The title over the photo, or without one, beside the first books on a colour from the id. */
+/** The title on a colour from the id, beside the photo or, without one, the first books. */
 export function CurationCover({ curation, photoSource }: CurationCoverProps): ReactElement {
   const { id, title, bookCount, previewBooks } = curation;
   const styles = useStyles();
@@ -35,9 +34,8 @@ export function CurationCover({ curation, photoSource }: CurationCoverProps): Re
   return (
     <View style={[styles.cover, { height, backgroundColor: getCoverColor(id) }]}>
       <View style={[StyleSheet.absoluteFill, styles.shade]} />
-      {photoSource && <CoverPhoto source={photoSource} />}
       <Row style={styles.content}>
-        <Column grow style={photoSource && styles.textOverPhoto}>
+        <Column grow>
           <Text
             variant={isTitleShort ? 'title' : 'heading'}
             numberOfLines={isTitleShort ? 3 : 4}
@@ -54,41 +52,24 @@ export function CurationCover({ curation, photoSource }: CurationCoverProps): Re
             <BookCover key={book.id} book={book} width={BOOK_COVER_WIDTH} />
           ))}
       </Row>
-    </View>
-  );
-}
-
-/** The gradient keeps the text's contrast above 4.5, even over a white photo. */
-function CoverPhoto({ source }: { source: ImageSource }): ReactElement {
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Image
-        source={source}
-        recyclingKey={source.uri}
-        accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
-      />
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId}>
-            <Stop offset={0} stopColor="black" stopOpacity={0.76} />
-            <Stop offset={0.62} stopColor="black" stopOpacity={0.58} />
-            <Stop offset={1} stopColor="black" stopOpacity={0.05} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      {photoSource && (
+        <Image
+          source={photoSource}
+          recyclingKey={photoSource.uri}
+          accessibilityLabel=""
+          style={styles.photo}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ scheme, spacing, radius }) => ({
-  cover: { overflow: 'hidden', borderRadius: radius.lg },
+  cover: { flexDirection: 'row', overflow: 'hidden', borderRadius: radius.lg },
   // Sets the background apart from a book cover of the same colour.
   shade: { backgroundColor: 'black', opacity: scheme === 'dark' ? 0.25 : 0.42 },
   content: { flex: 1, paddingHorizontal: spacing.lg },
-  textOverPhoto: { maxWidth: '62%' },
+  photo: { width: '44%' },
   title: { color: COVER_TEXT_COLOR, userSelect: 'none' },
   bookCount: { color: COVER_TEXT_COLOR, opacity: 0.88, userSelect: 'none' },
 }));

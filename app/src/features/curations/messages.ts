@@ -4,7 +4,7 @@ import { formatCount } from '../../ui/format';
 export const messages = {
   fromEditors: 'From our editors',
   seeAll: 'See all',
-  curation: 'Curation',
+  curation: 'Collection',
   bookCount: (count: number): string => formatCount(count, 'book'),
   status: { draft: 'Draft', published: 'Published' },
   draftNotice: 'This is a draft. Only editors can see it.',
