@@ -29,6 +29,8 @@ test.each([
 test.each([
   ['H. G. Wells', 'Wells'],
   ['Kurt Vonnegut Jr.', 'Vonnegut'],
+  ['Ursula K. Le Guin', 'Le Guin'],
+  ['Dale Carnegie', 'Carnegie'],
   ['한강', '한강'],
 ])('getSurname("%s") is "%s"', (author, expected) => {
   expect(getSurname(author)).toBe(expected);

@@ -55,7 +55,9 @@ export function getCoverTitle(title: string): string {
   return title.length > MAX_FULL_TITLE_LENGTH ? title.replace(/(?:[:;] | \().*/, '') : title;
 }
 
-/** Returns the last word of `author`, ignoring a generational suffix. */
+const SURNAME = /(?<=^| )(?:(?:da|de|del|der|di|du|la|le|van|von) )*\S+$/i;
+
+/** Returns the last word of `author` with its particles, ignoring a generational suffix. */
 export function getSurname(author: string): string {
-  return author.replace(/,? (?:Jr|Sr|II|III)\.?$/, '').replace(/^.* /, '');
+  return SURNAME.exec(author.replace(/,? (?:Jr|Sr|II|III)\.?$/, ''))?.[0] ?? author;
 }
