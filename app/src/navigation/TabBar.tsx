@@ -9,7 +9,9 @@ import { messages } from './messages';
 import type { TabDefinition } from './tabs';
 
 /** When each tab has less width than this, only the selected one shows its label. */
-const LABELLED_TAB_MIN_WIDTH = 64;
+const LABELLED_TAB_MIN_WIDTH = 60;
+/** With less width than this for each, tabs are sized by their labels rather than equally. */
+const EQUAL_TAB_MIN_WIDTH = 72;
 const LABEL_MAX_FONT_SCALE = 1.3;
 
 interface TabBarProps extends BottomTabBarProps {
@@ -21,7 +23,8 @@ export function TabBar({ state, navigation, insets, tabs, isRail }: TabBarProps)
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const labelScale = Math.min(fontScale, LABEL_MAX_FONT_SCALE);
-  const showAllLabels = isRail || width / tabs.length >= LABELLED_TAB_MIN_WIDTH * labelScale;
+  const tabWidth = width / tabs.length / labelScale;
+  const showAllLabels = isRail || tabWidth >= LABELLED_TAB_MIN_WIDTH;
 
   function selectTab(name: string): void {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -53,7 +56,7 @@ export function TabBar({ state, navigation, insets, tabs, isRail }: TabBarProps)
           const color = isSelected ? 'action' : 'muted';
           const tabStyle = isRail
             ? [styles.railTab, isSelected && styles.selectedRailTab]
-            : [styles.barTab, showAllLabels && styles.equalWidth];
+            : [styles.barTab, tabWidth >= EQUAL_TAB_MIN_WIDTH && styles.equalWidth];
           return (
             <Touchable
               key={name}
@@ -87,7 +90,7 @@ export function TabBar({ state, navigation, insets, tabs, isRail }: TabBarProps)
 
 const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
-  barTabs: { flexDirection: 'row', height: layout.tabBarHeight },
+  barTabs: { flexDirection: 'row', height: layout.tabBarHeight, paddingHorizontal: spacing.xs },
   barTab: {
     flexGrow: 1,
     alignItems: 'center',
