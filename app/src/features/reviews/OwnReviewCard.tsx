@@ -22,8 +22,14 @@ import { removeCachedReview } from './reviewCache';
 import { ReviewSheet } from './ReviewSheet';
 import { useOwnReview } from './useOwnReview';
 
+interface OwnReviewCardProps {
+  bookId: string;
+  /** For a `<Row wrap>`: the button takes the row's end, and a saved review the next line. */
+  isInHeader?: boolean;
+}
+
 /** Shows, writes, edits and deletes the reader's own review of a catalogue book. */
-export function OwnReviewCard({ bookId }: { bookId: string }): ReactElement {
+export function OwnReviewCard({ bookId, isInHeader }: OwnReviewCardProps): ReactElement {
   const { review, isLoading } = useOwnReview(bookId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
@@ -33,7 +39,8 @@ export function OwnReviewCard({ bookId }: { bookId: string }): ReactElement {
         <SavedReviewCard review={review} onEdit={openSheet} />
       ) : (
         <Button
-          variant="quiet"
+          variant={isInHeader ? 'text' : 'quiet'}
+          style={isInHeader && styles.headerButton}
           icon={PenLine}
           label={messages.write}
           loading={isLoading}
@@ -92,7 +99,8 @@ function SavedReviewCard({ review, onEdit }: { review: Review; onEdit: () => voi
 
 // The negative margins align the icons, not their larger touch targets, with the card's padding.
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  headerButton: { marginLeft: 'auto', marginRight: -spacing.sm, marginVertical: -spacing.xs },
+  card: { width: '100%', gap: spacing.sm },
   header: { marginVertical: -spacing.md, marginRight: -spacing.md },
   title: { flex: 1 },
 });

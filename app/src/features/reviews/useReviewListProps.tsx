@@ -27,15 +27,13 @@ export function useReviewListProps(bookId: string, reviewCount?: number): ListPr
     getKey: (review) => review.id,
     gap: 'lg',
     header: (
-      <>
-        <Row wrap>
-          <Text variant="heading" headingLevel={2}>
-            {reviewCount ? messages.reviewCount(reviewCount) : messages.sectionTitle}
-          </Text>
-          {isLive && <Tag icon={Radio} label={messages.live} />}
-        </Row>
-        <OwnReviewCard bookId={bookId} />
-      </>
+      <Row wrap>
+        <Text variant="heading" headingLevel={2}>
+          {reviewCount ? messages.reviewCount(reviewCount) : messages.sectionTitle}
+        </Text>
+        {isLive && <Tag icon={Radio} label={messages.live} />}
+        <OwnReviewCard isInHeader bookId={bookId} />
+      </Row>
     ),
     skeleton: (
       <SkeletonGroup>
