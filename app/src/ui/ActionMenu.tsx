@@ -61,7 +61,7 @@ export function ActionMenu({
     <>
       <IconButton
         icon={icon}
-        color="muted"
+        color={icon === Ellipsis ? 'muted' : 'text'}
         label={label}
         aria-haspopup="dialog"
         onPress={() => setIsOpen(true)}

@@ -8,6 +8,9 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, spacing, toneColors, type Tone } from './tokens';
+import { useGrowStyle } from './useGrowStyle';
+
+const MESSAGE_MIN_WIDTH = 190;
 
 interface BannerProps {
   message: string;
@@ -25,6 +28,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const growStyle = useGrowStyle(MESSAGE_MIN_WIDTH);
   return (
     <Row
       wrap
@@ -33,7 +37,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <Row gap="md" style={styles.content}>
+      <Row gap="md" style={[styles.content, growStyle]}>
         <Icon icon={icon} color={foreground} />
         <Text style={styles.message}>{message}</Text>
       </Row>
@@ -44,6 +48,6 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { rowGap: 0, paddingHorizontal: spacing.md, borderRadius: radius.md },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 190, paddingVertical: spacing.md },
+  content: { paddingVertical: spacing.md },
   message: { flex: 1, fontSize: 14, lineHeight: 20 },
 });

@@ -5,12 +5,15 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useGrowStyle } from './useGrowStyle';
 
+const GROW_MIN_WIDTH = 120;
 const LABEL_COLORS = {
   primary: 'onAction',
   quiet: 'action',
   danger: 'danger',
   text: 'action',
+  muted: 'muted',
 } as const;
 
 /** What a component needs to render a button on its caller's behalf. */
@@ -24,7 +27,7 @@ export interface ButtonProps extends ButtonAction, Omit<TouchableProps, 'childre
   variant?: keyof typeof LABEL_COLORS;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
-  /** Shares a Row's width equally with the other growing buttons. */
+  /** Shares a ButtonRow's width equally with the other growing buttons. */
   grow?: boolean;
 }
 
@@ -41,18 +44,19 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const growStyle = useGrowStyle(GROW_MIN_WIDTH);
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], grow && styles.grow, style]}
+      style={[styles.button, styles[variant], grow && [growStyle, styles.grow], style]}
       {...props}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!loading && icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant="label" color={color} align="center" style={styles.label}>
+      <Text variant="label" color={color} align="center" numberOfLines={3} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -66,6 +70,7 @@ const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minWidth: layout.touchTarget,
+    maxWidth: '100%',
     minHeight: 48,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
@@ -75,6 +80,7 @@ const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
   quiet: { backgroundColor: colors.actionQuiet },
   danger: { backgroundColor: colors.dangerQuiet },
   text: { minHeight: layout.touchTarget, paddingHorizontal: spacing.sm },
-  grow: { flex: 1 },
+  muted: { minHeight: layout.touchTarget, paddingHorizontal: spacing.sm },
+  grow: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 }));

@@ -8,6 +8,9 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { spacing } from './tokens';
 
+/** Any larger, and a one-word title no longer fits beside the actions on a small phone. */
+const TAB_TITLE_MAX_FONT_SCALE = 1.25;
+
 export interface ScreenHeaderProps {
   /** The header's text and the browser tab's title. */
   title: string;
@@ -37,7 +40,7 @@ export function ScreenHeader({
             variant={isTab ? 'display' : 'label'}
             headingLevel={1}
             numberOfLines={2}
-            maxFontSizeMultiplier={isTab ? 1.5 : 2}
+            maxFontSizeMultiplier={isTab ? TAB_TITLE_MAX_FONT_SCALE : 2}
           >
             {title}
           </Text>

@@ -26,7 +26,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        style={styles.input}
+        style={[styles.input, props.value !== '' && styles.clearableInput]}
         {...props}
       />
       <View style={[styles.adornment, styles.searchIcon]}>
@@ -48,7 +48,8 @@ export function SearchField(props: SearchFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  input: { paddingHorizontal: layout.touchTarget },
+  input: { paddingLeft: layout.touchTarget },
+  clearableInput: { paddingRight: layout.touchTarget },
   adornment: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   searchIcon: { left: spacing.md, pointerEvents: 'none' },
   clearButton: { right: 0 },

@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
-    <Row style={styles.header}>
+    <Row wrap style={styles.header}>
       <Text variant="heading" headingLevel={2} style={styles.title}>
         {title}
       </Text>
@@ -23,6 +23,6 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 
 const styles = StyleSheet.create({
   header: { minHeight: 28 },
-  title: { flex: 1 },
-  action: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { margin: -spacing.sm },
 });

@@ -92,7 +92,7 @@ function SheetPanel({
           ]}
         >
           <Row style={styles.header}>
-            <Text variant="title" headingLevel={2} style={styles.fill}>
+            <Text variant="title" headingLevel={2} numberOfLines={3} style={styles.fill}>
               {title}
             </Text>
             <IconButton icon={X} color="muted" label={messages.close} onPress={onClose} />

@@ -11,7 +11,16 @@ export interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
+/** Large type grows less than body text, as in the systems' own type scales, so that words fit. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.65,
+  heading: 1.8,
+};
+
 const variantStyles = StyleSheet.create(typography);
+// Without it, a long word overflows a parent that centres its children.
+const styles = StyleSheet.create({ text: { maxWidth: '100%' } });
 
 export function Text({
   variant = 'body',
@@ -25,7 +34,13 @@ export function Text({
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        styles.text,
+        variantStyles[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );

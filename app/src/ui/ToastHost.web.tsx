@@ -4,8 +4,9 @@ import { createPortal } from 'react-dom';
 import { useTheme } from './theme';
 
 export function ToastHost(): ReactElement {
-  const { colors, radius, fontFamily } = useTheme();
+  const { colors, radius, spacing, fontFamily } = useTheme();
   const style = {
+    gap: spacing.sm,
     border: 'none',
     borderRadius: radius.md,
     background: colors.text,

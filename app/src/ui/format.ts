@@ -83,3 +83,8 @@ export function toDeviceDateTime(instant: Date): { date: string; time: string } 
   ).toISOString();
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 }
+
+/** Makes a short phrase, such as "6 days left", wrap as one word. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

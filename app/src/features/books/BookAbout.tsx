@@ -25,11 +25,17 @@ export function BookAbout({ book, description, otherTitles = [] }: BookAboutProp
   return (
     <Column style={styles.section}>
       {description ? <Description text={description} /> : null}
-      <ScrollingRow>
-        {book.subjects.slice(0, MAX_SUBJECT_COUNT).map((subject) => (
-          <Chip key={subject} label={formatSubject(subject)} onPress={() => openSubject(subject)} />
-        ))}
-      </ScrollingRow>
+      {book.subjects.length > 0 && (
+        <ScrollingRow>
+          {book.subjects.slice(0, MAX_SUBJECT_COUNT).map((subject) => (
+            <Chip
+              key={subject}
+              label={formatSubject(subject)}
+              onPress={() => openSubject(subject)}
+            />
+          ))}
+        </ScrollingRow>
+      )}
       {otherTitles.length > 0 && (
         <Text variant="caption" color="muted" numberOfLines={2}>
           {messages.otherTitles(otherTitles)}

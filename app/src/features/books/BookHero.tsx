@@ -9,33 +9,27 @@ import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { formatYear, joinDetails } from './bookText';
+import { formatYearAndLength } from './bookText';
 import { messages } from './messages';
 import { openAuthor, openSeries } from './navigation';
 
 export const HERO_COVER_WIDTH = 116;
+/** A longer title is set in a smaller size. */
+const MAX_SHORT_TITLE_LENGTH = 44;
 
 export function BookHero({ book }: { book: BookSummary }): ReactElement {
-  const { series, pageCount } = book;
-  const details = joinDetails([
-    formatYear(book.publishedYear),
-    pageCount ? messages.pageCount(pageCount) : null,
-  ]);
+  const { series } = book;
+  const details = formatYearAndLength(book);
+  const titleVariant = book.title.length > MAX_SHORT_TITLE_LENGTH ? 'title' : 'display';
   return (
     <Column align="center">
       <BookCover book={book} width={HERO_COVER_WIDTH} />
-      <Text variant="display" headingLevel={1} align="center" style={styles.title}>
+      <Text variant={titleVariant} headingLevel={1} align="center" style={styles.title}>
         {book.title}
       </Text>
       <Row wrap gap="xs" justify="center" style={styles.authors}>
         {book.authors.map((name) => (
-          <Button
-            key={name}
-            variant="text"
-            label={name}
-            style={styles.author}
-            onPress={() => openAuthor(name)}
-          />
+          <Button key={name} variant="text" label={name} onPress={() => openAuthor(name)} />
         ))}
         {details ? (
           <Text variant="caption" color="muted">
@@ -57,5 +51,4 @@ export function BookHero({ book }: { book: BookSummary }): ReactElement {
 const styles = StyleSheet.create({
   title: { marginTop: spacing.lg },
   authors: { alignSelf: 'stretch' },
-  author: { maxWidth: '100%' },
 });

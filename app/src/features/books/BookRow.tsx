@@ -8,11 +8,13 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useGrowStyle } from '../../ui/useGrowStyle';
 import { messages as privateBookMessages } from '../privateBooks/messages';
 import { formatYear, joinDetails } from './bookText';
 import { openBook } from './navigation';
 
 const COVER_WIDTH = 52;
+const CONTENT_MIN_WIDTH = 125;
 
 interface BookRowProps {
   book: Pick<BookSummary, 'id' | 'title' | 'authors'> & Partial<BookSummary>;
@@ -36,9 +38,10 @@ export function BookRow({
     isPrivateBookId(book.id) ? privateBookMessages.addedByYou : null,
     overline,
   ]);
+  const growStyle = useGrowStyle(CONTENT_MIN_WIDTH);
   return (
-    <Row>
-      <Touchable disabled={disabled} onPress={() => onPress()} style={styles.content}>
+    <Row wrap justify="flex-end">
+      <Touchable disabled={disabled} onPress={() => onPress()} style={[styles.content, growStyle]}>
         <BookCover book={book} width={COVER_WIDTH} />
         <Column grow gap="xs">
           {overlineText ? (
@@ -61,7 +64,6 @@ export function BookRow({
 
 const styles = StyleSheet.create({
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -12,6 +12,11 @@ export function joinDetails(details: (string | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
+/** Returns text such as "1818 · 280 pages", without the parts that are unknown. */
+export function formatYearAndLength({ publishedYear, pageCount }: BookSummary): string {
+  return joinDetails([formatYear(publishedYear), pageCount ? messages.pageCount(pageCount) : null]);
+}
+
 /** Formats the catalogue's "science fiction" as "Science fiction". */
 export function formatSubject(subject: string): string {
   return subject.charAt(0).toUpperCase() + subject.slice(1);

@@ -31,7 +31,7 @@ export function AbandonButton({ challengeStore, runId }: AbandonButtonProps): Re
 
   return (
     <Button
-      variant="text"
+      variant="muted"
       label={messages.abandon.action}
       loading={mutation.isPending}
       onPress={confirmAbandonment}

@@ -6,15 +6,18 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
-import { formatLocalDate } from '../../ui/format';
+import { formatLocalDate, preventLineBreaks } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useGrowStyle } from '../../ui/useGrowStyle';
 import type { ChallengeStore } from './ChallengeStore';
 import { formatTodayNeed } from './challengeText';
 import { messages } from './messages';
 import { ProgressRing } from './ProgressRing';
 import { RunCalendar } from './RunCalendar';
 import { StreakLabel } from './StreakLabel';
+
+const TEXT_MIN_WIDTH = 120;
 
 interface ActiveRunCardProps {
   challengeStore: ChallengeStore;
@@ -30,12 +33,13 @@ export const ActiveRunCard = observer(function ActiveRunCard({
   const { today, streak } = challengeStore;
   const { spareDayCount, outlook } = getRunProgress(run, today);
   const isReachable = outlook === 'reachable';
-  const deadline = messages.endsBy(formatLocalDate(run.endDate, 'short'));
+  const deadline = preventLineBreaks(messages.endsBy(formatLocalDate(run.endDate, 'short')));
+  const growStyle = useGrowStyle(TEXT_MIN_WIDTH);
   return (
     <Card>
-      <Row gap="lg">
+      <Row wrap gap="lg">
         <ProgressRing run={run} />
-        <Column grow gap="xs">
+        <Column gap="xs" style={growStyle}>
           <Text variant="title" headingLevel={2}>
             {messages.name(run.length)}
           </Text>

@@ -23,7 +23,7 @@ export function CompanionsScreen({ roadmap }: { roadmap: SharedRoadmap }): React
         items={isJoined ? list.items : []}
         getKey={({ id }) => id}
         renderItem={(companion) => (
-          <Row>
+          <Row wrap>
             <AuthorLink author={companion}>
               <Text variant="caption" color="muted" numberOfLines={2}>
                 {describeStep(roadmap, companion)}

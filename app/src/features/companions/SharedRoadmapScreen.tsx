@@ -58,7 +58,7 @@ export const SharedRoadmapScreen = observer(function SharedRoadmapScreen({
         </Text>
         <RoadmapTotals steps={steps} />
       </Column>
-      <Row>
+      <Row wrap>
         <AuthorLink author={author}>
           <Text variant="caption" color="muted">
             {messages.publishedOn(formatTimestamp(roadmap.publishedAt))}

@@ -38,9 +38,10 @@ function FollowToggle({ userId, nickname, prominent }: FollowToggleProps): React
   const requireReader = useRequireReader();
   const { isFollowing, toggleFollow } = useFollow(userId);
   const filledVariant = isFollowing ? 'quiet' : 'primary';
+  const textVariant = isFollowing ? 'muted' : 'text';
   return (
     <Button
-      variant={prominent ? filledVariant : 'text'}
+      variant={prominent ? filledVariant : textVariant}
       icon={prominent && isFollowing ? Check : undefined}
       label={isFollowing ? messages.following : messages.follow}
       aria-label={isFollowing ? messages.followingLabel(nickname) : messages.followLabel(nickname)}

@@ -1,11 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
 import { BookCover } from '../../ui/BookCover';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useGrowStyle } from '../../ui/useGrowStyle';
 import { BookHeading } from '../log/BookHeading';
 import { EntryProgress } from '../log/EntryProgress';
 import type { EntryEditorProps } from '../log/entryProps';
@@ -14,6 +16,8 @@ import { QuickLogSheet } from '../log/QuickLogSheet';
 import { UnlockBanner } from '../thoughts/UnlockBanner';
 import { TimerButton } from '../timer/TimerButton';
 import { messages } from './messages';
+
+const TEXT_MIN_WIDTH = 120;
 
 interface ReadingCardProps extends EntryEditorProps {
   /** Draws the smaller card of a book that is listed under the featured one. */
@@ -27,13 +31,14 @@ export const ReadingCard = memo(function ReadingCard({
 }: ReadingCardProps): ReactElement {
   const { entry, book } = editorProps;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const growStyle = useGrowStyle(TEXT_MIN_WIDTH);
 
   return (
     <Card>
       <Touchable onPress={() => openEntry(entry.id)}>
-        <Row gap="lg" align="stretch">
+        <Row wrap gap="lg" align="stretch">
           <BookCover book={book} width={isSecondary ? 56 : 88} />
-          <Column grow gap="md" style={{ justifyContent: 'space-between' }}>
+          <Column gap="md" style={[growStyle, { justifyContent: 'space-between' }]}>
             {isSecondary ? (
               <BookHeading book={book} variant="heading" numberOfLines={2} />
             ) : (
@@ -49,7 +54,7 @@ export const ReadingCard = memo(function ReadingCard({
         </Row>
       </Touchable>
       <UnlockBanner bookId={book.id} />
-      <Row align="stretch">
+      <ButtonRow>
         <TimerButton grow variant={isSecondary ? 'quiet' : 'primary'} entryId={entry.id} />
         <Button
           grow
@@ -58,7 +63,7 @@ export const ReadingCard = memo(function ReadingCard({
           aria-label={isSecondary ? messages.logProgressIn(book.title) : undefined}
           onPress={() => setIsSheetOpen(true)}
         />
-      </Row>
+      </ButtonRow>
       {isSheetOpen && <QuickLogSheet {...editorProps} onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );

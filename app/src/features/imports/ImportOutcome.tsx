@@ -33,7 +33,7 @@ function ImportCounts({ report }: { report: ImportReport }): ReactElement {
     <>
       <ProgressBar percent={(imported / rows) * 100} label={progressText} />
       <Text variant="label">{progressText}</Text>
-      <Row align="flex-start" justify="space-around">
+      <Row wrap align="flex-start" justify="space-around">
         <Stat value={imported - privateRows} label={messages.catalogueRows} />
         <Stat value={privateRows} label={messages.privateRows} />
         {unchangedRows > 0 && <Stat value={unchangedRows} label={messages.unchangedRows} />}

@@ -8,11 +8,11 @@ import type { ReactElement } from 'react';
 import { useIsOnline, useReader } from '../../services/hooks';
 import { useApiQuery } from '../../services/useApiQuery';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { ErrorState } from '../../ui/ErrorState';
 import { List } from '../../ui/List';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SkeletonRows } from '../../ui/Skeleton';
@@ -49,10 +49,10 @@ export function ImportReportScreen(): ReactElement {
   const { status, problems, problemCount } = report;
   const unlistedCount = problemCount - problems.length;
   const footer = (
-    <Row>
+    <ButtonRow>
       {(status === 'running' || status === 'done') && <UndoImportButton importId={importId} />}
       <Button grow label={messages.openLog} onPress={() => router.dismissTo('/log')} />
-    </Row>
+    </ButtonRow>
   );
   return (
     <Screen title={messages.reportTitle} scroll={false} footer={footer}>

@@ -13,7 +13,7 @@ export function SourceGuide(): ReactElement {
       <Text variant="overline" color="muted">
         {messages.sourcesLabel}
       </Text>
-      <Row wrap role="radiogroup" aria-label={messages.sourcesLabel}>
+      <Row wrap role="radiogroup" aria-label={messages.sourcesLabel} style={{ rowGap: 0 }}>
         {messages.sources.map((source) => (
           <Chip
             key={source.name}

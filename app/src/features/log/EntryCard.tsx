@@ -6,6 +6,7 @@ import { Row } from '../../ui/Row';
 import { StarRating } from '../../ui/StarRating';
 import { Text } from '../../ui/Text';
 import { joinDetails } from '../books/bookText';
+import { formatYearAndLength } from '../books/bookText';
 import { BookHeading } from './BookHeading';
 import { EntryProgress } from './EntryProgress';
 import type { EntryViewProps } from './entryProps';
@@ -14,12 +15,18 @@ import { openEntry } from './navigation';
 
 export const EntryCard = memo(function EntryCard({ entry, book }: EntryViewProps): ReactElement {
   const hasProgress = entry.status === 'reading' || entry.status === 'dropped';
+  const details = entry.status === 'want' ? formatYearAndLength(book) : '';
   return (
     <Card onPress={() => openEntry(entry.id)}>
       <Row gap="lg">
         <BookCover book={book} width={56} />
         <Column grow gap="sm">
           <BookHeading book={book} variant="heading" numberOfLines={2} />
+          {details ? (
+            <Text variant="caption" color="muted">
+              {details}
+            </Text>
+          ) : null}
           {hasProgress && <EntryProgress entry={entry} book={book} />}
           {(entry.rating !== null || entry.finishedAt !== null) && (
             <Row wrap>

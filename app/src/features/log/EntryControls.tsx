@@ -3,8 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
-import { Row } from '../../ui/Row';
 import { TimerButton } from '../timer/TimerButton';
 import { EntryProgress } from './EntryProgress';
 import type { EntryEditorProps } from './entryProps';
@@ -49,7 +49,7 @@ function ReadingControls(props: EntryEditorProps): ReactElement {
         <EntryProgress showThoughts entry={entry} book={book} />
         <ProgressForm {...props} />
       </Card>
-      <Row align="stretch">
+      <ButtonRow>
         <TimerButton grow variant="quiet" entryId={entry.id} />
         <Button
           grow
@@ -58,7 +58,7 @@ function ReadingControls(props: EntryEditorProps): ReactElement {
           label={messages.finishBook}
           onPress={finishEntry}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

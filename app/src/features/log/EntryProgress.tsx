@@ -3,6 +3,7 @@ import { listMarkerPercents } from '@reading-habit/core/thoughts/rules';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Column } from '../../ui/Column';
+import { preventLineBreaks } from '../../ui/format';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -36,7 +37,7 @@ export const EntryProgress = observer(function EntryProgress({
         <Column grow>
           {positionText !== null && (
             <Text variant="caption" color="muted">
-              {joinDetails([positionText, daysLeftText])}
+              {joinDetails([positionText, daysLeftText && preventLineBreaks(daysLeftText)])}
             </Text>
           )}
         </Column>

@@ -12,6 +12,13 @@ import { formatEntryDates } from './logText';
 import { messages } from './messages';
 import { SyncStatus } from './SyncStatus';
 
+const STATUS_TONES = {
+  want: 'neutral',
+  reading: 'accent',
+  finished: 'action',
+  dropped: 'neutral',
+} as const;
+
 export function EntrySummary({ logStore, entry, book }: EntryEditorProps): ReactElement {
   const dates = formatEntryDates(entry);
   return (
@@ -24,11 +31,8 @@ export function EntrySummary({ logStore, entry, book }: EntryEditorProps): React
         <BookCover book={book} width={88} />
       </Touchable>
       <Column grow gap="sm">
-        <BookHeading book={book} variant="title" headingLevel={1} />
-        <Tag
-          label={messages.statuses[entry.status]}
-          tone={entry.status === 'dropped' ? 'neutral' : 'action'}
-        />
+        <BookHeading book={book} variant="title" headingLevel={1} numberOfLines={4} />
+        <Tag label={messages.statuses[entry.status]} tone={STATUS_TONES[entry.status]} />
         {dates ? (
           <Text variant="caption" color="muted">
             {dates}

@@ -13,6 +13,7 @@ import { formatLocalDate } from '../../ui/format';
 import { FormField } from '../../ui/FormField';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useGrowStyle } from '../../ui/useGrowStyle';
 import { messages as thoughtMessages } from '../thoughts/messages';
 import { openNewThought } from '../thoughts/navigation';
 import { EntryProgress } from './EntryProgress';
@@ -23,6 +24,8 @@ import { messages } from './messages';
 import { getProgressUnit, getSavedPositionText, PositionField } from './PositionField';
 import { saveEdit } from './saveEdit';
 import { useFinishActions } from './useFinishActions';
+
+const FIELD_MIN_WIDTH = 92;
 
 interface QuickLogSheetProps extends EntryEditorProps {
   /** The session's date. Defaults to the day on which it is saved. */
@@ -40,6 +43,8 @@ export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
   const { acknowledgeProgress } = useFinishActions(props);
   const pageCount = getPageCount(entry, book);
   const unit = getProgressUnit(props);
+  const growStyle = useGrowStyle(FIELD_MIN_WIDTH);
+  const positionGrowStyle = useGrowStyle(FIELD_MIN_WIDTH * (unit === 'audioMinutes' ? 2 : 1));
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(QUICK_LOG_FORM_SCHEMAS[unit]),
     defaultValues: { minutes: String(initialMinutes ?? ''), position: '' },
@@ -93,8 +98,8 @@ export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
     >
       {notice ? <Banner tone="accent" message={notice} /> : null}
       <EntryProgress showThoughts entry={entry} book={book} />
-      <Row gap="md" align="flex-start">
-        <Column grow>
+      <Row wrap gap="md" align="flex-start">
+        <Column style={growStyle}>
           <FormField
             {...fieldProps}
             name="minutes"
@@ -102,7 +107,7 @@ export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
             autoFocus={!initialMinutes}
           />
         </Column>
-        <Column style={{ flex: unit === 'audioMinutes' ? 2 : 1 }}>
+        <Column style={positionGrowStyle}>
           <PositionField
             {...fieldProps}
             name="position"

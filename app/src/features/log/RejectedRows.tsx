@@ -4,11 +4,11 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { messages as serviceMessages } from '../../services/messages';
 import { Button, type ButtonAction } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { useConfirm } from '../../ui/confirm';
 import { formatLocalDate } from '../../ui/format';
-import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { joinDetails } from '../books/bookText';
 import { PrivateBookSheet } from '../privateBooks/PrivateBookSheet';
@@ -154,10 +154,10 @@ function RejectionCard({
           {note}
         </Text>
       ) : null}
-      <Row>
+      <ButtonRow>
         <Button grow variant="quiet" {...correction} />
         <Button grow variant="danger" label={messages.discard} onPress={confirmDiscard} />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

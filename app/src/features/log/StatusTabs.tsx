@@ -16,7 +16,7 @@ interface StatusTabsProps {
 export function StatusTabs({ value, onChange, entriesByStatus }: StatusTabsProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row role="tablist" aria-label={messages.status} align="stretch" style={styles.tabs}>
+    <Row wrap role="tablist" aria-label={messages.status} align="stretch" style={styles.tabs}>
       {ENTRY_STATUSES.map((status) => {
         const isSelected = status === value;
         const color = isSelected ? 'action' : 'muted';
@@ -49,6 +49,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
+    paddingHorizontal: spacing.xs,
     paddingBottom: spacing.sm,
     borderBottomWidth: 2,
     borderBottomColor: colors.line,

@@ -32,7 +32,7 @@ function DecisionCard({ decision }: { decision: Decision }): ReactElement {
   const isSanction = action === 'hide' || action === 'suspend';
   return (
     <Card role="article">
-      <Row>
+      <Row wrap>
         <AuthorLink author={decision.reader}>
           <Text variant="caption" color="muted">
             {kind ? messages.targetNames[kind] : messages.account}

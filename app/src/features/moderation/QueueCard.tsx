@@ -2,6 +2,7 @@ import type { QueueItem } from '@reading-habit/core/moderation/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { useConfirm } from '../../ui/confirm';
 import { Row } from '../../ui/Row';
@@ -28,7 +29,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactElement {
 
   return (
     <Card role="article">
-      <Row>
+      <Row wrap>
         <AuthorLink author={author}>
           <Text variant="caption" color="muted">
             {messages.queueSummary(item.kind, reportCount)}
@@ -44,7 +45,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactElement {
       {versions.map((version, index) => (
         <VersionSection key={index} version={version} />
       ))}
-      <Row>
+      <ButtonRow>
         <Button
           grow
           variant="quiet"
@@ -59,7 +60,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactElement {
           disabled={decision.isPending}
           onPress={() => decision.mutate({ targetType, targetId, action: 'hide' })}
         />
-      </Row>
+      </ButtonRow>
       {item.isAuthorSuspended && <Tag tone="danger" label={messages.authorSuspended} />}
       {author.id !== null && !item.isAuthorSuspended && (
         <Button

@@ -11,6 +11,9 @@ import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { messages } from './messages';
 
+/** Keeps the sentence left-to-right when it starts with a right-to-left nickname. */
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 interface NotificationRowProps {
   notification: ActivityNotification;
   isUnread: boolean;
@@ -24,6 +27,7 @@ export function NotificationRow({ notification, isUnread }: NotificationRowProps
       <Avatar nickname={actor.nickname} avatarUrl={actor.avatarUrl} size={40} />
       <Column grow gap="xs">
         <Text>
+          {LEFT_TO_RIGHT_MARK}
           <Text variant="label">{actor.nickname}</Text> {messages.action[type]}
         </Text>
         {excerpt ? (

@@ -12,15 +12,18 @@ import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useGrowStyle } from '../../ui/useGrowStyle';
 import { openBook } from '../books/navigation';
 import { addToWantList } from '../log/addToWantList';
 import { messages } from './messages';
 
 const COVER_WIDTH = 40;
+const LINK_MIN_WIDTH = 150;
 
 /** A catalogue book leads to its page. A shared private book has none. */
 export function LinkedBook({ post: { book, privateBook } }: { post: Post }): ReactElement | null {
   const styles = useStyles();
+  const growStyle = useGrowStyle(LINK_MIN_WIDTH);
   if (privateBook) {
     return (
       <View style={[styles.panel, styles.summary]}>
@@ -31,7 +34,7 @@ export function LinkedBook({ post: { book, privateBook } }: { post: Post }): Rea
   if (!book) return null;
   return (
     <Row wrap justify="flex-end" style={styles.panel}>
-      <Touchable onPress={() => openBook(book.id)} style={[styles.summary, styles.link]}>
+      <Touchable onPress={() => openBook(book.id)} style={[styles.summary, growStyle]}>
         <CoverAndTitle book={book} />
       </Touchable>
       <WantToReadTag book={book} />
@@ -76,6 +79,5 @@ const WantToReadTag = observer(function WantToReadTag({
 const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
   panel: { padding: spacing.sm, borderRadius: radius.md, backgroundColor: colors.background },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  link: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   tagButton: { justifyContent: 'center', minHeight: layout.touchTarget },
 }));

@@ -2,7 +2,7 @@ import type { Post } from '@reading-habit/core/posts/contract';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
-import { formatRelativeTime } from '../../ui/format';
+import { formatRelativeTime, preventLineBreaks } from '../../ui/format';
 import { Text } from '../../ui/Text';
 import { joinDetails } from '../books/bookText';
 import { messages as thoughtMessages } from '../thoughts/messages';
@@ -19,7 +19,7 @@ export const PostCaption = observer(function PostCaption({ post }: { post: Post 
       : messages.types[post.type];
   return (
     <Text variant="caption" color="muted">
-      {joinDetails([label, formatRelativeTime(post.createdAt)])}
+      {joinDetails([label, preventLineBreaks(formatRelativeTime(post.createdAt))])}
     </Text>
   );
 });

@@ -31,7 +31,7 @@ export const PostCard = memo(function PostCard({
 }: PostCardProps): ReactElement {
   return (
     <Card role="article">
-      <Row gap="md">
+      <Row wrap gap="md">
         <AuthorLink author={post.author}>
           <PostCaption post={post} />
         </AuthorLink>

@@ -25,7 +25,7 @@ export function ReaderSuggestions(): ReactElement | null {
       <SectionHeader title={messages.title} />
       <Card>
         {data.suggestions.map(({ reader, reason }) => (
-          <Row key={reader.id}>
+          <Row wrap key={reader.id}>
             <AuthorLink author={reader}>
               <Text variant="caption" color="muted" numberOfLines={2}>
                 {messages.reasons[reason.type](reason.title)}

@@ -6,7 +6,10 @@ import { Column } from '../../ui/Column';
 import { Text } from '../../ui/Text';
 import { layout, radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useGrowStyle } from '../../ui/useGrowStyle';
 import { openProfile } from './navigation';
+
+const MIN_WIDTH = 150;
 
 interface AuthorLinkProps {
   author: Author;
@@ -14,21 +17,24 @@ interface AuthorLinkProps {
   children?: ReactNode;
 }
 
-/** An avatar and nickname that open the profile, if there is one. It fills the rest of its Row. */
+/** An avatar and nickname that open the profile, if there is one. It fills the rest of a `<Row wrap>`. */
 export function AuthorLink({ author, children }: AuthorLinkProps): ReactElement {
   const { id, nickname, avatarUrl } = author;
+  const style = [styles.link, useGrowStyle(MIN_WIDTH)];
   const content = (
     <>
       <Avatar nickname={nickname} avatarUrl={avatarUrl} />
       <Column grow>
-        <Text variant="label">{nickname}</Text>
+        <Text variant="label" align="left">
+          {nickname}
+        </Text>
         {children}
       </Column>
     </>
   );
-  if (id === null) return <View style={styles.link}>{content}</View>;
+  if (id === null) return <View style={style}>{content}</View>;
   return (
-    <Touchable onPress={() => openProfile(id)} style={styles.link}>
+    <Touchable onPress={() => openProfile(id)} style={style}>
       {content}
     </Touchable>
   );
@@ -36,7 +42,6 @@ export function AuthorLink({ author, children }: AuthorLinkProps): ReactElement 
 
 const styles = StyleSheet.create({
   link: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -14,11 +14,14 @@ import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useGrowStyle } from '../../ui/useGrowStyle';
 import { FollowButton } from '../follows/FollowButton';
 import { useIsFollowing } from '../follows/useFollow';
 import { LevelTag } from '../rewards/LevelTag';
 import { messages } from './messages';
 import { openRelatedReaders } from './navigation';
+
+const COUNT_MIN_WIDTH = 68;
 
 function getCountLabel({ counts }: Profile, relation: Relation): string {
   const labels = counts[relation] === 1 ? messages.singularRelations : messages.relations;
@@ -28,6 +31,7 @@ function getCountLabel({ counts }: Profile, relation: Relation): string {
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const isOwn = useAccount()?.id === profile.id;
   const isFollowing = useIsFollowing(profile.id);
+  const growStyle = useGrowStyle(COUNT_MIN_WIDTH);
   return (
     <Column gap="lg">
       <Column align="center" gap="sm">
@@ -47,12 +51,12 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
           </Text>
         ) : null}
       </Column>
-      <Row>
+      <Row wrap>
         {RELATIONS.map((relation) => (
           <Touchable
             key={relation}
             onPress={() => openRelatedReaders(profile.id, relation)}
-            style={styles.count}
+            style={[styles.count, growStyle]}
           >
             <Stat value={profile.counts[relation]} label={getCountLabel(profile, relation)} />
           </Touchable>
@@ -73,5 +77,5 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  count: { flex: 1, flexDirection: 'row', borderRadius: radius.sm },
+  count: { flexDirection: 'row', borderRadius: radius.sm },
 });

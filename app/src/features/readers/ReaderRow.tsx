@@ -8,7 +8,7 @@ import { AuthorLink } from './AuthorLink';
 
 export function ReaderRow({ reader }: { reader: ReaderSummary }): ReactElement {
   return (
-    <Row>
+    <Row wrap>
       <AuthorLink author={reader}>
         <Text variant="caption" color="muted">
           {rewardMessages.level(reader.level)}

@@ -13,7 +13,7 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
   const { author } = review;
   return (
     <Column role="article" gap="xs">
-      <Row gap="xs">
+      <Row wrap gap="xs">
         <AuthorLink author={author}>
           <ReviewDetails review={review} />
         </AuthorLink>

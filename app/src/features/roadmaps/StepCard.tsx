@@ -49,15 +49,15 @@ export function StepCard({
       >
         <BookCover book={book} width={54} />
         <Column grow gap="xs">
+          <Text variant="heading" numberOfLines={3} style={styles.title}>
+            {book.title}
+          </Text>
           <Row wrap style={styles.taggedRow}>
-            <Text variant="heading" numberOfLines={3} style={styles.title}>
-              {book.title}
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.details}>
+              {book.authors[0]}
             </Text>
             {isRelated && <Tag label={messages.step.related} />}
           </Row>
-          <Text variant="caption" color="muted" numberOfLines={1} style={styles.author}>
-            {book.authors[0]}
-          </Text>
           {reason ? <Text variant="caption">{reason}</Text> : null}
           <Row wrap style={styles.taggedRow}>
             <Text variant="caption" color="muted" style={styles.details}>
@@ -85,7 +85,6 @@ const styles = StyleSheet.create({
   },
   bodyBeforeControls: { paddingRight: 0 },
   taggedRow: { rowGap: spacing.xs },
-  author: { marginTop: -spacing.xs },
   details: { flexShrink: 1 },
-  title: { flexShrink: 1, fontSize: 16, lineHeight: 22 },
+  title: { fontSize: 16, lineHeight: 22 },
 });

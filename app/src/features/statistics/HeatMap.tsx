@@ -43,7 +43,7 @@ export function HeatMap({
       title={period === 'all' ? messages.heatMapAllTime : messages.heatMap}
       summary={summary}
     >
-      <View aria-hidden>
+      <View aria-hidden style={styles.chart}>
         <DayGrid days={days} today={today} />
         <Legend />
       </View>
@@ -128,6 +128,8 @@ function Legend(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The month labels scale with the grid's width.
+  chart: { width: '100%', maxWidth: BAND_WIDTH * 1.3, alignSelf: 'center' },
   legend: { marginTop: 4 },
   swatch: { width: CELL_SIZE, height: CELL_SIZE, borderRadius: CELL_RADIUS },
 });

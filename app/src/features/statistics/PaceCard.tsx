@@ -10,7 +10,7 @@ export function PaceCard({ statistics }: StatisticsProps): ReactElement {
   const { minutesPerReadingDay, daysPerBook, pagesPerBook } = statistics.pace;
   return (
     <ChartCard title={messages.pace}>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Stat
           value={minutesPerReadingDay ? formatTotalTime(minutesPerReadingDay) : messages.noValue}
           label={messages.perReadingDay}

@@ -31,7 +31,7 @@ export function SummaryCard({
       ) : (
         <GoalSection logStore={logStore} year={period} finishedCount={totals.bookCount} />
       )}
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Stat value={totals.pageCount} label={messages.pagesLabel} />
         <Stat value={formatTotalTime(totals.minutes)} label={messages.timeLabel} />
         <Stat value={formatMean(pace.pagesPerHour)} label={messages.speedLabel} />

@@ -2,7 +2,7 @@ import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Row';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { LeaveThoughtButton } from './LeaveThoughtButton';
 import { messages } from './messages';
 import { openReadAlong } from './navigation';
@@ -11,7 +11,7 @@ import { openReadAlong } from './navigation';
 export function ReadAlongActions({ bookId }: { bookId: string }): ReactElement | null {
   if (isPrivateBookId(bookId)) return null;
   return (
-    <Row align="stretch">
+    <ButtonRow>
       <Button
         grow
         variant="quiet"
@@ -20,6 +20,6 @@ export function ReadAlongActions({ bookId }: { bookId: string }): ReactElement |
         onPress={() => openReadAlong(bookId)}
       />
       <LeaveThoughtButton grow bookId={bookId} />
-    </Row>
+    </ButtonRow>
   );
 }

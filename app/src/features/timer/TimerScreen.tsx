@@ -10,12 +10,12 @@ import { StyleSheet } from 'react-native';
 import { goBack } from '../../navigation/goBack';
 import { BookCover } from '../../ui/BookCover';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Column } from '../../ui/Column';
 import { useConfirm } from '../../ui/confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatDuration } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { QuickLogSheet } from '../log/QuickLogSheet';
@@ -52,7 +52,7 @@ export const TimerScreen = observer(function TimerScreen(): ReactElement {
       title={messages.title}
       actions={<IconButton icon={Trash} label={messages.discard} onPress={confirmDiscard} />}
       footer={
-        <Row align="stretch">
+        <ButtonRow>
           <Button
             grow
             variant="quiet"
@@ -61,7 +61,7 @@ export const TimerScreen = observer(function TimerScreen(): ReactElement {
             onPress={() => saveEdit(() => timerStore.setRunning(!timer.isRunning))}
           />
           <Button grow icon={Check} label={messages.finish} onPress={openSheet} />
-        </Row>
+        </ButtonRow>
       }
     >
       <Column gap="xl" style={styles.content}>

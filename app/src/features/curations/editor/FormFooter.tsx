@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { useIsOnline } from '../../../services/hooks';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
-import { Row } from '../../../ui/Row';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { messages } from '../messages';
 import type { CurationForm } from './useCurationForm';
 
@@ -21,7 +21,7 @@ export function FormFooter({ form, isPublished }: FormFooterProps): ReactElement
     <>
       {!isOnline && <Banner icon={WifiOff} message={messages.editor.offline} />}
       {booksError ? <Banner tone="danger" message={booksError} /> : null}
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           grow
           variant="quiet"
@@ -37,7 +37,7 @@ export function FormFooter({ form, isPublished }: FormFooterProps): ReactElement
           disabled={!form.canSubmit}
           onPress={() => form.submitCuration('published')}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '../../../services/hooks';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
-import { Row } from '../../../ui/Row';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { messages } from '../messages';
 import type { Draft } from './draft';
 
@@ -33,7 +33,7 @@ export function BuilderFooter({
           action={{ label: messages.builder.undo, onPress: onUndo }}
         />
       )}
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           grow
           variant="quiet"
@@ -48,7 +48,7 @@ export function BuilderFooter({
           loading={isSaving}
           onPress={onSave}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

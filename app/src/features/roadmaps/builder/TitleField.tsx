@@ -5,7 +5,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Field } from '../../../ui/Field';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
+import { MAX_FONT_SCALES, Text } from '../../../ui/Text';
 import { createStyles, useTheme } from '../../../ui/theme';
 import { typography } from '../../../ui/tokens';
 import { messages } from '../messages';
@@ -37,6 +37,7 @@ export function TitleField({ control }: { control: Control<{ title: string }> })
           placeholderTextColor={colors.muted}
           cursorColor={colors.action}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.display}
           multiline
           scrollEnabled={false}
           returnKeyType="done"
