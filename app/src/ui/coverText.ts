@@ -61,3 +61,8 @@ const SURNAME = /(?<=^| )(?:(?:da|de|del|der|di|du|la|le|van|von) )*\S+$/i;
 export function getSurname(author: string): string {
   return SURNAME.exec(author.replace(/,? (?:Jr|Sr|II|III)\.?$/, ''))?.[0] ?? author;
 }
+
+/** The accessible name of a control that shows only a cover: the cover's text, for voice control. */
+export function getCoverLabel(book: { title: string; authors: readonly string[] }): string {
+  return [getCoverTitle(book.title), ...book.authors].join(', ');
+}

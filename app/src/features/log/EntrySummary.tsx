@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BookCover } from '../../ui/BookCover';
 import { Column } from '../../ui/Column';
+import { getCoverLabel } from '../../ui/coverText';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
@@ -25,7 +26,7 @@ export function EntrySummary({ logStore, entry, book }: EntryEditorProps): React
     <Row gap="lg" align="flex-start">
       <Touchable
         role="link"
-        aria-label={messages.aboutBook(book.title)}
+        aria-label={messages.aboutBook(getCoverLabel(book))}
         onPress={() => openBook(book.id)}
       >
         <BookCover book={book} width={88} />

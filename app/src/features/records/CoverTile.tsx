@@ -2,6 +2,7 @@ import { getProgressPercent } from '@reading-habit/core/log/rules';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookCover } from '../../ui/BookCover';
+import { getCoverLabel } from '../../ui/coverText';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { StarRating } from '../../ui/StarRating';
 import { spacing } from '../../ui/tokens';
@@ -18,7 +19,7 @@ export const CoverTile = memo(function CoverTile({
 }: EntryViewProps & { width: number }): ReactElement {
   return (
     <Touchable
-      aria-label={[book.title, ...book.authors].join(', ')}
+      aria-label={getCoverLabel(book)}
       onPress={() => openEntry(entry.id)}
       style={{ width }}
     >

@@ -35,7 +35,7 @@ export function ReminderCard({ reminder, onEdit }: ReminderCardProps): ReactElem
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={messages.editAt(reminder.time)}
+        aria-label={messages.editAt(reminder.time, weekdayText)}
         onPress={() => onEdit()}
         style={styles.schedule}
       >

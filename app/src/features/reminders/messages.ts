@@ -10,7 +10,7 @@ export const messages = {
 
   add: 'Add reminder',
   edit: 'Edit reminder',
-  editAt: (time: string): string => `Edit reminder at ${time}`,
+  editAt: (time: string, weekdays: string): string => `Edit reminder at ${time}, ${weekdays}`,
   save: 'Save reminder',
   saved: 'Reminder saved',
   delete: 'Delete reminder',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useApiList } from '../../services/useApiList';
 import { BookCover } from '../../ui/BookCover';
 import { Column } from '../../ui/Column';
+import { getCoverLabel } from '../../ui/coverText';
 import { ScrollingRow } from '../../ui/ScrollingRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
@@ -34,7 +35,11 @@ export function SubjectPreview({ subject }: { subject: string }): ReactElement |
       />
       <ScrollingRow gap="md">
         {items.map((book) => (
-          <Touchable key={book.id} aria-label={book.title} onPress={() => openBook(book.id)}>
+          <Touchable
+            key={book.id}
+            aria-label={getCoverLabel(book)}
+            onPress={() => openBook(book.id)}
+          >
             <BookCover book={book} width={COVER_WIDTH} />
           </Touchable>
         ))}
