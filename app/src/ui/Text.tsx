@@ -19,8 +19,6 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 
 const variantStyles = StyleSheet.create(typography);
-// Without it, a long word overflows a parent that centres its children.
-const styles = StyleSheet.create({ text: { maxWidth: '100%' } });
 
 export function Text({
   variant = 'body',
@@ -35,12 +33,7 @@ export function Text({
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[
-        styles.text,
-        variantStyles[variant],
-        { color: colors[color], textAlign: align },
-        style,
-      ]}
+      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );

@@ -36,7 +36,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
     <Column gap="lg">
       <Column align="center" gap="sm">
         <Avatar nickname={profile.nickname} avatarUrl={profile.avatarUrl} size={88} />
-        <Text variant="display" align="center" headingLevel={1}>
+        <Text variant="display" align="center" headingLevel={1} style={styles.centredText}>
           {profile.nickname}
         </Text>
         <Row wrap justify="center">
@@ -46,7 +46,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
           )}
         </Row>
         {profile.bio ? (
-          <Text variant="prose" align="center">
+          <Text variant="prose" align="center" style={styles.centredText}>
             {profile.bio}
           </Text>
         ) : null}
@@ -77,5 +77,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Makes a long word wrap rather than overflow.
+  centredText: { alignSelf: 'stretch' },
   count: { flexDirection: 'row', borderRadius: radius.sm },
 });
