@@ -1,7 +1,10 @@
 import type { LiveEvent, Topic } from '@reading-habit/core/live/contract';
 import type { Context } from './context';
 import type { Database, Db } from './db/database';
+import { isDeadlock } from './db/errors';
 import { isDiskError } from './outages';
+
+const MAX_ATTEMPTS = 3;
 
 /**
  * All that code inside a transaction may use. It must await nothing but its own queries, because
@@ -19,7 +22,7 @@ export interface Transaction {
 
 type SideEffect = (context: Context) => void | Promise<void>;
 
-export async function runTransaction<Result>(
+async function attemptTransaction<Result>(
   context: Context,
   database: Database,
   work: (tx: Transaction) => Promise<Result>,
@@ -39,4 +42,19 @@ export async function runTransaction<Result>(
     context.backgroundTasks.start('afterCommit', () => sideEffect(context));
   }
   return result;
+}
+
+/** PostgreSQL resolves a deadlock by rolling one transaction back. Its `work` then runs again. */
+export async function runTransaction<Result>(
+  context: Context,
+  database: Database,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptNumber = 1; ; attemptNumber++) {
+    try {
+      return await attemptTransaction(context, database, work);
+    } catch (error) {
+      if (!isDeadlock(error) || attemptNumber === MAX_ATTEMPTS) throw error;
+    }
+  }
 }

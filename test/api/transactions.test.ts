@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { lockUser } from '@reading-habit/server/accounts/queries';
 import { awardPoints } from '@reading-habit/server/rewards/ledger';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -62,4 +63,22 @@ test('lockUser prevents lost updates', async () => {
   await Promise.all(Array.from({ length: 50 }, incrementPoints));
 
   expect((await api.getAccount()).points).toBe(50);
+});
+
+test('transactions that lock two users in opposite orders both commit', async () => {
+  const [first, second] = [await server.createReader(), await server.createReader()];
+  const lockInOrder = (firstId: string, secondId: string) =>
+    server.context.transaction(async (tx) => {
+      await lockUser(tx, firstId);
+      // Lets the other transaction take its first lock, which deadlocks on PostgreSQL.
+      await setTimeout(200);
+      return (await lockUser(tx, secondId)).id;
+    });
+
+  const lockedIds = await Promise.all([
+    lockInOrder(first.id, second.id),
+    lockInOrder(second.id, first.id),
+  ]);
+
+  expect(lockedIds).toEqual([second.id, first.id]);
 });

@@ -1,5 +1,6 @@
 const UNIQUE_VIOLATION_CODES = ['SQLITE_CONSTRAINT_UNIQUE', '23505'];
 const FOREIGN_KEY_VIOLATION_CODES = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
+const DEADLOCK_CODE = '40P01';
 
 function getErrorCode(error: unknown): string {
   return (error as { code?: string }).code ?? '';
@@ -12,4 +13,8 @@ export function isUniqueViolation(error: unknown): boolean {
 
 export function isForeignKeyViolation(error: unknown): boolean {
   return FOREIGN_KEY_VIOLATION_CODES.includes(getErrorCode(error));
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return getErrorCode(error) === DEADLOCK_CODE;
 }
