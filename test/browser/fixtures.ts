@@ -42,13 +42,18 @@ function collectErrors(context: BrowserContext, errors: string[], expectedLoadFa
   });
 }
 
+/** Starts a test server that also serves the web build. */
+export function startWebServer(options: TestServerOptions = {}) {
+  const webApp = createStaticWebApp(WEB_BUILD_DIRECTORY);
+  if (!webApp) throw new Error(`${WEB_BUILD_DIRECTORY} holds no web build: run "npm run build"`);
+  return startTestServer({ webApp, ...options });
+}
+
 export const test = baseTest.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
 
   async server({ serverOptions }, provide) {
-    const webApp = createStaticWebApp(WEB_BUILD_DIRECTORY);
-    if (!webApp) throw new Error(`${WEB_BUILD_DIRECTORY} holds no web build: run "npm run build"`);
-    const server = await startTestServer({ webApp, ...serverOptions });
+    const server = await startWebServer(serverOptions);
     await provide(server);
     await server.close();
   },

@@ -1,0 +1,99 @@
+import type { Locator, Page } from '@playwright/test';
+import { createEntryChange } from '../support/logRows';
+import type { TestServer } from '../support/testServer';
+import { expect, test } from './fixtures';
+import { getVisibleText } from './locators';
+
+const MAX_TAB_PRESSES = 40;
+
+test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false });
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Presses Tab until `control` has the focus, and checks its focus ring. */
+async function focusByKeyboard(control: Locator) {
+  const page = control.page();
+  await expect(control).toBeVisible();
+  for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount++) {
+    if (await control.and(page.locator(':focus')).isVisible()) break;
+    await page.keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+  await expect(control).toHaveCSS('outline-style', 'auto');
+}
+
+async function activateByKeyboard(control: Locator) {
+  await focusByKeyboard(control);
+  await control.page().keyboard.press('Enter');
+}
+
+async function createReaderWithBook(server: TestServer) {
+  const reader = await server.createReader();
+  await reader.api.syncLog({ cursor: 0, entries: [createEntryChange()] });
+  return reader;
+}
+
+test('a reader finds a book, starts it and logs progress', async ({ server, openApp }) => {
+  const page = await openApp({ reader: await server.createReader() });
+
+  await activateByKeyboard(page.getByRole('tab', { name: 'Search' }));
+  await focusByKeyboard(page.getByRole('searchbox'));
+  await page.keyboard.type('neverwhere');
+  await activateByKeyboard(getButton(page, /^Neverwhere/));
+  await activateByKeyboard(getButton(page, 'Start reading'));
+  await expect(page).toHaveURL(/\/entry\//);
+  await activateByKeyboard(getButton(page, 'Back'));
+  await expect(page).toHaveURL(/\/book\//);
+  await activateByKeyboard(getButton(page, 'Back'));
+  await activateByKeyboard(page.getByRole('tab', { name: 'Home' }));
+  await activateByKeyboard(getButton(page, 'Log progress'));
+  await expect(page.getByLabel('Minutes')).toBeFocused();
+  await page.keyboard.type('20');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('150');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getVisibleText(page, '50%')).toBeVisible();
+});
+
+test('a sheet keeps the focus, and returns it to its button', async ({ server, openApp }) => {
+  const page = await openApp({ reader: await createReaderWithBook(server) });
+
+  await activateByKeyboard(getButton(page, 'Log progress'));
+  for (let pressCount = 0; pressCount < 8; pressCount++) {
+    await expect(page.locator('[role=dialog]:focus-within')).toBeVisible();
+    await page.keyboard.press('Tab');
+  }
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, 'Log progress')).toBeFocused();
+});
+
+test('a screen takes the focus, and returns it to its opener', async ({ server, openApp }) => {
+  const page = await openApp({ reader: await createReaderWithBook(server) });
+
+  await activateByKeyboard(getButton(page, /Reading now/i));
+  await expect(getButton(page, 'Back')).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Back')).toBeFocused();
+  await page.keyboard.press('Enter');
+
+  await expect(getButton(page, /Reading now/i)).toBeFocused();
+});
+
+test('Tab reaches nothing on a covered screen', async ({ server, openApp }) => {
+  const page = await openApp({ reader: await createReaderWithBook(server) });
+  const focusedCoveredRegions = page
+    .locator('main:focus-within, nav:focus-within')
+    .filter({ hasText: /Reading now|Community/ });
+
+  await activateByKeyboard(getButton(page, /Reading now/i));
+  await expect(getButton(page, 'Back')).toBeVisible();
+
+  for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount++) {
+    await page.keyboard.press('Shift+Tab');
+    expect(await focusedCoveredRegions.count()).toBe(0);
+  }
+});
