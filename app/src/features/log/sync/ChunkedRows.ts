@@ -45,9 +45,12 @@ export class ChunkedRows<Row extends { id: string }> {
   /** Rewrites the chunks that hold one of `rows` or have space. Call it at most once in a commit. */
   preparePut(rows: Row[], revision: number): Mutation {
     if (rows.length === 0) return { records: [] };
-    const ids = new Set(rows.map(({ id }) => id));
+    const replacedIds = new Set(rows.map(({ id }) => id).filter((id) => this.currentById.has(id)));
+    // A first sync replaces nothing, and must not scan every stored row for each of its pages.
+    const hasReplacedRow = (chunk: RevisionedRow<Row>[]): boolean =>
+      replacedIds.size > 0 && chunk.some(({ row }) => replacedIds.has(row.id));
     const oldChunks = [...this.chunksByKey].filter(
-      ([, chunk]) => chunk.length < MAX_CHUNK_ROWS || chunk.some(({ row }) => ids.has(row.id)),
+      ([, chunk]) => chunk.length < MAX_CHUNK_ROWS || hasReplacedRow(chunk),
     );
     const retainedItems = oldChunks
       .flatMap(([, chunk]) => chunk)
