@@ -1,7 +1,7 @@
 import type { Account } from '@reading-habit/core/accounts/contract';
 import type { Topic } from '@reading-habit/core/live/contract';
 import { calculatePace, type Pace } from '@reading-habit/core/pace/rules';
-import { computed, type IComputedValue } from 'mobx';
+import { compareShallow, computed, type IComputedValue } from 'mobx';
 import { AccountStore } from '../features/accounts/AccountStore';
 import { ChallengeStore } from '../features/challenges/ChallengeStore';
 import { LogStore } from '../features/log/LogStore';
@@ -40,19 +40,25 @@ export async function openReaderServices(
   dependencies: StoreDependencies,
   account: Account,
 ): Promise<ReaderServices> {
-  const logStore = await LogStore.open(dependencies, account);
-  const logPreferenceStore = await LogPreferenceStore.open(dependencies.storage);
-  const timerStore = await TimerStore.open(dependencies);
+  const [logStore, logPreferenceStore, timerStore] = await Promise.all([
+    LogStore.open(dependencies, account),
+    LogPreferenceStore.open(dependencies.storage),
+    TimerStore.open(dependencies),
+  ]);
   const accountStore = new AccountStore(dependencies, account);
-  const challengeStore = await ChallengeStore.open(dependencies, logStore);
-  const rewardStore = await RewardStore.open({ ...dependencies, accountStore, logStore });
+  const [challengeStore, rewardStore] = await Promise.all([
+    ChallengeStore.open(dependencies, logStore),
+    RewardStore.open({ ...dependencies, accountStore, logStore }),
+  ]);
   return {
     accountStore,
     challengeStore,
     rewardStore,
     logStore,
     logPreferenceStore,
-    pace: computed(() => calculatePace(logStore.sessions, challengeStore.today)),
+    pace: computed(() => calculatePace(logStore.sessions, challengeStore.today), {
+      equals: compareShallow,
+    }),
     timerStore,
     unlockStore: new UnlockStore(),
     dispose() {

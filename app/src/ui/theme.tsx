@@ -44,18 +44,17 @@ export function useTheme(): Theme {
 }
 
 /**
- * Builds one style sheet per theme at import, and returns a hook that selects the current one.
+ * Returns a hook for the current theme's style sheet, which is built once, on first use.
  *
  * @example const useStyles = createStyles(({ colors }) => ({ box: { borderColor: colors.line } }));
  */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const styleSheets = {
-    light: StyleSheet.create(buildStyles(themes.light)),
-    dark: StyleSheet.create(buildStyles(themes.dark)),
-  };
+  const styleSheets: Partial<Record<Theme['scheme'], Styles>> = {};
+  const getStyleSheet = (theme: Theme): Styles =>
+    (styleSheets[theme.scheme] ??= StyleSheet.create(buildStyles(theme)));
   return function useStyles() {
-    return styleSheets[useTheme().scheme];
+    return getStyleSheet(useTheme());
   };
 }
