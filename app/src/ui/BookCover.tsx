@@ -22,7 +22,7 @@ interface BookCoverProps {
  * A drawn cover, under the book's picture if it has one, so a slow or broken picture leaves no gap.
  * Decorative: the title beside it, or the control around it, carries the accessible name.
  */
-export function BookCover({ book, width }: BookCoverProps): ReactElement {
+export const BookCover = memo(function BookCover({ book, width }: BookCoverProps): ReactElement {
   const [failedUrl, setFailedUrl] = useState<string | null>();
   const cornerRadius = Math.max(3, width * 0.055);
   const corners = {
@@ -58,7 +58,7 @@ export function BookCover({ book, width }: BookCoverProps): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 interface CoverTextProps {
   title: string;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
@@ -13,11 +13,16 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', filled }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  filled,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} fill={filled ? colors[color] : 'none'} />
     </View>
   );
-}
+});

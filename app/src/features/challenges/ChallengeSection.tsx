@@ -19,7 +19,7 @@ export const ChallengeSection = observer(function ChallengeSection(): ReactEleme
   if (!reader) return null;
   const { challengeStore, logStore } = reader;
   const { activeRun, countedDates, streak, today } = challengeStore;
-  if (!activeRun && logStore.entries.length === 0) return null;
+  if (!activeRun && !logStore.hasEntries) return null;
 
   const progress = activeRun && getRunProgress(activeRun, today);
   return (

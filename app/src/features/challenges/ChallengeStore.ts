@@ -2,7 +2,7 @@ import type { ChallengeLength, ChallengeRun } from '@reading-habit/core/challeng
 import { evaluateRun, isReplaceable } from '@reading-habit/core/challenges/rules';
 import { calculateCurrentStreak, getCountedDates } from '@reading-habit/core/challenges/streaks';
 import type { LocalDate } from '@reading-habit/core/dates';
-import { computed, createAtom, makeObservable } from 'mobx';
+import { computed, computedStruct, createAtom, makeObservable } from 'mobx';
 import type { StoreDependencies } from '../../services/readerServices';
 import { StoredResponse } from '../../services/StoredResponse';
 import type { LogStore } from '../log/LogStore';
@@ -28,8 +28,9 @@ export class ChallengeStore {
   ) {
     makeObservable(this, {
       today: computed,
-      countedDates: computed,
+      countedDates: computedStruct,
       streak: computed,
+      todayStatus: computed,
       runs: computed,
     });
 

@@ -1,5 +1,5 @@
 import { addDays, getWeekday, type LocalDate } from '@reading-habit/core/dates';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -14,7 +14,10 @@ interface WeekStripProps {
 }
 
 /** The seven dates that end with `today`. */
-export function WeekStrip({ countedDates, today }: WeekStripProps): ReactElement {
+export const WeekStrip = memo(function WeekStrip({
+  countedDates,
+  today,
+}: WeekStripProps): ReactElement {
   const dates = DAY_OFFSETS.map((offset) => addDays(today, offset));
   const label = messages.home.week(dates.filter((date) => countedDates.has(date)).length);
   return (
@@ -29,4 +32,4 @@ export function WeekStrip({ countedDates, today }: WeekStripProps): ReactElement
       ))}
     </Row>
   );
-}
+});

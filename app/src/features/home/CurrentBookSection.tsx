@@ -39,7 +39,7 @@ export const CurrentBookSection = observer(function CurrentBookSection(): ReactE
     return <ReadingCard key={entry.id} logStore={logStore} entry={entry} book={book} />;
   if (logStore.isLoading) return <SkeletonRows count={1} />;
 
-  const isLogEmpty = logStore.entries.length === 0;
+  const isLogEmpty = !logStore.hasEntries;
   return (
     <Card>
       <EmptyState

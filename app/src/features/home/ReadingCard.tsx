@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { BookCover } from '../../ui/BookCover';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -32,6 +32,9 @@ export const ReadingCard = memo(function ReadingCard({
   const { entry, book } = editorProps;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const growStyle = useGrowStyle(TEXT_MIN_WIDTH);
+  const closeSheet = useCallback(() => setIsSheetOpen(false), []);
+  // A save closes the sheet, which then unmounts without rendering the saved entry first.
+  const deferredEntry = useDeferredValue(entry);
 
   return (
     <Card>
@@ -64,7 +67,7 @@ export const ReadingCard = memo(function ReadingCard({
           onPress={() => setIsSheetOpen(true)}
         />
       </ButtonRow>
-      {isSheetOpen && <QuickLogSheet {...editorProps} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <QuickLogSheet {...editorProps} entry={deferredEntry} onClose={closeSheet} />}
     </Card>
   );
 });

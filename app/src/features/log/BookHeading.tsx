@@ -1,5 +1,5 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Column } from '../../ui/Column';
 import { Text, type TextProps } from '../../ui/Text';
 
@@ -8,7 +8,10 @@ interface BookHeadingProps extends Pick<TextProps, 'variant' | 'numberOfLines' |
 }
 
 /** A book's title over its authors. The text props apply to the title. */
-export function BookHeading({ book, ...titleProps }: BookHeadingProps): ReactElement {
+export const BookHeading = memo(function BookHeading({
+  book,
+  ...titleProps
+}: BookHeadingProps): ReactElement {
   return (
     <Column>
       <Text {...titleProps}>{book.title}</Text>
@@ -17,4 +20,4 @@ export function BookHeading({ book, ...titleProps }: BookHeadingProps): ReactEle
       </Text>
     </Column>
   );
-}
+});

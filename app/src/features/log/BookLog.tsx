@@ -2,6 +2,7 @@ import { ENTRY_STATUSES, type EntryStatus } from '@reading-habit/core/log/rows';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { useValueWhileFocused } from '../../navigation/useValueWhileFocused';
 import { useIsOnline } from '../../services/hooks';
 import type { EmptyStateProps } from '../../ui/EmptyState';
 import { ImportButton } from '../imports/ImportButton';
@@ -29,9 +30,10 @@ export const BookLog = observer(function BookLog({
 }: BookLogProps): ReactElement {
   const [selection, setSelection] = useState<{ status: EntryStatus; queryKey: string }>();
   const isOnline = useIsOnline();
-  const query = useLogQuery(logStore);
+  const entriesByStatus = useValueWhileFocused(() => logStore.entriesByStatus);
+  const query = useLogQuery(logStore, entriesByStatus);
   const { matches } = query;
-  const hasEntries = logStore.entries.length > 0;
+  const { hasEntries } = logStore;
   const hasMatches = (status: EntryStatus): boolean => matches[status].length > 0;
   // A new query leaves a status without matches, so that its results are always visible.
   const isSelectionKept =
@@ -40,7 +42,7 @@ export const BookLog = observer(function BookLog({
     ? selection.status
     : (ENTRY_STATUSES.find(hasMatches) ?? 'reading');
   const isEmptiedByQuery =
-    logStore.entriesByStatus[status].length > 0 || (hasEntries && query.matchCount === 0);
+    entriesByStatus[status].length > 0 || (hasEntries && query.matchCount === 0);
 
   const noMatchesState: EmptyStateProps = {
     ...recordMessages.noMatches,

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Repeat from 'lucide-react-native/icons/repeat';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
@@ -14,7 +14,7 @@ import { saveEdit } from './saveEdit';
 import { useFinishActions } from './useFinishActions';
 
 /** The main actions of an entry, which depend on its status. */
-export function EntryControls(props: EntryEditorProps): ReactElement {
+export const EntryControls = memo(function EntryControls(props: EntryEditorProps): ReactElement {
   const { logStore, entry, book } = props;
   const startReading = (): unknown => saveEdit(() => logStore.setStatus(entry.id, 'reading'));
   const startReread = (): unknown =>
@@ -38,7 +38,7 @@ export function EntryControls(props: EntryEditorProps): ReactElement {
         </Card>
       );
   }
-}
+});
 
 function ReadingControls(props: EntryEditorProps): ReactElement {
   const { entry, book } = props;

@@ -1,5 +1,4 @@
 import type { ReadingSession } from '@reading-habit/core/log/rows';
-import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
@@ -9,39 +8,35 @@ import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { NotesSection } from '../records/NotesSection';
-import { RecordCard } from '../records/RecordCard';
-import { OwnReviewCard } from '../reviews/OwnReviewCard';
-import { ReadAlongActions } from '../thoughts/ReadAlongActions';
-import { UnlockBanner } from '../thoughts/UnlockBanner';
-import { EntryControls } from './EntryControls';
+import { EntryOverview } from './EntryOverview';
 import type { EntryEditorProps } from './entryProps';
-import { EntrySummary } from './EntrySummary';
 import { formatSessionTotals } from './logText';
 import { messages } from './messages';
 import { NewSessionSheet } from './NewSessionSheet';
-import { OtherReads } from './OtherReads';
-import { RejectedRows } from './RejectedRows';
+import { ObservedEntry } from './ObservedEntry';
 import { SessionCard } from './SessionCard';
 import { SessionSheet } from './SessionSheet';
 
+interface EntryDetailsProps extends Omit<EntryEditorProps, 'entry'> {
+  entryId: string;
+}
+
 /** The entry screen's content: a list of sessions, with everything else as its header. */
-export const EntryDetails = observer(function EntryDetails(props: EntryEditorProps): ReactElement {
-  const { logStore, entry, book } = props;
+export const EntryDetails = observer(function EntryDetails({
+  logStore,
+  entryId,
+  book,
+}: EntryDetailsProps): ReactElement {
   const [isAddingSession, setIsAddingSession] = useState(false);
   const [editedSession, setEditedSession] = useState<ReadingSession | null>(null);
-  const sessions = logStore.listSessions(entry.id);
+  const sessions = logStore.listSessions(entryId);
 
   const header = (
     <>
-      <EntrySummary {...props} />
-      <RejectedRows logStore={logStore} entryId={entry.id} />
-      <EntryControls {...props} />
-      <UnlockBanner bookId={book.id} />
-      {entry.status !== 'want' && <ReadAlongActions bookId={book.id} />}
-      <RecordCard {...props} />
-      {entry.status !== 'want' && !isPrivateBookId(book.id) && <OwnReviewCard bookId={book.id} />}
-      <OtherReads entries={logStore.listReads(book.id).filter(({ id }) => id !== entry.id)} />
-      <NotesSection {...props} />
+      <ObservedEntry logStore={logStore} entryId={entryId}>
+        {(entry) => <EntryOverview logStore={logStore} entry={entry} book={book} />}
+      </ObservedEntry>
+      <NotesSection logStore={logStore} book={book} />
       <Column>
         <SectionHeader
           title={messages.sessions}
@@ -80,7 +75,18 @@ export const EntryDetails = observer(function EntryDetails(props: EntryEditorPro
         }}
         onRefresh={() => logStore.syncNow()}
       />
-      {isAddingSession && <NewSessionSheet {...props} onClose={() => setIsAddingSession(false)} />}
+      {isAddingSession && (
+        <ObservedEntry logStore={logStore} entryId={entryId}>
+          {(entry) => (
+            <NewSessionSheet
+              logStore={logStore}
+              entry={entry}
+              book={book}
+              onClose={() => setIsAddingSession(false)}
+            />
+          )}
+        </ObservedEntry>
+      )}
       {editedSession && (
         <SessionSheet
           logStore={logStore}

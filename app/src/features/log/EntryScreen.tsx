@@ -1,3 +1,4 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
@@ -9,6 +10,7 @@ import { EntryDetails } from './EntryDetails';
 import { EntryMenu } from './EntryMenu';
 import { messages } from './messages';
 import { openLog } from './navigation';
+import { ObservedEntry } from './ObservedEntry';
 
 export const EntryScreen = observer(function EntryScreen({
   entryId,
@@ -24,9 +26,12 @@ export const EntryScreen = observer(function EntryScreen({
     );
   }
 
-  const entry = logStore.getEntry(entryId);
-  const book = entry && logStore.getBook(entry.bookId);
-  if (!entry || !book) {
+  // A computed, so that an edit of the entry does not render the whole screen.
+  const book = computed(() => {
+    const entry = logStore.getEntry(entryId);
+    return entry && logStore.getBook(entry.bookId);
+  }).get();
+  if (!book) {
     return (
       <Screen title={messages.entryTitle}>
         {logStore.isLoading ? (
@@ -42,10 +47,14 @@ export const EntryScreen = observer(function EntryScreen({
     );
   }
 
-  const editorProps = { logStore, entry, book };
+  const menu = (
+    <ObservedEntry logStore={logStore} entryId={entryId}>
+      {(entry) => <EntryMenu logStore={logStore} entry={entry} book={book} />}
+    </ObservedEntry>
+  );
   return (
-    <Screen title={book.title} hideTitle scroll={false} actions={<EntryMenu {...editorProps} />}>
-      <EntryDetails key={entry.id} {...editorProps} />
+    <Screen title={book.title} hideTitle scroll={false} actions={menu}>
+      <EntryDetails key={entryId} logStore={logStore} entryId={entryId} book={book} />
     </Screen>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { BookCover } from '../../ui/BookCover';
 import { Column } from '../../ui/Column';
 import { getCoverLabel } from '../../ui/coverText';
@@ -20,7 +20,11 @@ const STATUS_TONES = {
   dropped: 'neutral',
 } as const;
 
-export function EntrySummary({ logStore, entry, book }: EntryEditorProps): ReactElement {
+export const EntrySummary = memo(function EntrySummary({
+  logStore,
+  entry,
+  book,
+}: EntryEditorProps): ReactElement {
   const dates = formatEntryDates(entry);
   return (
     <Row gap="lg" align="flex-start">
@@ -43,4 +47,4 @@ export function EntrySummary({ logStore, entry, book }: EntryEditorProps): React
       </Column>
     </Row>
   );
-}
+});

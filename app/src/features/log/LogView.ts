@@ -44,6 +44,7 @@ export class LogView {
     makeObservable(this, {
       privateBooks: computed,
       entries: computed,
+      hasEntries: computed,
       recordedSessions: computed,
       sessions: computed,
       entriesByStatus: computed,
@@ -73,6 +74,10 @@ export class LogView {
 
   get entries(): LogEntry[] {
     return this.replica.tables.entries.listAll().filter((entry) => !entry.deleted);
+  }
+
+  get hasEntries(): boolean {
+    return this.entries.length > 0;
   }
 
   /** Includes a session that was recorded offline while another device removed its entry. */

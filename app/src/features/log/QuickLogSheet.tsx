@@ -4,7 +4,7 @@ import { countPagesRead, getPageCount } from '@reading-habit/core/log/rules';
 import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import Flame from 'lucide-react-native/icons/flame';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -38,7 +38,7 @@ interface QuickLogSheetProps extends EntryEditorProps {
 }
 
 /** Logs minutes as a session, a position as progress, or both in one edit. */
-export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
+export const QuickLogSheet = memo(function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
   const { logStore, entry, book, date, initialMinutes, notice, onSaved, onClose } = props;
   const { acknowledgeProgress } = useFinishActions(props);
   const pageCount = getPageCount(entry, book);
@@ -139,4 +139,4 @@ export function QuickLogSheet(props: QuickLogSheetProps): ReactElement {
       )}
     </FormSheet>
   );
-}
+});

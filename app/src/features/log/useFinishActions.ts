@@ -29,7 +29,8 @@ export function useFinishActions({ logStore, entry, book }: EntryEditorProps): F
   async function acknowledgeProgress(toastMessage = messages.progressSaved): Promise<void> {
     const savedEntry = logStore.getEntry(entry.id);
     const canFinish = savedEntry?.percent === 100 && savedEntry.status !== 'finished';
-    if (!canFinish) showToast(toastMessage);
+    // The toast waits for a frame, so that it does not delay the paint of the new progress.
+    if (!canFinish) requestAnimationFrame(() => showToast(toastMessage));
     else if (await confirm(messages.finishConfirmation)) await finishEntry();
   }
 

@@ -18,7 +18,7 @@ const NOTE_PAGE_SIZE = 20;
 export const NotesSection = observer(function NotesSection({
   logStore,
   book,
-}: EntryEditorProps): ReactElement {
+}: Omit<EntryEditorProps, 'entry'>): ReactElement {
   const [sheet, setSheet] = useState<{ note?: Note } | null>(null);
   const [visibleCount, setVisibleCount] = useState(INITIAL_NOTE_COUNT);
   const { recordEditor } = logStore;

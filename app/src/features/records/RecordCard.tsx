@@ -5,7 +5,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Tag from 'lucide-react-native/icons/tag';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
 import { ChipGroup } from '../../ui/ChipGroup';
@@ -32,7 +32,7 @@ const SHEETS = {
 };
 
 /** The private details of one read: its rating, format, length, dates and tags. */
-export function RecordCard(props: EntryEditorProps): ReactElement {
+export const RecordCard = memo(function RecordCard(props: EntryEditorProps): ReactElement {
   const { logStore, entry } = props;
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
   const OpenSheet = sheetName && SHEETS[sheetName];
@@ -85,7 +85,7 @@ export function RecordCard(props: EntryEditorProps): ReactElement {
       {OpenSheet && <OpenSheet {...props} onClose={() => setSheetName(null)} />}
     </Card>
   );
-}
+});
 
 function formatLength({ entry, book }: EntryViewProps): string | null {
   if (entry.format === 'audiobook') {

@@ -42,7 +42,7 @@ function findMatches(
 }
 
 /** The log's search text and filter, and what they match. The caller must be a MobX observer. */
-export function useLogQuery(logStore: LogStore): LogQuery {
+export function useLogQuery(logStore: LogStore, entriesByStatus: EntriesByStatus): LogQuery {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<LogFilter>({});
   // Deferred, so that a typed character appears before a long log is searched.
@@ -55,8 +55,8 @@ export function useLogQuery(logStore: LogStore): LogQuery {
     [logStore],
   );
   const matches = useMemo(
-    () => computed(() => findMatches(logStore.entriesByStatus, searchIndex, deferredText, filter)),
-    [logStore, searchIndex, deferredText, filter],
+    () => computed(() => findMatches(entriesByStatus, searchIndex, deferredText, filter)),
+    [entriesByStatus, searchIndex, deferredText, filter],
   ).get();
 
   return {

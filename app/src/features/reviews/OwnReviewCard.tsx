@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useApiMutation } from '../../services/useApiMutation';
 import { Banner } from '../../ui/Banner';
@@ -29,7 +29,10 @@ interface OwnReviewCardProps {
 }
 
 /** Shows, writes, edits and deletes the reader's own review of a catalogue book. */
-export function OwnReviewCard({ bookId, isInHeader }: OwnReviewCardProps): ReactElement {
+export const OwnReviewCard = memo(function OwnReviewCard({
+  bookId,
+  isInHeader,
+}: OwnReviewCardProps): ReactElement {
   const { review, isLoading } = useOwnReview(bookId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
@@ -52,7 +55,7 @@ export function OwnReviewCard({ bookId, isInHeader }: OwnReviewCardProps): React
       )}
     </>
   );
-}
+});
 
 function SavedReviewCard({ review, onEdit }: { review: Review; onEdit: () => void }): ReactElement {
   const queryClient = useQueryClient();

@@ -1,6 +1,6 @@
 import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { LeaveThoughtButton } from './LeaveThoughtButton';
@@ -8,7 +8,11 @@ import { messages } from './messages';
 import { openReadAlong } from './navigation';
 
 /** Leads from a log entry to its book's thoughts. A private book has none. */
-export function ReadAlongActions({ bookId }: { bookId: string }): ReactElement | null {
+export const ReadAlongActions = memo(function ReadAlongActions({
+  bookId,
+}: {
+  bookId: string;
+}): ReactElement | null {
   if (isPrivateBookId(bookId)) return null;
   return (
     <ButtonRow>
@@ -22,4 +26,4 @@ export function ReadAlongActions({ bookId }: { bookId: string }): ReactElement |
       <LeaveThoughtButton grow bookId={bookId} />
     </ButtonRow>
   );
-}
+});
