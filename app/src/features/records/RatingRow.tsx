@@ -1,3 +1,4 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Column } from '../../ui/Column';
@@ -14,7 +15,8 @@ export const RatingRow = observer(function RatingRow({
   logStore,
   entry,
 }: EntryEditorProps): ReactElement {
-  const savedRating = logStore.getEntry(entry.id)?.rating ?? null;
+  // A computed, so that the stars are not rendered in the same frame as saved progress.
+  const savedRating = computed(() => logStore.getEntry(entry.id)?.rating ?? null).get();
   return (
     <Row wrap justify="space-between" style={{ gap: 0, paddingVertical: spacing.xs }}>
       <Column>
