@@ -1,5 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSystemScheme } from './systemScheme';
 import {
   darkColors,
   fontFamily,
@@ -34,7 +35,7 @@ interface ThemeProviderProps {
 }
 
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSystemScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   return <ThemeContext value={themes[scheme]}>{children}</ThemeContext>;
 }
