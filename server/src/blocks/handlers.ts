@@ -1,7 +1,7 @@
 import { MAX_BLOCKED_READERS, type blockEndpoints } from '@reading-habit/core/blocks/contract';
 import { ApiError, createNotFoundError } from '@reading-habit/core/errors';
 import { AUTHOR_COLUMNS, toAuthor } from '../accounts/authors';
-import { isOlderThanCursor, toPage, toPageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams } from '../db/paging';
 import { deleteFollow } from '../follows/writes';
 import type { Handlers } from '../http/handler';
 import { publishNotificationsChanged } from '../notifications/writes';
@@ -55,10 +55,7 @@ export const blockHandlers: Handlers<typeof blockEndpoints> = {
       .leftJoin('users', 'users.id', 'blocks.blockedUserId')
       .select(['blocks.blockedUserId as id', 'blocks.createdAt', ...AUTHOR_COLUMNS])
       .where('blocks.userId', '=', viewer.id)
-      .where(isOlderThanCursor('blocks.createdAt', 'blocks.blockedUserId', pageParams))
-      .orderBy('blocks.createdAt', 'desc')
-      .orderBy('blocks.blockedUserId', 'desc')
-      .limit(pageParams.rowLimit)
+      .$call(limitToPage('blocks.createdAt', 'blocks.blockedUserId', pageParams))
       .execute();
     return toPage(rows, input, (row) => ({ id: row.id, nickname: toAuthor(row).nickname }));
   },

@@ -5,7 +5,7 @@ import { createNotFoundError } from '@reading-habit/core/errors';
 import type { Page, PageInput } from '@reading-habit/core/paging';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import type { ChallengeRunRow } from './tables';
 
@@ -26,10 +26,7 @@ const selectRunPage = prepareQuery((db, params: PageParams & { userId: string })
     .selectFrom('challengeRuns')
     .selectAll()
     .where('userId', '=', params.userId)
-    .where(isOlderThanCursor('createdAt', 'id', params))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(params.rowLimit),
+    .$call(limitToPage('createdAt', 'id', params)),
 );
 
 export async function listRuns(

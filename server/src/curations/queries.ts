@@ -5,7 +5,7 @@ import type { Page, PageInput } from '@reading-habit/core/paging';
 import { getPhotoUrl } from '@reading-habit/core/photos/rules';
 import { BOOK_SUMMARY_COLUMNS, toBookSummary } from '../books/queries';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import type { CurationRow } from './tables';
 
@@ -30,10 +30,7 @@ const selectPublishedPage = prepareQuery((db, params: PageParams) =>
   db
     .selectFrom('curations')
     .selectAll()
-    .where(isOlderThanCursor('publishedAt', 'id', params))
-    .orderBy('publishedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(params.rowLimit)
+    .$call(limitToPage('publishedAt', 'id', params))
     .$narrowType<{ publishedAt: number }>(),
 );
 
@@ -41,10 +38,7 @@ const selectEditablePage = prepareQuery((db, params: PageParams) =>
   db
     .selectFrom('curations')
     .selectAll()
-    .where(isOlderThanCursor('createdAt', 'id', params))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(params.rowLimit),
+    .$call(limitToPage('createdAt', 'id', params)),
 );
 
 // A cross join fixes the join order on SQLite. `bookCount` is counted before the limit applies.

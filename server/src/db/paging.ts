@@ -1,6 +1,6 @@
 import { ApiError } from '@reading-habit/core/errors';
 import type { Page, PageInput } from '@reading-habit/core/paging';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 const CURSOR_PATTERN = /^(\d{1,15})_(.+)$/s;
 
@@ -42,6 +42,24 @@ export function isOlderThanCursor(
 ): RawBuilder<boolean> {
   const rowKey = sql`(${sql.ref(createdAtColumn)}, ${sql.ref(idColumn)})`;
   return sql<boolean>`${rowKey} < (${params.cursorCreatedAt}, ${params.cursorId})`;
+}
+
+type SelectModifier = <Tables, Name extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Name, Row>,
+) => SelectQueryBuilder<Tables, Name, Row>;
+
+/** Pass the result to `$call`: it selects the rows of one page, newest first. */
+export function limitToPage(
+  createdAtColumn: string,
+  idColumn: string,
+  params: PageParams,
+): SelectModifier {
+  return (query) =>
+    query
+      .where(isOlderThanCursor(createdAtColumn, idColumn, params))
+      .orderBy(sql.ref(createdAtColumn), 'desc')
+      .orderBy(sql.ref(idColumn), 'desc')
+      .limit(params.rowLimit);
 }
 
 export function toPage<Row extends { createdAt: number; id: string }, Item>(

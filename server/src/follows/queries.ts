@@ -3,7 +3,7 @@ import type { Page, PageInput } from '@reading-habit/core/paging';
 import type { ReaderSummary } from '@reading-habit/core/readers/contract';
 import type { AliasableExpression, SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams } from '../db/paging';
 import type { Schema } from '../db/schema';
 import { READER_SUMMARY_COLUMNS, toReaderSummary } from '../readers/summaries';
 import { isProfileVisibleTo, type ViewerParams } from '../visibility/readers';
@@ -55,10 +55,7 @@ export async function listRelatedReaders(
     .leftJoin('users', 'users.id', member)
     .select((eb) => eb.ref(member).as('id'))
     .select(['follows.createdAt', ...READER_SUMMARY_COLUMNS])
-    .where(isOlderThanCursor('follows.createdAt', member, pageParams))
-    .orderBy('follows.createdAt', 'desc')
-    .orderBy(member, 'desc')
-    .limit(pageParams.rowLimit)
+    .$call(limitToPage('follows.createdAt', member, pageParams))
     .execute();
   return toPage(rows, pageInput, toReaderSummary);
 }

@@ -8,7 +8,7 @@ import type {
 import { ACTIVE_IMPORT_STATUSES } from '@reading-habit/core/imports/rules';
 import type { Page, PageInput } from '@reading-habit/core/paging';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams } from '../db/paging';
 import { messages } from './messages';
 import type { ImportRow } from './tables';
 
@@ -57,10 +57,7 @@ export async function listImports(
     .select(SUMMARY_COLUMNS)
     .where('userId', '=', userId)
     .where('status', '!=', 'failed')
-    .where(isOlderThanCursor('createdAt', 'id', params))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(params.rowLimit)
+    .$call(limitToPage('createdAt', 'id', params))
     .execute();
   return toPage(rows, input, toSummary);
 }

@@ -3,7 +3,7 @@ import type { ContentKind } from '@reading-habit/core/moderation/rules';
 import type { Page, PageInput } from '@reading-habit/core/paging';
 import type { Db } from '../db/database';
 import { createId } from '../db/ids';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import { loadAuthors } from '../readers/summaries';
 import type { Transaction } from '../transaction';
@@ -16,10 +16,7 @@ const selectDecisionPage = prepareQuery((db, params: PageParams) =>
     .leftJoin('reportedItems as item', 'item.id', 'decisions.itemId')
     .selectAll('decisions')
     .select(['item.targetType', 'item.targetId', 'item.status as itemStatus'])
-    .where(isOlderThanCursor('decisions.createdAt', 'decisions.id', params))
-    .orderBy('decisions.createdAt', 'desc')
-    .orderBy('decisions.id', 'desc')
-    .limit(params.rowLimit),
+    .$call(limitToPage('decisions.createdAt', 'decisions.id', params)),
 );
 
 export async function recordDecision(

@@ -2,7 +2,7 @@ import type { ItemVersion, QueueItem, Snapshot } from '@reading-habit/core/moder
 import type { Page, PageInput } from '@reading-habit/core/paging';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import type { ReportedItemRow } from './tables';
 import { REPORT_TARGETS } from './targets';
@@ -16,10 +16,7 @@ const selectOpenItemPage = prepareQuery((db, params: PageParams) =>
     .selectAll('item')
     .select([...AUTHOR_COLUMNS, 'users.suspendedAt'])
     .where('item.status', '=', 'open')
-    .where(isOlderThanCursor('item.createdAt', 'item.id', params))
-    .orderBy('item.createdAt', 'desc')
-    .orderBy('item.id', 'desc')
-    .limit(params.rowLimit),
+    .$call(limitToPage('item.createdAt', 'item.id', params)),
 );
 
 const selectOpenReports = prepareQuery((db, params: { itemId: string }) =>

@@ -6,7 +6,7 @@ import type { NotNull } from 'kysely';
 import { AUTHOR_COLUMNS, toAuthor } from '../accounts/authors';
 import { revokeAuthSessions } from '../auth/sessions';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import { publishActorChanged } from '../notifications/writes';
 import { lockReader } from '../readers/locks';
@@ -20,10 +20,7 @@ const selectSuspendedPage = prepareQuery((db, params: PageParams) =>
     .selectFrom('users')
     .select(['users.id', 'users.suspendedAt as createdAt', ...AUTHOR_COLUMNS])
     .where('users.suspendedAt', 'is not', null)
-    .where(isOlderThanCursor('users.suspendedAt', 'users.id', params))
-    .orderBy('users.suspendedAt', 'desc')
-    .orderBy('users.id', 'desc')
-    .limit(params.rowLimit)
+    .$call(limitToPage('users.suspendedAt', 'users.id', params))
     .$narrowType<{ createdAt: NotNull }>(),
 );
 

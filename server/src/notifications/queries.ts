@@ -4,7 +4,7 @@ import type { Page, PageInput } from '@reading-habit/core/paging';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Schema } from '../db/schema';
 import { isVisibleTo } from '../visibility/filter';
@@ -50,11 +50,9 @@ const selectNotification = prepareQuery((db, params: NotificationParams) =>
 );
 
 const selectNotificationPage = prepareQuery((db, params: RecipientParams & PageParams) =>
-  selectVisibleNotifications(db, params)
-    .where(isOlderThanCursor('notifications.createdAt', 'notifications.id', params))
-    .orderBy('notifications.createdAt', 'desc')
-    .orderBy('notifications.id', 'desc')
-    .limit(params.rowLimit),
+  selectVisibleNotifications(db, params).$call(
+    limitToPage('notifications.createdAt', 'notifications.id', params),
+  ),
 );
 
 const selectUnreadIds = prepareQuery((db, params: RecipientParams) =>

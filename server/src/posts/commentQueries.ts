@@ -4,7 +4,7 @@ import type { PostComment } from '@reading-habit/core/posts/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Schema } from '../db/schema';
 import { isVisibleTo, type ViewerParams } from '../visibility/filter';
@@ -38,10 +38,7 @@ export function toComment(row: CommentRow & AuthorRow): PostComment {
 const selectCommentPage = prepareQuery((db, params: PostViewerParams & PageParams) =>
   selectVisibleComments(db, params)
     .where('comments.postId', '=', params.postId)
-    .where(isOlderThanCursor('comments.createdAt', 'comments.id', params))
-    .orderBy('comments.createdAt', 'desc')
-    .orderBy('comments.id', 'desc')
-    .limit(params.rowLimit),
+    .$call(limitToPage('comments.createdAt', 'comments.id', params)),
 );
 
 export async function listComments(

@@ -3,7 +3,7 @@ import type { Review } from '@reading-habit/core/reviews/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Schema } from '../db/schema';
 import { isVisibleTo, type ViewerParams } from '../visibility/filter';
@@ -47,10 +47,7 @@ export function toReview(row: ReviewRow & AuthorRow): Review {
 const selectReviewPage = prepareQuery((db, params: BookViewerParams & PageParams) =>
   selectVisibleReviews(db, params)
     .where('reviews.bookId', '=', params.bookId)
-    .where(isOlderThanCursor('reviews.createdAt', 'reviews.id', params))
-    .orderBy('reviews.createdAt', 'desc')
-    .orderBy('reviews.id', 'desc')
-    .limit(params.rowLimit),
+    .$call(limitToPage('reviews.createdAt', 'reviews.id', params)),
 );
 
 const selectOwnReview = prepareQuery((db, key: ReviewKey) =>

@@ -1,7 +1,7 @@
 import type { Page, PageInput } from '@reading-habit/core/paging';
 import type { PointEvent, RewardSummary } from '@reading-habit/core/rewards/contract';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 
 export const selectEarnedBadges = prepareQuery((db, params: { userId: string }) =>
@@ -45,10 +45,7 @@ const selectPointEventPage = prepareQuery((db, params: PageParams & { userId: st
     .select(['event.id', 'event.reason', 'event.source', 'event.amount', 'event.createdAt'])
     .select('books.title as bookTitle')
     .where('event.userId', '=', params.userId)
-    .where(isOlderThanCursor('event.createdAt', 'event.id', params))
-    .orderBy('event.createdAt', 'desc')
-    .orderBy('event.id', 'desc')
-    .limit(params.rowLimit),
+    .$call(limitToPage('event.createdAt', 'event.id', params)),
 );
 
 export async function listPointEvents(

@@ -4,7 +4,7 @@ import type { Roadmap, Step, TrackedStep } from '@reading-habit/core/roadmaps/co
 import { calculateCompletionPercent, getStepStatus } from '@reading-habit/core/roadmaps/rules';
 import { BOOK_SUMMARY_COLUMNS, toBookSummary, type BookSummaryRow } from '../books/queries';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import type { RoadmapRow, RoadmapStepRow } from './tables';
 
@@ -31,10 +31,7 @@ const selectRoadmapPage = prepareQuery((db, params: PageParams & { userId: strin
     .selectFrom('roadmaps')
     .selectAll()
     .where('userId', '=', params.userId)
-    .where(isOlderThanCursor('createdAt', 'id', params))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(params.rowLimit),
+    .$call(limitToPage('createdAt', 'id', params)),
 );
 
 // A cross join fixes the join order on SQLite, so both queries start from the roadmap's steps.
