@@ -1,5 +1,5 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
-import { DAY_MS } from '@reading-habit/core/dates';
+import { DAY_MS, toUtcDate } from '@reading-habit/core/dates';
 import { getVisibleBook } from '@reading-habit/server/books/queries';
 import { LOG_BOOK_ID } from '../../support/logRows';
 import { setUpTestDevices } from '../../support/setUpTestDevices';
@@ -215,4 +215,18 @@ test("a corrected book replaces the log's copy", async () => {
   await getLog(phone).refreshBook({ ...book, pageCount: 320 });
 
   expect(getLog(phone).getBook(book.id)).toMatchObject({ pageCount: 320 });
+});
+
+test('a response that a suspended app reads a day late does not set its date back', async () => {
+  const sendRequest = fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
+    const response = await sendRequest(url, init);
+    if (String(url).endsWith('/log/sync')) server.clock.advanceBy(DAY_MS);
+    return response;
+  });
+
+  await syncDevices(phone);
+  fetchSpy.mockRestore();
+
+  expect(getLog(phone).getToday()).toBe(toUtcDate(server.clock.now()));
 });

@@ -105,10 +105,11 @@ export class LogReplica {
     return this.books.preparePut(books, this.getTime());
   }
 
-  applyResponse(batch: QueuedRow[], response: SyncResponse): Promise<void> {
+  /** `sentAt` is the device's uncorrected time when the request was sent. */
+  applyResponse(batch: QueuedRow[], response: SyncResponse, sentAt: number): Promise<void> {
     const checkpoint = {
       cursor: response.cursor,
-      clockOffsetMs: response.serverTime - this.clock.now(),
+      clockOffsetMs: this.estimateClockOffset(response.serverTime, sentAt),
       hasMore: response.hasMore,
     };
     return this.commit(() => [
@@ -124,6 +125,16 @@ export class LogReplica {
   /** Later commits reject, so a late response cannot write to a signed-out account's storage. */
   close(): void {
     this.isClosed = true;
+  }
+
+  /**
+   * The server read its clock between `sentAt` and now, which are hours apart if the app was
+   * suspended. So the known offset changes only as far as that interval contradicts it.
+   */
+  private estimateClockOffset(serverTime: number, sentAt: number): number {
+    const minOffsetMs = serverTime - this.clock.now();
+    const maxOffsetMs = serverTime - sentAt;
+    return Math.max(minOffsetMs, Math.min(this.checkpoint.clockOffsetMs, maxOffsetMs));
   }
 
   private prepareRows(kind: RowKind, sentRows: SyncedRow[], response: SyncResponse): Mutation[] {

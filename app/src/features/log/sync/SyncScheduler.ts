@@ -5,7 +5,10 @@ import type { StoreDependencies } from '../../../services/readerServices';
 import { createSyncRequest, takeBatch } from './batch';
 import type { LogReplica } from './LogReplica';
 
-export interface SyncDependencies extends Pick<StoreDependencies, 'connectivity' | 'userTopic'> {
+export interface SyncDependencies extends Pick<
+  StoreDependencies,
+  'clock' | 'connectivity' | 'userTopic'
+> {
   api: Pick<StoreDependencies['api'], 'syncLog'>;
   live: Pick<StoreDependencies['live'], 'subscribe'>;
 }
@@ -85,8 +88,9 @@ export class SyncScheduler {
     this.announcedVersion = 0;
     const batch = takeBatch(this.replica.listQueuedRows());
     const request = createSyncRequest(this.replica.checkpoint.cursor, batch);
+    const sentAt = this.dependencies.clock.now();
     const response = await this.dependencies.api.syncLog(request);
-    await this.replica.applyResponse(batch, response);
+    await this.replica.applyResponse(batch, response, sentAt);
     if (batch.length > 0 && this.replica.pendingCount === 0) await this.replica.loadPending();
     if (response.hasMore) this.isPullRequested = true;
     runInAction(() => (this.failureCount = 0));
