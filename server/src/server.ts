@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { LIVE_PATH } from '@reading-habit/core/live/contract';
 import { loadConfiguredCatalogue } from './catalogue/loadFile';
@@ -8,15 +7,10 @@ import { openContext, type Context } from './context';
 import { storeCoverService } from './covers/queries';
 import { drainHttpServer } from './drainHttpServer';
 import { createHttpApp, type WebApp } from './http/app';
+import { createHttpServer } from './http/httpServer';
 import { createLiveServer } from './live/liveServer';
 import type { Ports } from './ports';
 import { OperatorError } from './settings';
-
-/**
- * Above Caddy's idle timeout of two minutes. Otherwise the proxy can send a request on a connection
- * that this server is closing, and then responds with 502.
- */
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 export interface RunningServer {
   /** The listening address, with no trailing slash. */
@@ -41,8 +35,7 @@ export async function startServer(
     throw error;
   }
 
-  const httpServer = createServer(createHttpApp(context, webApp));
-  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  const httpServer = createHttpServer(createHttpApp(context, webApp));
   try {
     await once(httpServer.listen(config.port, config.host), 'listening');
   } catch (error) {
