@@ -1,10 +1,8 @@
 import type { PostComment } from '@reading-habit/core/posts/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useApiMutation } from '../../../services/useApiMutation';
-import { useConfirm } from '../../../ui/confirm';
 import { ContentMenu } from '../../moderation/ContentMenu';
-import { createDeletionCallbacks } from '../deletionCallbacks';
+import { useConfirmedDeletion } from '../useConfirmedDeletion';
 import type { PostWording } from '../wording';
 import { removeCachedComment } from './commentCache';
 
@@ -15,17 +13,14 @@ export interface CommentProps {
 
 export function CommentMenu({ comment, wording }: CommentProps): ReactElement {
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
-  const deleteComment = useApiMutation(
+  const requestDeletion = useConfirmedDeletion(
     'deleteComment',
-    createDeletionCallbacks(() => removeCachedComment(queryClient, comment)),
+    { commentId: comment.id },
+    {
+      confirmation: wording.comments.deleteConfirmation,
+      onDeleted: () => removeCachedComment(queryClient, comment),
+    },
   );
-
-  async function requestDeletion(): Promise<void> {
-    if (await confirm({ ...wording.comments.deleteConfirmation, destructive: true })) {
-      deleteComment.mutate({ commentId: comment.id });
-    }
-  }
 
   return (
     <ContentMenu
