@@ -12,6 +12,8 @@
     <style>
       html {
         background-color: light-dark(#faf6ef, #16140f);
+        /* The semibold fonts are registered with a normal weight; see fontFamily.web.ts. */
+        font-synthesis-weight: none;
       }
       /* react-native-web needs a full-height root, and scrolls inside it. */
       html,

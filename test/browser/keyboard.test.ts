@@ -86,8 +86,8 @@ test('a screen takes the focus, and returns it to its opener', async ({ server, 
 test('Tab reaches nothing on a covered screen', async ({ server, openApp }) => {
   const page = await openApp({ reader: await createReaderWithBook(server) });
   const focusedCoveredRegions = page
-    .locator('main:focus-within, nav:focus-within')
-    .filter({ hasText: /Reading now|Community/ });
+    .locator('main:focus-within')
+    .filter({ hasText: /Reading now/ });
 
   await activateByKeyboard(getButton(page, /Reading now/i));
   await expect(getButton(page, 'Back')).toBeVisible();

@@ -6,6 +6,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from '../ui/theme';
 import { RouteContainer } from './RouteContainer';
+import { SideRailLayout } from './SideRail';
 
 const SCREEN_OPTIONS = {
   headerShown: false,
@@ -35,6 +36,7 @@ export function RootStack(): ReactElement {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack
+        layout={(props) => <SideRailLayout {...props} />}
         screenOptions={SCREEN_OPTIONS}
         screenLayout={({ children }) => <RouteContainer>{children}</RouteContainer>}
       />

@@ -1,9 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useIsWideWindow } from '../ui/useIsWideWindow';
 import { RouteContainer } from './RouteContainer';
 import { TabBar } from './TabBar';
-import { TABS } from './tabs';
+import { listVisibleTabs, TABS } from './tabs';
 
 interface TabNavigatorProps {
   /** The signed-in account's role; absent for a guest. */
@@ -11,14 +10,12 @@ interface TabNavigatorProps {
 }
 
 export function TabNavigator({ role }: TabNavigatorProps): ReactElement {
-  const isRail = useIsWideWindow();
-  const visibleTabs = TABS.filter((tab) => tab.role === undefined || tab.role === role);
   return (
     <Tabs
       backBehavior="history"
       screenLayout={({ children }) => <RouteContainer>{children}</RouteContainer>}
-      tabBar={(props) => <TabBar {...props} tabs={visibleTabs} isRail={isRail} />}
-      screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
+      tabBar={(props) => <TabBar {...props} tabs={listVisibleTabs(role)} />}
+      screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name, title }) => (
         <Tabs.Screen key={name} name={name} options={{ title }} />

@@ -26,3 +26,8 @@ export const TABS: readonly TabDefinition[] = [
   { name: 'editor', title: messages.tabs.editor, icon: NotebookPen, role: 'editor' },
   { name: 'moderation', title: messages.tabs.moderation, icon: Shield, role: 'moderator' },
 ];
+
+/** `role` is the signed-in account's, and undefined for a guest. */
+export function listVisibleTabs(role: string | undefined): TabDefinition[] {
+  return TABS.filter((tab) => tab.role === undefined || tab.role === role);
+}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { resolveServerUrl } from '../device/serverUrl';
 import { COVER_TEXT_COLOR, getCoverColor } from './coverColors';
-import { fontFamily, radius } from './tokens';
+import { radius, strongFont } from './tokens';
 
 interface AvatarProps {
   nickname: string;
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.full,
   },
-  initial: { fontFamily: fontFamily.sansStrong, color: COVER_TEXT_COLOR },
+  initial: { ...strongFont.sans, color: COVER_TEXT_COLOR },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { resolveServerUrl } from '../device/serverUrl';
 import { COVER_TEXT_COLOR, getCoverColor } from './coverColors';
 import { fitFontSize, getCoverTitle, getSurname } from './coverText';
-import { fontFamily } from './tokens';
+import { fontFamily, strongFont } from './tokens';
 
 const HEIGHT_RATIO = 1.5;
 const TITLE_MAX_LINES = 4;
@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     userSelect: 'none',
   },
-  title: { fontFamily: fontFamily.serifStrong },
+  title: strongFont.serif,
   rule: { width: '28%', height: 1, opacity: 0.6, backgroundColor: COVER_TEXT_COLOR },
 });

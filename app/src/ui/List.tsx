@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from './Banner';
+import { ContentTitleContext } from './contentTitle';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { SCROLL_REGION_PROPS } from './keyboardAccess';
@@ -68,6 +69,7 @@ export function List<Item>({
 }: ListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
+  const contentTitle = useContext(ContentTitleContext);
   const [isPastFirstItem, setIsPastFirstItem] = useState(false);
   const hasItems = items.length > 0;
   const canLoadMore = hasMore && !isLoadingMore && !state.isError && !state.isOffline;
@@ -112,6 +114,7 @@ export function List<Item>({
             {footer}
           </View>
         }
+        onScroll={contentTitle?.onScroll}
         onEndReached={canLoadMore ? () => onLoadMore?.() : undefined}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}

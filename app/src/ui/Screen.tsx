@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDocumentTitle } from '../navigation/useDocumentTitle';
 import { contentStyles } from './contentStyles';
+import { ContentTitleContext, useContentTitle } from './contentTitle';
 import { SCROLL_REGION_PROPS } from './keyboardAccess';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createStyles } from './theme';
@@ -40,6 +41,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const headerRef = useRef<View>(null);
+  const { contentTitle, isScrolledOut } = useContentTitle(headerRef);
   useDocumentTitle(headerProps.title);
 
   const hasTabBar = !useIsWideWindow() && headerProps.header === 'tab';
@@ -47,6 +50,7 @@ export function Screen({
   const contentInset = footer ? 0 : bottomInset;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const heightBelowFooter = insets.bottom + (hasTabBar ? layout.tabBarHeight : 0);
+  const content = <ContentTitleContext value={contentTitle}>{children}</ContentTitleContext>;
 
   return (
     <View
@@ -56,8 +60,8 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={contentStyles.column}>
-        <ScreenHeader {...headerProps} />
+      <View ref={headerRef} style={contentStyles.column}>
+        <ScreenHeader {...headerProps} isContentTitleScrolledOut={isScrolledOut} />
       </View>
       {scroll ? (
         <KeyboardAwareScrollView
@@ -65,6 +69,7 @@ export function Screen({
           extraKeyboardSpace={footerHeight}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          onScroll={contentTitle.onScroll}
           style={styles.fill}
           contentContainerStyle={styles.scrollContainer}
           {...SCROLL_REGION_PROPS}
@@ -76,7 +81,7 @@ export function Screen({
               { paddingBottom: contentInset + spacing.xl },
             ]}
           >
-            {children}
+            {content}
           </View>
         </KeyboardAwareScrollView>
       ) : (
@@ -93,7 +98,7 @@ export function Screen({
               { paddingBottom: contentInset },
             ]}
           >
-            {children}
+            {content}
           </View>
         </KeyboardAvoidingView>
       )}

@@ -16,7 +16,7 @@ export interface ScreenHeaderProps {
   title: string;
   /** `tab`: a large title, for the root of a tab. `back`: a back button and a small title. */
   header?: 'tab' | 'back';
-  /** For screens whose content shows the title itself, as a level 1 heading. */
+  /** For content with its own level 1 heading: the title shows once that has scrolled out. */
   hideTitle?: boolean;
   /** IconButtons or text Buttons at the header's end. */
   actions?: ReactNode;
@@ -29,7 +29,8 @@ export function ScreenHeader({
   hideTitle,
   actions,
   onBack = goBack,
-}: ScreenHeaderProps): ReactElement {
+  isContentTitleScrolledOut,
+}: ScreenHeaderProps & { isContentTitleScrolledOut: boolean }): ReactElement {
   const isTab = header === 'tab';
   return (
     <Row gap="xs" style={isTab ? styles.tabHeader : styles.backHeader}>
@@ -41,6 +42,17 @@ export function ScreenHeader({
             headingLevel={1}
             numberOfLines={2}
             maxFontSizeMultiplier={isTab ? TAB_TITLE_MAX_FONT_SCALE : 2}
+          >
+            {title}
+          </Text>
+        )}
+        {hideTitle && isContentTitleScrolledOut && (
+          <Text
+            aria-hidden
+            variant="label"
+            align="left"
+            numberOfLines={1}
+            maxFontSizeMultiplier={2}
           >
             {title}
           </Text>

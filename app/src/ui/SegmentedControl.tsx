@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { playSelectionHaptic } from '../device/haptics';
 import { Text } from './Text';
 import { createStyles } from './theme';
+import { strongFont } from './tokens';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -48,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radius, layout, fontFamily }) => ({
+const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -68,5 +69,5 @@ const useStyles = createStyles(({ colors, spacing, radius, layout, fontFamily })
   },
   selected: { backgroundColor: colors.card },
   label: { fontSize: 14 },
-  selectedLabel: { fontFamily: fontFamily.sansStrong },
+  selectedLabel: strongFont.sans,
 }));

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { ContentTitleContext } from './contentTitle';
 import { useTheme } from './theme';
 import { typography, type ColorName, type TextVariant } from './tokens';
 
@@ -29,8 +30,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const contentTitle = headingLevel === 1 ? use(ContentTitleContext) : null;
   return (
     <NativeText
+      ref={contentTitle?.headingRef}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}

@@ -1,7 +1,9 @@
-/** Each name is a key of `FONT_FILES`. */
-export const fontFamily = {
-  sans: 'Inter_400Regular',
-  sansStrong: 'Inter_600SemiBold',
-  serif: 'Literata_400Regular',
-  serifStrong: 'Literata_600SemiBold',
+// Each name is a key of `FONT_FILES`.
+
+export const fontFamily = { sans: 'Inter_400Regular', serif: 'Literata_400Regular' } as const;
+
+/** Text styles for the semibold weight. */
+export const strongFont = {
+  sans: { fontFamily: 'Inter_600SemiBold' },
+  serif: { fontFamily: 'Literata_600SemiBold' },
 } as const;

@@ -1,7 +1,12 @@
-/** The browser draws text in a fallback family until the bundled font has loaded. */
+// A fallback family draws text until the bundled font has loaded, and scripts that the font lacks.
+
 export const fontFamily = {
   sans: 'Inter_400Regular, system-ui, sans-serif',
-  sansStrong: 'Inter_600SemiBold, system-ui, sans-serif',
   serif: 'Literata_400Regular, Georgia, serif',
-  serifStrong: 'Literata_600SemiBold, Georgia, serif',
+} as const;
+
+/** `fontWeight` selects the fallback's bold. index.html keeps it from thickening a bundled font. */
+export const strongFont = {
+  sans: { fontFamily: 'Inter_600SemiBold, system-ui, sans-serif', fontWeight: '600' },
+  serif: { fontFamily: 'Literata_600SemiBold, Georgia, serif', fontWeight: '600' },
 } as const;

@@ -1,4 +1,4 @@
-import { fontFamily } from './fontFamily';
+import { fontFamily, strongFont } from './fontFamily';
 
 export const lightColors = {
   background: '#FAF6EF',
@@ -67,21 +67,24 @@ export const layout = {
   /** From this window width on, tabs are a side rail and sheets are centred dialogs. */
   wideBreakpoint: 840,
   tabBarHeight: 60,
+  sideRailWidth: 224,
+  /** Keeps a toast or a celebration above the tab bar or a screen's footer. */
+  toastBottomOffset: 88,
 } as const;
 
-/** Each weight is a family of its own, so styles set `fontFamily` and never `fontWeight`. */
-export { fontFamily };
+/** Each weight is a family of its own, so styles spread `strongFont` and never set `fontWeight`. */
+export { fontFamily, strongFont };
 
 export const typography = {
-  display: { fontFamily: fontFamily.serifStrong, fontSize: 28, lineHeight: 36 },
-  title: { fontFamily: fontFamily.serifStrong, fontSize: 21, lineHeight: 28 },
-  heading: { fontFamily: fontFamily.serifStrong, fontSize: 17, lineHeight: 24 },
+  display: { ...strongFont.serif, fontSize: 28, lineHeight: 36 },
+  title: { ...strongFont.serif, fontSize: 21, lineHeight: 28 },
+  heading: { ...strongFont.serif, fontSize: 17, lineHeight: 24 },
   /** Words that a reader or an editor wrote. */
   prose: { fontFamily: fontFamily.serif, fontSize: 17, lineHeight: 26 },
   body: { fontFamily: fontFamily.sans, fontSize: 15, lineHeight: 22 },
-  label: { fontFamily: fontFamily.sansStrong, fontSize: 15, lineHeight: 20 },
+  label: { ...strongFont.sans, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: fontFamily.sans, fontSize: 13, lineHeight: 18 },
-  captionStrong: { fontFamily: fontFamily.sansStrong, fontSize: 13, lineHeight: 18 },
+  captionStrong: { ...strongFont.sans, fontSize: 13, lineHeight: 18 },
   overline: {
     fontFamily: fontFamily.sans,
     fontSize: 12,

@@ -12,7 +12,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/toast';
-import { fontFamily } from '../../ui/tokens';
+import { strongFont } from '../../ui/tokens';
 import { SuspendedDeletionButton } from '../deletion/SuspendedDeletionButton';
 import { messages } from './messages';
 import { describeSignInError } from './signInErrors';
@@ -93,7 +93,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
 const styles = StyleSheet.create({
   code: {
     minHeight: 60,
-    fontFamily: fontFamily.sansStrong,
+    ...strongFont.sans,
     fontSize: 26,
     letterSpacing: 10,
     textAlign: 'center',

@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Column } from '../../ui/Column';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -35,7 +35,7 @@ export function CelebrationCard({ celebration }: { celebration: Celebration }): 
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
-    <Animated.View entering={FadeInUp} style={styles.card}>
+    <Animated.View entering={FadeInDown} style={styles.card}>
       <View style={styles.picture}>
         <Sparks />
         {badgeCode ? (

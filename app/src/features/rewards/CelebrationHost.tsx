@@ -5,25 +5,30 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { playSuccessHaptic } from '../../device/haptics';
 import { useAppServices, useReader } from '../../services/hooks';
 import { isAnySheetOpen } from '../../ui/openSheets';
-import { spacing } from '../../ui/tokens';
+import { isAnyToastVisible } from '../../ui/toast';
+import { layout, spacing } from '../../ui/tokens';
+import { useIsWideWindow } from '../../ui/useIsWideWindow';
 import { CelebrationCard } from './CelebrationCard';
 
 /** Longer than the gap between a sheet and another that replaces it. */
 const START_DELAY_MS = 250;
 const DISPLAY_DURATION_MS = 4000;
-/** Clears a screen's header and a toast. */
-const TOP_OFFSET = 80;
 /** `announceForAccessibility` does nothing in a browser, which needs a live region instead. */
 const LIVE_REGION_MODE = Platform.OS === 'web' ? 'polite' : undefined;
 
-/** Shows each celebration over the current screen, once no sheet is open. Touches pass through it. */
+/**
+ * Shows each celebration in the toasts' position, once no sheet or toast is showing. Touches pass
+ * through it.
+ */
 export const CelebrationHost = observer(function CelebrationHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideWindow();
   const rewardStore = useReader()?.rewardStore;
   const { isForeground } = useAppServices().connectivity;
   const [isVisible, setIsVisible] = useState(false);
   const celebration = rewardStore?.celebration;
-  const shouldStart = Boolean(celebration) && !isVisible && isForeground && !isAnySheetOpen();
+  const canShow = Boolean(celebration) && !isAnyToastVisible();
+  const shouldStart = canShow && !isVisible && isForeground && !isAnySheetOpen();
 
   useEffect(() => {
     if (!shouldStart) return;
@@ -45,8 +50,11 @@ export const CelebrationHost = observer(function CelebrationHost(): ReactElement
   }, [isVisible, celebration, rewardStore]);
 
   return (
-    <View aria-live={LIVE_REGION_MODE} style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
-      {isVisible && celebration && <CelebrationCard celebration={celebration} />}
+    <View
+      aria-live={LIVE_REGION_MODE}
+      style={[styles.host, isWide && styles.besideRail, { marginBottom: insets.bottom }]}
+    >
+      {isVisible && canShow && celebration && <CelebrationCard celebration={celebration} />}
     </View>
   );
 });
@@ -54,9 +62,11 @@ export const CelebrationHost = observer(function CelebrationHost(): ReactElement
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
+    bottom: layout.toastBottomOffset,
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  besideRail: { marginLeft: layout.sideRailWidth },
 });

@@ -7,7 +7,7 @@ import { BookCover } from '../../ui/BookCover';
 import { Column } from '../../ui/Column';
 import { formatNumber } from '../../ui/format';
 import { Row } from '../../ui/Row';
-import { fontFamily, posterColors, spacing, typography } from '../../ui/tokens';
+import { posterColors, spacing, strongFont, typography } from '../../ui/tokens';
 import { listHighlights } from './highlights';
 import { messages } from './messages';
 import { formatTotalTime } from './statisticsText';
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   },
   heading: { ...typography.overline, letterSpacing: 2, color: posterColors.accent },
   year: {
-    fontFamily: fontFamily.serifStrong,
+    ...strongFont.serif,
     fontSize: 60,
     lineHeight: 68,
     color: posterColors.ink,
