@@ -1,5 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { lockUser } from '@reading-habit/server/accounts/queries';
+import { isForeignKeyViolation } from '@reading-habit/server/db/errors';
+import { prepareQuery } from '@reading-habit/server/db/preparedQuery';
 import { awardPoints } from '@reading-habit/server/rewards/ledger';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { openTestSocket } from '../support/testSocket';
@@ -23,6 +25,45 @@ test('a failing transaction rolls back only its own writes', async () => {
   ]);
 
   expect((await api.getAccount()).points).toBe(20);
+});
+
+describe('when a prepared write without RETURNING fails', () => {
+  const insertOrphanBadge = prepareQuery((db) =>
+    db.insertInto('userBadges').values({ userId: 'missing', badgeCode: 'streak7', earnedAt: 1 }),
+  );
+
+  test('the next query throws its error', async () => {
+    const { id } = await server.createReader();
+
+    const error = await server.context
+      .transaction(async (tx) => {
+        await insertOrphanBadge(tx.db, {});
+        await lockUser(tx, id);
+      })
+      .catch((cause) => cause);
+
+    expect(isForeignKeyViolation(error)).toBe(true);
+  });
+
+  test('as the last statement, it fails and rolls back the transaction', async () => {
+    const { id, api } = await server.createReader();
+
+    const error = await server.context
+      .transaction(async (tx) => {
+        await awardPoints(tx, { userId: id, reason: 'review', source: 'book' });
+        await insertOrphanBadge(tx.db, {});
+      })
+      .catch((cause) => cause);
+
+    expect(isForeignKeyViolation(error)).toBe(true);
+    expect((await api.getAccount()).points).toBe(0);
+  });
+});
+
+test('a write outside a transaction is rejected', async () => {
+  const write = server.context.db.updateTable('users').set({ points: 1 }).execute();
+
+  await expect(write).rejects.toMatchObject({ message: expect.stringMatching(/read-?only/) });
 });
 
 test('a rolled-back transaction publishes no event', async () => {

@@ -46,7 +46,9 @@ describeOnPostgres('on PostgreSQL', () => {
     const { email, code, token, api } = await server.createReader('ada');
     // The error of a failed check quotes the whole row, which holds the email.
     const { context } = await startServer(storage);
-    await sql`alter table users add check (bio <> 'Rejected')`.execute(context.db);
+    await context.transaction(({ db }) =>
+      sql`alter table users add check (bio <> 'Rejected')`.execute(db),
+    );
     await server.smtp.close();
 
     await openTestSocket(server.url, { token });

@@ -1,33 +1,79 @@
-import { Kysely, PostgresDialect } from 'kysely';
-import { Pool, TypeOverrides, types } from 'pg';
+import {
+  Kysely,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  type PostgresPoolClient,
+  type QueryCompiler,
+} from 'kysely';
+import { Pool, TypeOverrides, types, type QueryConfig, type QueryResult } from 'pg';
 import type { Logger } from 'pino';
-import type { Database, Db } from './database';
+import type { Database, Db, StatementRunner } from './database';
 import { migrateToLatest } from './migrate';
-import { withNamedStatements } from './namedStatements';
+import { PipelinedTransaction } from './PipelinedTransaction';
+import { enableSocketTimeout } from './postgresSocket';
 import type { Schema } from './schema';
-import { enableSocketTimeout } from './socketTimeout';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-function toDb(kysely: Kysely<Schema>): Db {
-  return Object.assign(kysely, { engine: 'postgres' } as const);
+interface PoolOptions {
+  databaseUrl: string;
+  timeoutMs: number;
+  logger: Logger;
+  isReadOnlyByDefault: boolean;
 }
 
-function createPool(databaseUrl: string, timeoutMs: number, logger: Logger): Pool {
+/** The pool or a transaction. */
+interface QueryTarget {
+  runQuery(query: QueryConfig): Promise<QueryResult>;
+  sendQuery?(query: QueryConfig): void;
+}
+
+const queryCompiler = new PostgresQueryCompiler();
+
+/** Each transaction has a Kysely instance, and the compiler is most of the cost of creating one. */
+class SharedCompilerDialect extends PostgresDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return queryCompiler;
+  }
+}
+
+function createDb(target: QueryTarget): Db {
+  const runStatement: StatementRunner = async ({ name, sql, returnsRows }, values) => {
+    const query = { name, text: sql, values };
+    if (returnsRows || !target.sendQuery) return (await target.runQuery(query)).rows;
+    target.sendQuery(query);
+    return [];
+  };
+  // `target` manages its connections, so Kysely has none to release or close.
+  const client = {
+    query: (text: string, values: unknown[]): unknown => target.runQuery({ text, values }),
+    release: (): void => undefined,
+  } as PostgresPoolClient;
+  const dialect = new SharedCompilerDialect({
+    pool: { connect: async () => client, end: async () => undefined },
+  });
+  const kysely = new Kysely<Schema>({ dialect });
+  return Object.assign(kysely, { engine: 'postgres', runStatement } as const);
+}
+
+function createPool({ databaseUrl, timeoutMs, logger, isReadOnlyByDefault }: PoolOptions): Pool {
   // By default pg returns bigint and numeric values, counts and sums among them, as strings.
   const typeOverrides = new TypeOverrides();
   typeOverrides.setTypeParser(types.builtins.INT8, Number);
   typeOverrides.setTypeParser(types.builtins.NUMERIC, Number);
 
-  // JIT starts on a plan's estimated cost, and compiling a feed query takes longer than running it.
-  // The idle timeout releases the locks of a transaction whose client can no longer be reached.
-  const setupQuery = {
-    text: `set jit = off; set idle_in_transaction_session_timeout = ${timeoutMs}`,
-    query_timeout: timeoutMs,
-  };
+  const setupStatements = [
+    // JIT starts on a plan's estimated cost, and compiling a feed query takes longer than its run.
+    'set jit = off',
+    // Releases the locks of a transaction whose client can no longer be reached.
+    `set idle_in_transaction_session_timeout = ${timeoutMs}`,
+    `set default_transaction_read_only = ${isReadOnlyByDefault}`,
+  ];
+  const setupQuery = { text: setupStatements.join('; '), query_timeout: timeoutMs };
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: Math.min(CONNECTION_TIMEOUT_MS, timeoutMs),
+    pipeline: true,
     types: typeOverrides,
     onConnect: (client) => client.query(setupQuery),
   });
@@ -44,15 +90,20 @@ export async function openPostgresDatabase(
   timeoutMs: number,
   logger: Logger,
 ): Promise<Database> {
-  const pool = createPool(databaseUrl, timeoutMs, logger);
-  const dialect = new PostgresDialect({ pool: withNamedStatements(pool) });
-  const db = toDb(new Kysely<Schema>({ dialect }));
-  await migrateToLatest(db);
-  // Only now, because a migration can take any time.
+  const options = { databaseUrl, timeoutMs, logger };
+  // It has no socket timeout, because a migration can take any time.
+  const migrationPool = createPool({ ...options, isReadOnlyByDefault: false });
+  const migrationDb = new Kysely<Schema>({ dialect: new PostgresDialect({ pool: migrationPool }) });
+  await migrateToLatest(migrationDb).finally(() => migrationDb.destroy());
+
+  const pool = createPool({ ...options, isReadOnlyByDefault: true });
   enableSocketTimeout(pool, timeoutMs);
   return {
-    db,
-    runTransaction: (work) => db.transaction().execute((transaction) => work(toDb(transaction))),
-    close: () => db.destroy(),
+    db: createDb({ runQuery: (query) => pool.query(query) }),
+    runTransaction: (work) =>
+      PipelinedTransaction.run(pool, (transaction) => work(createDb(transaction))),
+    async close() {
+      if (!pool.ending) await pool.end();
+    },
   };
 }

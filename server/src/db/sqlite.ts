@@ -7,6 +7,7 @@ import type { Database, Db } from './database';
 import { GroupCommitQueue } from './groupCommit';
 import { migrateToLatest } from './migrate';
 import type { Schema } from './schema';
+import { createStatementRunner } from './sqliteStatements';
 
 export const SQLITE_FILE_NAME = 'database.sqlite';
 
@@ -26,7 +27,9 @@ function createDb(connection: Sqlite.Database): Db {
       close: () => connection.close(),
     },
   });
-  return Object.assign(new Kysely<Schema>({ dialect }), { engine: 'sqlite' } as const);
+  const kysely = new Kysely<Schema>({ dialect });
+  const runStatement = createStatementRunner(connection);
+  return Object.assign(kysely, { engine: 'sqlite', runStatement } as const);
 }
 
 export async function openSqliteDatabase(dataDirectory: string): Promise<Database> {

@@ -18,3 +18,11 @@ export function enableSocketTimeout(pool: Pool, timeoutMs: number): void {
   pool.on('acquire', (client) => getSocket(client).setTimeout(timeoutMs, destroySocket));
   pool.on('release', (_error, client) => getSocket(client).setTimeout(0, destroySocket));
 }
+
+/** Sends the queries of this tick in one system call, which costs more than encoding them. */
+export function coalesceWrites(client: PoolClient): void {
+  const socket = getSocket(client);
+  if (socket.writableCorked) return;
+  socket.cork();
+  process.nextTick(() => socket.uncork());
+}
