@@ -42,7 +42,7 @@ function selectSharedRoadmaps(
         .as('joinedAt'),
     )
     .where('roadmaps.publishedAt', 'is not', null)
-    .where(isVisibleTo('roadmaps', params))
+    .where(isVisibleTo('roadmaps', params, 'users.id'))
     .$narrowType<{ publishedAt: NotNull }>();
 }
 

@@ -21,7 +21,7 @@ export function selectVisibleComments(
     .leftJoin('users', 'users.id', 'comments.userId')
     .selectAll('comments')
     .select(AUTHOR_COLUMNS)
-    .where(isVisibleTo('comments', params));
+    .where(isVisibleTo('comments', params, 'users.id'));
 }
 
 export function toComment(row: CommentRow & AuthorRow): PostComment {

@@ -2,7 +2,7 @@ import type { BookSummary } from '@reading-habit/core/books/contract';
 import { ApiError, createNotFoundError } from '@reading-habit/core/errors';
 import type { Photo } from '@reading-habit/core/photos/contract';
 import type { Post, SharedPrivateBook } from '@reading-habit/core/posts/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
 import { findVisibleBooks } from '../books/queries';
 import type { Db } from '../db/database';
@@ -15,14 +15,38 @@ import type { PostRow } from './tables';
 
 export type PostViewerParams = ViewerParams & { postId: string };
 
-export type VisiblePostRow = PostRow &
-  AuthorRow & {
-    unlockedText: string | null;
-    likedAt: number | null;
-    visibleLikeCount: number;
-    publicCommentCount: number;
-    ownHiddenCommentCount: number;
-  };
+/** `text` and the counts are as the viewer sees them. */
+export type VisiblePostRow = Omit<PostRow, 'userId' | 'idempotencyKey' | 'text'> &
+  AuthorRow & { text: string | null; isLiked: 0 | 1 };
+
+const STORED_COLUMNS = [
+  'posts.id',
+  'posts.type',
+  'posts.bookId',
+  'posts.percent',
+  'posts.isSpoiler',
+  'posts.hidden',
+  'posts.createdAt',
+  'posts.roadmapId',
+  'posts.privateBook',
+  'posts.photos',
+] as const;
+
+function selectIsLiked({ viewerId }: ViewerParams): RawBuilder<0 | 1> {
+  return sql`case when "posts"."likeCount" = 0 then 0 else (
+    select count(*) from "postLikes"
+    where "postId" = "posts"."id" and "postLikes"."userId" = ${viewerId}
+  ) end`;
+}
+
+/** The stored count omits hidden comments, but the viewer still sees their own. */
+function selectCommentCount(params: ViewerParams): RawBuilder<number> {
+  return sql`${selectVisibleCount('posts.commentCount', params)} + (
+    select count(*) from "comments"
+    where "postId" = "posts"."id" and "comments"."userId" = ${params.viewerId}
+      and "comments"."hidden" = 1
+  )`;
+}
 
 /** The base of every query that returns posts to a client. */
 export function selectVisiblePosts(
@@ -32,36 +56,21 @@ export function selectVisiblePosts(
   return db
     .selectFrom('posts')
     .leftJoin('users', 'users.id', 'posts.userId')
-    .selectAll('posts')
-    .select(AUTHOR_COLUMNS)
+    .select([...STORED_COLUMNS, ...AUTHOR_COLUMNS])
     .select((eb) => [
-      eb.case().when(isUnlockedFor(params)).then(eb.ref('posts.text')).end().as('unlockedText'),
-      eb
-        .selectFrom('postLikes')
-        .select('postLikes.createdAt')
-        .whereRef('postLikes.postId', '=', 'posts.id')
-        .where('postLikes.userId', '=', params.viewerId)
-        .as('likedAt'),
-      selectVisibleCount('posts.likeCount', params).as('visibleLikeCount'),
-      selectVisibleCount('posts.commentCount', params).as('publicCommentCount'),
-      eb
-        .selectFrom('comments')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('comments.postId', '=', 'posts.id')
-        .where('comments.userId', '=', params.viewerId)
-        .where('comments.hidden', '=', 1)
-        .$asScalar()
-        .$notNull()
-        .as('ownHiddenCommentCount'),
+      eb.case().when(isUnlockedFor(params)).then(eb.ref('posts.text')).end().as('text'),
+      selectIsLiked(params).as('isLiked'),
+      selectVisibleCount('posts.likeCount', params).as('likeCount'),
+      selectCommentCount(params).as('commentCount'),
     ])
-    .where(isVisibleTo('posts', params));
+    .where(isVisibleTo('posts', params, 'users.id'));
 }
 
 export function parsePostPhotos({ photos }: Pick<PostRow, 'photos'>): Photo[] {
   return photos ? (JSON.parse(photos) as Photo[]).map(toPhoto) : [];
 }
 
-export function findLinkedBooks(db: Db, rows: PostRow[]): Promise<Map<string, BookSummary>> {
+export function findLinkedBooks(db: Db, rows: VisiblePostRow[]): Promise<Map<string, BookSummary>> {
   const bookIds = rows.flatMap(({ bookId }) => bookId ?? []);
   return findVisibleBooks(db, bookIds, null);
 }
@@ -72,16 +81,16 @@ export function toPost(row: VisiblePostRow, booksById: Map<string, BookSummary>)
   return {
     id: row.id,
     type: row.type,
-    text: row.unlockedText,
+    text: row.text,
     percent: row.percent,
     isSpoiler: row.isSpoiler === 1,
     book: row.bookId ? (booksById.get(row.bookId) ?? null) : null,
     privateBook: row.privateBook ? (JSON.parse(row.privateBook) as SharedPrivateBook) : null,
     roadmapId: author.id === null ? null : row.roadmapId,
     photos: arePhotosServed ? parsePostPhotos(row) : [],
-    likeCount: row.visibleLikeCount,
-    isLiked: row.likedAt !== null,
-    commentCount: row.publicCommentCount + row.ownHiddenCommentCount,
+    likeCount: row.likeCount,
+    isLiked: row.isLiked === 1,
+    commentCount: row.commentCount,
     hidden: row.hidden === 1,
     createdAt: row.createdAt,
     author,

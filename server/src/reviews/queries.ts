@@ -17,21 +17,33 @@ export interface ReviewKey {
 
 type BookViewerParams = ViewerParams & { bookId: string };
 
+type VisibleReviewRow = Omit<ReviewRow, 'userId' | 'deletedAt'> & AuthorRow;
+
+const REVIEW_COLUMNS = [
+  'reviews.id',
+  'reviews.bookId',
+  'reviews.text',
+  'reviews.rating',
+  'reviews.isSpoiler',
+  'reviews.hidden',
+  'reviews.createdAt',
+] as const;
+
 /** The base of every query that returns reviews to a client. */
 export function selectVisibleReviews(
   db: Db,
   params: ViewerParams,
-): SelectQueryBuilder<Schema, 'reviews', ReviewRow & AuthorRow> {
+): SelectQueryBuilder<Schema, 'reviews', VisibleReviewRow> {
   return db
     .selectFrom('reviews')
     .leftJoin('users', 'users.id', 'reviews.userId')
-    .selectAll('reviews')
+    .select(REVIEW_COLUMNS)
     .select(AUTHOR_COLUMNS)
     .where('reviews.deletedAt', 'is', null)
-    .where(isVisibleTo('reviews', params));
+    .where(isVisibleTo('reviews', params, 'users.id'));
 }
 
-export function toReview(row: ReviewRow & AuthorRow): Review {
+export function toReview(row: VisibleReviewRow): Review {
   return {
     id: row.id,
     bookId: row.bookId,

@@ -36,12 +36,15 @@ type ContentTableName = {
 /** These are hidden once their author requests deletion. Other content stays, as "deleted reader". */
 const TABLES_ERASED_WITH_AUTHOR: ContentTableName[] = ['reviews', 'roadmaps'];
 
-/** A SQL predicate. It binds `viewerId` without inspecting it, so it works in `prepareQuery`. */
+/**
+ * A SQL predicate. It binds `viewerId` without inspecting it, so it works in `prepareQuery`.
+ * A query that has joined the author passes `users.id`, which saves a lookup per row.
+ */
 export function isVisibleTo(
   tableName: ContentTableName,
   params: ViewerParams,
+  authorIdColumn = `${tableName}.userId`,
 ): RawBuilder<boolean> {
-  const authorIdColumn = `${tableName}.userId`;
   const isAuthorVisible = TABLES_ERASED_WITH_AUTHOR.includes(tableName)
     ? isReaderVisibleTo(authorIdColumn, params)
     : isAuthorVisibleTo(authorIdColumn, params);

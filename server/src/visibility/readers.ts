@@ -3,7 +3,8 @@ import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 
 // Which readers a viewer may see. Each SQL predicate takes a column that holds a user id, and binds
-// `viewerId` without inspecting it, so it works in `prepareQuery`.
+// `viewerId` without inspecting it, so it works in `prepareQuery`. A query that has joined the
+// reader's row passes `users.id`, which saves a lookup per row.
 
 export interface ViewerParams {
   /** Null for a guest. */
@@ -24,21 +25,23 @@ export function isUnblocked(userIdColumn: string, params: ViewerParams): RawBuil
   return sql<boolean>`(${userId} is null or ${userId} not in ${selectBlockedUserIds(params)})`;
 }
 
-const IS_SUSPENDED = sql`"account"."suspendedAt" is not null`;
-const IS_INACTIVE = sql`${IS_SUSPENDED} or "account"."deletionRequestedAt" is not null`;
+const IS_SUSPENDED = sql`"users"."suspendedAt" is not null`;
+const IS_INACTIVE = sql`${IS_SUSPENDED} or "users"."deletionRequestedAt" is not null`;
 
-/** True unless a block applies, or the user's row, aliased `account`, matches `exclusion`. */
+/** True unless a block applies, or the user's row in `users` matches `exclusion`. */
 function isVisibleUnless(
   exclusion: RawBuilder<unknown>,
   userIdColumn: string,
   params: ViewerParams,
 ): RawBuilder<boolean> {
+  const isUserUnblocked = isUnblocked(userIdColumn, params);
+  if (userIdColumn === 'users.id') return sql`(${isUserUnblocked} and (${exclusion}) is not true)`;
+
   // A scalar subquery is always one primary key lookup, whereas a planner may turn NOT EXISTS into
   // an anti-join that scans all users. With IS NULL in place of IS DISTINCT FROM, PostgreSQL expects
   // 0.5% of rows to pass, and sorts a whole list instead of reading one page from its index.
-  return sql<boolean>`(${isUnblocked(userIdColumn, params)} and (
-    select 1 from "users" as "account"
-    where "account"."id" = ${sql.ref(userIdColumn)} and (${exclusion})
+  return sql`(${isUserUnblocked} and (
+    select 1 from "users" where "users"."id" = ${sql.ref(userIdColumn)} and (${exclusion})
   ) is distinct from 1)`;
 }
 
@@ -57,8 +60,8 @@ export function isProfileVisibleTo(
   userIdColumn: string,
   params: ViewerParams,
 ): RawBuilder<boolean> {
-  const isOther = sql`"account"."id" is distinct from ${params.viewerId}`;
-  const isHidden = sql`"account"."profileHidden" = 1 and ${isOther}`;
+  const isOther = sql`"users"."id" is distinct from ${params.viewerId}`;
+  const isHidden = sql`"users"."profileHidden" = 1 and ${isOther}`;
   return isVisibleUnless(sql`${IS_INACTIVE} or (${isHidden})`, userIdColumn, params);
 }
 
