@@ -6,7 +6,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { WebApp } from '@reading-habit/server/http/app';
 import { OperatorError } from '@reading-habit/server/settings';
 import getPort from 'get-port';
-import { createProxyMiddleware } from 'http-proxy-middleware';
+import { createProxyServer } from 'httpxy';
 
 const PREFERRED_PORT = 8081;
 const POLL_INTERVAL_MS = 250;
@@ -25,6 +25,19 @@ async function isResponding(url: string): Promise<boolean> {
   } catch {
     return false;
   }
+}
+
+function createMetroProxy(metroUrl: string): WebApp {
+  const proxy = createProxyServer({ target: metroUrl });
+  // With this listener, `web` and `ws` never reject.
+  proxy.on('error', (error, request, connection) => {
+    console.error(`Cannot proxy ${request?.url} to Metro at ${metroUrl}: ${error}`);
+    connection?.destroy();
+  });
+  return {
+    handleRequest: (request, response) => proxy.web(request, response),
+    handleUpgrade: (request, socket, head) => void proxy.ws(request, socket as Socket, {}, head),
+  };
 }
 
 /** Starts Expo's bundler on the dev app. */
@@ -48,13 +61,9 @@ export async function startMetro(hostType: 'localhost' | 'lan'): Promise<Metro> 
   const exitPromise = once(child, 'exit');
   process.on('exit', () => child.kill());
 
-  const proxy = createProxyMiddleware({ target: url });
   return {
     port,
-    webApp: {
-      handleRequest: proxy,
-      handleUpgrade: (request, socket, head) => proxy.upgrade(request, socket as Socket, head),
-    },
+    webApp: createMetroProxy(url),
     async waitUntilReady() {
       while (!(await isResponding(`${url}/status`))) {
         const exitStatus = child.exitCode ?? child.signalCode;
