@@ -23,9 +23,12 @@ export const SYNC_LIMITS = {
   maxResponseNotes: 200,
 } as const;
 
-/** Admits a malformed row, so that the handler can reject it alone and apply the others. */
+/**
+ * Admits any row, so that the handler can reject a malformed one alone and apply the others. The
+ * second option only documents a row's shape: in first position, it would validate each row twice.
+ */
 function createChangeListSchema(kind: RowKind): v.OptionalSchema<v.GenericSchema<unknown[]>, []> {
-  const rowSchema = v.union([CHANGE_SCHEMAS[kind], v.unknown()]);
+  const rowSchema = v.union([v.unknown(), CHANGE_SCHEMAS[kind]]);
   return v.optional(v.pipe(v.array(rowSchema), v.maxLength(SYNC_LIMITS.maxRequestRows)), []);
 }
 

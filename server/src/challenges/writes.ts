@@ -25,6 +25,11 @@ const updateRunRow = prepareQuery((db, row: Omit<ChallengeRunRow, 'userId'>) =>
     .where('id', '=', row.id),
 );
 
+// Assigning `status`, even unchanged, would make SQLite rewrite two partial indexes.
+const updateLoggedDates = prepareQuery((db, row: Pick<ChallengeRunRow, 'id' | 'loggedDates'>) =>
+  db.updateTable('challengeRuns').set({ loggedDates: row.loggedDates }).where('id', '=', row.id),
+);
+
 function publishChange(tx: Transaction, userId: string, runId: string): void {
   tx.publish(`user:${userId}`, { type: 'challenge.changed', runId });
 }
@@ -32,9 +37,11 @@ function publishChange(tx: Transaction, userId: string, runId: string): void {
 async function updateRun(
   tx: Transaction,
   userId: string,
+  storedRun: ChallengeRun,
   run: ChallengeRun,
 ): Promise<ChallengeRun> {
-  await updateRunRow(tx.db, { ...run, loggedDates: JSON.stringify(run.loggedDates) });
+  const updateRow = run.status === storedRun.status ? updateLoggedDates : updateRunRow;
+  await updateRow(tx.db, { ...run, loggedDates: JSON.stringify(run.loggedDates) });
   publishChange(tx, userId, run.id);
   return run;
 }
@@ -50,12 +57,12 @@ export async function reconcileRun(
   const isUnchanged =
     run.status === storedRun.status && run.loggedDates.join() === storedRun.loggedDates.join();
   if (isUnchanged) return storedRun;
-  if (run.status !== 'completed') return updateRun(tx, owner.id, run);
+  if (run.status !== 'completed') return updateRun(tx, owner.id, storedRun, run);
 
   const awardCode = getAwardCode(run.length);
   await awardPoints(tx, { userId: owner.id, reason: awardCode, source: run.id });
   await awardBadge(tx, owner.id, awardCode);
-  return updateRun(tx, owner.id, { ...run, completedAt: tx.now });
+  return updateRun(tx, owner.id, storedRun, { ...run, completedAt: tx.now });
 }
 
 async function refreshRun(
@@ -111,5 +118,5 @@ export async function abandonRun(
   if (run.status !== 'active') {
     throw new ApiError('challenge_ended', `Challenge run "${runId}" has status "${run.status}"`);
   }
-  return updateRun(tx, userId, { ...run, status: 'abandoned' });
+  return updateRun(tx, userId, run, { ...run, status: 'abandoned' });
 }

@@ -95,7 +95,7 @@ async function revertBook(
   }
 
   if (!privateBook || !writes.some(({ rowId }) => rowId === privateBook.id)) return;
-  const bookEntries = await writer.listBookEntries(privateBook.id);
+  const bookEntries = await writer.cache.listBookEntries(privateBook.id);
   if (!usedIds.has(privateBook.id) && bookEntries.every(({ deleted }) => deleted)) {
     await writer.updatePrivateBook(toDeleted(privateBook));
   }

@@ -38,7 +38,7 @@ async function writePlans(
   await queryInChunks(writes, (chunk) => tx.db.insertInto('importWrites').values(chunk).execute());
 
   const writer = await LogWriter.open(tx, userId, writes.length);
-  for (const [bookId, entries] of storedEntries) writer.cacheBookEntries(bookId, entries);
+  for (const [bookId, entries] of storedEntries) writer.cache.setInitialEntries(bookId, entries);
   await writer.addPrivateBooks(plans.flatMap(({ privateBook }) => privateBook ?? []));
   for (const { entries, notes } of plans) {
     for (const entry of entries) await writer.writeEntry(entry);

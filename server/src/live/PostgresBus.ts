@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
 import { createLocalBus, type BusMessage, type LiveBus } from './bus';
 import { createBatchDecoder, encodeBatch, LISTEN_SQL, NOTIFY_SQL } from './notifyPayloads';
 
 const CHECK_INTERVAL_MS = 1000;
+/** Under load, many commits then share one NOTIFY. A message after a quiet period is not delayed. */
+const MIN_BATCH_INTERVAL_MS = 10;
 
 /**
  * Joins the processes that share a PostgreSQL database, over one LISTEN/NOTIFY connection each.
@@ -126,7 +128,7 @@ export class PostgresBus implements LiveBus {
     this.drainPromise ??= this.drainQueue();
   }
 
-  /** Sends one batch at a time. It holds all that was queued while the previous one was sent. */
+  /** Sends one batch at a time. It holds all that was queued since the previous one. */
   private async drainQueue(): Promise<void> {
     while (this.queuedMessages.length > 0) {
       await setImmediate();
@@ -134,6 +136,7 @@ export class PostgresBus implements LiveBus {
       await this.checkPromise;
       const payloads = encodeBatch(this.senderId, this.queuedMessages.splice(0));
       if (!(await this.tryQuery(NOTIFY_SQL, [payloads]))) this.hasDroppedMessages = true;
+      await setTimeout(MIN_BATCH_INTERVAL_MS);
     }
     this.drainPromise = null;
   }

@@ -5,6 +5,7 @@ import type {
   Note,
   PrivateBook,
   ReadingSession,
+  RowByKind,
   RowKind,
 } from '@reading-habit/core/log/rows';
 import { getCountedPercent } from '@reading-habit/core/log/rules';
@@ -15,14 +16,8 @@ import { prepareQuery } from '../db/preparedQuery';
 import { countPrivateBooks, upsertPrivateBooks } from '../privateBooks/queries';
 import { upsertGoal, upsertNote } from '../records/queries';
 import type { Transaction } from '../transaction';
-import {
-  incrementReadingStats,
-  selectBookEntries,
-  toEntry,
-  upsertEntry,
-  upsertSession,
-  type ReadingStatsDelta,
-} from './queries';
+import { LogCache, type LogKeys } from './LogCache';
+import { incrementReadingStats, upsertEntry, upsertSession, type ReadingStatsDelta } from './queries';
 
 export type LogOwner = Pick<UserRow, 'id' | 'timeZone' | 'createdAt' | 'logVersion'>;
 
@@ -68,17 +63,24 @@ export async function updateReadingStats(
  * It versions each row, maintains the books' statistics and notifies devices. It awards nothing.
  */
 export class LogWriter {
-  private readonly initialEntries = new Map<string, LogEntry[]>();
-  private readonly currentEntries = new Map<string, LogEntry[]>();
   private privateBookCount?: number;
   private usedVersion: number;
   /** The owner's `logVersion` once the transaction commits. */
   reservedVersion: number;
-  readonly writtenKinds = new Set<RowKind>();
+  /** By id and in version order, as a pull would return them. */
+  readonly writtenRows: { [Kind in RowKind]: Map<string, RowByKind[Kind]> } = {
+    privateBooks: new Map(),
+    entries: new Map(),
+    sessions: new Map(),
+    notes: new Map(),
+    goals: new Map(),
+  };
 
   private constructor(
     readonly tx: Transaction,
     readonly owner: LogOwner,
+    /** Its reads include the rows written so far. */
+    readonly cache: LogCache,
     /** The owner's `logVersion` before the transaction. */
     readonly initialVersion: number,
   ) {
@@ -87,29 +89,19 @@ export class LogWriter {
   }
 
   /** Each row past `expectedRowCount` costs one more statement. */
-  static async open(tx: Transaction, userId: string, expectedRowCount: number): Promise<LogWriter> {
-    const owner = await reserveVersions(tx, userId, expectedRowCount);
-    return new LogWriter(tx, owner, owner.logVersion - expectedRowCount);
-  }
-
-  /** Includes deleted entries, and those written so far. */
-  async listBookEntries(bookId: string): Promise<LogEntry[]> {
-    let entries = this.currentEntries.get(bookId);
-    if (!entries) {
-      const rows = await selectBookEntries(this.tx.db, { userId: this.owner.id, bookId });
-      entries = rows.map(toEntry);
-      this.cacheBookEntries(bookId, entries);
-    }
-    return entries;
-  }
-
-  /**
-   * Saves a query for a caller that has read all of a book's entries, deleted ones too, under the
-   * owner's lock. It must precede any write to that book.
-   */
-  cacheBookEntries(bookId: string, entries: LogEntry[]): void {
-    this.initialEntries.set(bookId, entries);
-    this.currentEntries.set(bookId, entries);
+  static async open(
+    tx: Transaction,
+    userId: string,
+    expectedRowCount: number,
+    preloadKeys?: LogKeys,
+  ): Promise<LogWriter> {
+    const cache = new LogCache(tx.db, userId);
+    // Statements run in the order of their calls, so the rows are read under the lock.
+    const [owner] = await Promise.all([
+      reserveVersions(tx, userId, expectedRowCount),
+      preloadKeys && cache.preloadRows(preloadKeys),
+    ]);
+    return new LogWriter(tx, owner, cache, owner.logVersion - expectedRowCount);
   }
 
   /** Throws `limit_exceeded` before any write. */
@@ -128,64 +120,71 @@ export class LogWriter {
   }
 
   async writeEntry(entry: LogEntry): Promise<void> {
-    const bookEntries = await this.listBookEntries(entry.bookId);
-    const otherEntries = bookEntries.filter(({ id }) => id !== entry.id);
-    this.currentEntries.set(entry.bookId, [...otherEntries, entry]);
+    const row = entry.deleted ? { ...entry, tags: [] } : entry;
+    await this.cache.setEntry(row);
     await upsertEntry(this.tx.db, {
-      ...entry,
-      tags: JSON.stringify(entry.deleted ? [] : entry.tags),
-      deleted: Number(entry.deleted),
       userId: this.owner.id,
-      version: await this.allocateVersion('entries'),
+      version: await this.allocateVersion('entries', row),
+      ...row,
+      tags: JSON.stringify(row.tags),
+      deleted: Number(row.deleted),
     });
   }
 
   async writeSession(session: ReadingSession): Promise<void> {
+    const row = { ...session, note: session.deleted ? null : session.note || null };
+    this.cache.setSession(row);
     await upsertSession(this.tx.db, {
-      ...session,
-      note: session.deleted ? null : session.note || null,
-      isEligible: Number(session.isEligible),
-      deleted: Number(session.deleted),
       userId: this.owner.id,
-      version: await this.allocateVersion('sessions'),
+      version: await this.allocateVersion('sessions', row),
+      ...row,
+      isEligible: Number(row.isEligible),
+      deleted: Number(row.deleted),
     });
   }
 
   async writeNote(note: Note): Promise<void> {
+    const row = note.deleted ? { ...note, text: '' } : note;
     await upsertNote(this.tx.db, {
-      ...note,
-      text: note.deleted ? '' : note.text,
-      deleted: Number(note.deleted),
       userId: this.owner.id,
-      version: await this.allocateVersion('notes'),
+      version: await this.allocateVersion('notes', row),
+      ...row,
+      deleted: Number(row.deleted),
     });
   }
 
   async writeGoal(goal: Goal): Promise<void> {
     await upsertGoal(this.tx.db, {
+      userId: this.owner.id,
+      version: await this.allocateVersion('goals', goal),
       ...goal,
       deleted: Number(goal.deleted),
-      userId: this.owner.id,
-      version: await this.allocateVersion('goals'),
     });
   }
 
   /** Call it last: it locks statistics rows that other readers' transactions wait for. */
   async close(): Promise<void> {
     if (this.usedVersion === this.initialVersion) return;
-    await updateReadingStats(this.tx, this.initialEntries, this.currentEntries);
+    await updateReadingStats(this.tx, this.cache.initialEntries, this.cache.currentEntries);
     this.tx.publish(`user:${this.owner.id}`, { type: 'log.changed', version: this.usedVersion });
   }
 
   private async writePrivateBooks(books: PrivateBook[]): Promise<void> {
     const versionedBooks = [];
-    for (const book of books)
-      versionedBooks.push({ ...book, version: await this.allocateVersion('privateBooks') });
+    for (const book of books) {
+      this.cache.evictBook(book.id);
+      versionedBooks.push({ ...book, version: await this.allocateVersion('privateBooks', book) });
+    }
     await upsertPrivateBooks(this.tx.db, this.owner.id, versionedBooks);
   }
 
-  private async allocateVersion(kind: RowKind): Promise<number> {
-    this.writtenKinds.add(kind);
+  /** Also records `row` as the last of `writtenRows`. */
+  private async allocateVersion<Kind extends RowKind>(
+    kind: Kind,
+    row: RowByKind[Kind],
+  ): Promise<number> {
+    this.writtenRows[kind].delete(row.id);
+    this.writtenRows[kind].set(row.id, row);
     if (this.usedVersion === this.reservedVersion) {
       this.reservedVersion = (await reserveVersions(this.tx, this.owner.id, 1)).logVersion;
     }

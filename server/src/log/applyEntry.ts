@@ -1,4 +1,4 @@
-import { ApiError } from '@reading-habit/core/errors';
+import { ApiError, createNotFoundError } from '@reading-habit/core/errors';
 import {
   ENTRY_DEFAULTS,
   entryChangeSchema,
@@ -12,7 +12,6 @@ import {
   isOpenRead,
   parseEntryId,
 } from '@reading-habit/core/log/rules';
-import { getVisibleBook } from '../books/queries';
 import { parseInput } from '../http/input';
 import type { LogWriter } from './LogWriter';
 import { assertNotFuture, type Push } from './push';
@@ -83,15 +82,16 @@ async function moveSessions(writer: LogWriter, entry: LogEntry): Promise<void> {
 
 export async function applyEntry(push: Push, row: unknown): Promise<void> {
   const { writer } = push;
-  const { tx, owner } = writer;
+  const { tx, cache } = writer;
   const sentChange = parseInput(entryChangeSchema, row);
   const { bookId } = sentChange;
   if (parseEntryId(sentChange.id)?.bookId !== bookId) {
     throw new ApiError('invalid_input', `id: Expected "${bookId}:<1 to ${MAX_READ_NUMBER}>"`);
   }
-  const bookEntries = await writer.listBookEntries(bookId);
-  if (bookEntries.length === 0) await getVisibleBook(tx.db, bookId, owner.id);
+  const book = await cache.findBook(bookId);
+  if (!book) throw createNotFoundError('book', bookId);
 
+  const bookEntries = await cache.listBookEntries(bookId);
   const change = await inferStartId(push, sentChange, bookEntries);
   const id = resolveEntryId(change, bookEntries);
   if (!parseEntryId(id)) {

@@ -10,7 +10,6 @@ import { isSessionEligible, parseEntryId } from '@reading-habit/core/log/rules';
 import { parseInput } from '../http/input';
 import type { LogOwner, LogWriter } from './LogWriter';
 import { assertNotFuture, type Push } from './push';
-import { selectSession, toSession } from './queries';
 
 type Eligibility = Pick<ReadingSession, 'createdAt' | 'timeZone' | 'isEligible'>;
 
@@ -38,7 +37,7 @@ async function resolveEntryId(
   startId: string | null,
 ): Promise<string> {
   const bookId = parseEntryId(entryId)?.bookId;
-  const bookEntries = bookId ? await writer.listBookEntries(bookId) : [];
+  const bookEntries = bookId ? await writer.cache.listBookEntries(bookId) : [];
   const entry =
     bookEntries.find((candidate) => startId !== null && candidate.startId === startId) ??
     bookEntries.find((candidate) => candidate.id === entryId);
@@ -50,8 +49,7 @@ export async function applySession(push: Push, row: unknown): Promise<void> {
   const { writer } = push;
   const { tx, owner } = writer;
   const change = parseInput(sessionChangeSchema, row);
-  const [storedRow] = await selectSession(tx.db, { userId: owner.id, id: change.id });
-  const previous = storedRow && toSession(storedRow);
+  const previous = await writer.cache.findSession(change.id);
   if (previous && change.updatedAt <= previous.updatedAt) return;
 
   assertNotFuture('date', change.date, tx.now);

@@ -1,5 +1,6 @@
 import { isFinishedRead } from '@reading-habit/core/log/rules';
 import { listAffectedDates, reconcileDates } from '../challenges/reconcileDates';
+import { runIndependentSteps } from '../db/independentSteps';
 import { awardBookBadges } from '../rewards/bookBadges';
 import { awardPoints } from '../rewards/ledger';
 import type { Transaction } from '../transaction';
@@ -18,10 +19,12 @@ export async function awardAppliedRows(
   const eligibleDates = applied.sessions
     .filter(({ current }) => current.isEligible && !current.deleted)
     .map(({ current }) => current.date);
-  for (const date of new Set(eligibleDates)) {
-    await awardPoints(tx, { userId: owner.id, reason: 'session', source: date });
-  }
-  await reconcileDates(tx, owner, listAffectedDates(applied.sessions));
+  await runIndependentSteps(tx.db, [
+    ...[...new Set(eligibleDates)].map(
+      (date) => () => awardPoints(tx, { userId: owner.id, reason: 'session', source: date }),
+    ),
+    () => reconcileDates(tx, owner, listAffectedDates(applied.sessions)),
+  ]);
 
   // Only the transition is awarded, so that editing an imported finished read earns nothing.
   const finishedBookIds = applied.entries

@@ -18,8 +18,9 @@ import { applyEntry } from './applyEntry';
 import { applySession } from './applySession';
 import { awardAppliedRows } from './awards';
 import { LogWriter } from './LogWriter';
-import { pullPage } from './pull';
+import { pullPage, pullPageAfterWrites } from './pull';
 import type { Push } from './push';
+import { getRequestKeys } from './requestKeys';
 
 type SyncResult = Omit<SyncResponse, 'serverTime'>;
 
@@ -68,7 +69,7 @@ async function pushAndPullRows(
   userId: string,
   request: SyncRequest,
 ): Promise<SyncResult> {
-  const writer = await LogWriter.open(tx, userId, countRows(request));
+  const writer = await LogWriter.open(tx, userId, countRows(request), getRequestKeys(request));
   const cursor = resolveCursor(request.cursor, writer.initialVersion);
   const push: Push = {
     writer,
@@ -78,14 +79,8 @@ async function pushAndPullRows(
   };
   const rejected = await applyRows(push, request);
   await awardAppliedRows(tx, writer.owner, push.applied);
-  // A device that was up to date can lack only what this request wrote.
-  const kinds = cursor === writer.initialVersion ? [...writer.writtenKinds] : ROW_KINDS;
   // Pulled under the lock, so that the last page holds the outcome of every row that was sent.
-  const page = await pullPage(
-    tx.db,
-    { userId, cursor, lastVersion: writer.reservedVersion },
-    kinds,
-  );
+  const page = await pullPageAfterWrites(writer, cursor);
   await writer.close();
   return { ...page, rejected };
 }

@@ -1,11 +1,11 @@
 import { SYNC_LIMITS, type SyncResponse } from '@reading-habit/core/log/contract';
-import { ROW_KINDS, type RowKind } from '@reading-habit/core/log/rows';
 import { sql, type RawBuilder } from 'kysely';
 import { BOOK_SUMMARY_COLUMNS, toBookSummary } from '../books/queries';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import { PRIVATE_BOOK_COLUMNS, toPrivateBook } from '../privateBooks/queries';
 import { GOAL_COLUMNS, NOTE_COLUMNS, toGoal, toNote } from '../records/queries';
+import type { LogWriter } from './LogWriter';
 import { ENTRY_COLUMNS, SESSION_COLUMNS, toEntry, toSession } from './queries';
 
 /** A user's rows with `cursor < version <= lastVersion`. */
@@ -87,14 +87,9 @@ const selectEntryBooks = prepareQuery((db, range: VersionRange) =>
 
 /**
  * Returns the first page of `range`. It needs no snapshot: a row that is rewritten between two
- * queries moves past `lastVersion`, and so arrives with a later request. `kinds` must include every
- * kind that has a row in `range`.
+ * queries moves past `lastVersion`, and so arrives with a later request.
  */
-export async function pullPage(
-  db: Db,
-  range: VersionRange,
-  kinds: readonly RowKind[] = ROW_KINDS,
-): Promise<LogPage> {
+export async function pullPage(db: Db, range: VersionRange): Promise<LogPage> {
   if (range.cursor === range.lastVersion) {
     return {
       cursor: range.cursor,
@@ -107,11 +102,13 @@ export async function pullPage(
       books: [],
     };
   }
-  const privateBookRows = kinds.includes('privateBooks') ? await selectPrivateBooks(db, range) : [];
-  const entryRows = kinds.includes('entries') ? await selectEntries(db, range) : [];
-  const sessionRows = kinds.includes('sessions') ? await selectSessions(db, range) : [];
-  const noteRows = kinds.includes('notes') ? await selectNotes(db, range) : [];
-  const goalRows = kinds.includes('goals') ? await selectGoals(db, range) : [];
+  const [privateBookRows, entryRows, sessionRows, noteRows, goalRows] = await Promise.all([
+    selectPrivateBooks(db, range),
+    selectEntries(db, range),
+    selectSessions(db, range),
+    selectNotes(db, range),
+    selectGoals(db, range),
+  ]);
 
   const versions = [...privateBookRows, ...entryRows, ...sessionRows, ...noteRows, ...goalRows]
     .map((row) => row.version)
@@ -136,5 +133,31 @@ export async function pullPage(
     notes: slicePage(noteRows).map(toNote),
     goals: slicePage(goalRows).map(toGoal),
     books: bookRows.map(toBookSummary),
+  };
+}
+
+/**
+ * Returns the first page after `cursor`, from inside the transaction of `writer`. A device that was
+ * up to date lacks only the rows just written, and if they fit in a page they are not read back.
+ */
+export async function pullPageAfterWrites(writer: LogWriter, cursor: number): Promise<LogPage> {
+  const lastVersion = writer.reservedVersion;
+  const isWithinPage = lastVersion - cursor <= SYNC_LIMITS.maxResponseNotes;
+  if (cursor !== writer.initialVersion || !isWithinPage) {
+    return pullPage(writer.tx.db, { userId: writer.owner.id, cursor, lastVersion });
+  }
+  const { writtenRows, cache } = writer;
+  const entries = [...writtenRows.entries.values()];
+  const bookIds = new Set(entries.map(({ bookId }) => bookId));
+  const books = await Promise.all([...bookIds].map((bookId) => cache.findBook(bookId)));
+  return {
+    cursor: lastVersion,
+    hasMore: false,
+    privateBooks: [...writtenRows.privateBooks.values()],
+    entries,
+    sessions: [...writtenRows.sessions.values()],
+    notes: [...writtenRows.notes.values()],
+    goals: [...writtenRows.goals.values()],
+    books: books.filter((book) => book !== undefined),
   };
 }

@@ -4,7 +4,8 @@ import {
   type LogEntry,
   type ReadingSession,
 } from '@reading-habit/core/log/rows';
-import type { Compilable } from 'kysely';
+import { sql, type Compilable, type RawBuilder } from 'kysely';
+import { BOOK_SUMMARY_COLUMNS } from '../books/queries';
 import { queryInChunks } from '../db/chunks';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
@@ -30,8 +31,14 @@ export function pickColumns<Row, Column extends keyof Row>(
   return Object.fromEntries(columns.map((column) => [column, row[column]])) as Pick<Row, Column>;
 }
 
-// SQLite rewrites the index entry of every assigned column, even when its value is unchanged.
-export const isMutableColumn = (column: string): boolean => column !== 'id' && column !== 'bookId';
+/** The assignments of a synced row's upsert, which take the values of its insert. */
+export function buildAssignments(columns: string[]): Record<string, RawBuilder<never>> {
+  // SQLite rewrites the index entry of every assigned column, even when its value is unchanged.
+  const mutableColumns = columns.filter((column) => column !== 'id' && column !== 'bookId');
+  return Object.fromEntries(
+    [...mutableColumns, 'version'].map((column) => [column, sql.ref<never>(`excluded.${column}`)]),
+  );
+}
 
 export const upsertEntry = prepareQuery((db, row: LogTables['logEntries']) =>
   db
@@ -40,7 +47,7 @@ export const upsertEntry = prepareQuery((db, row: LogTables['logEntries']) =>
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'id'])
-        .doUpdateSet(pickColumns(row, [...ENTRY_COLUMNS.filter(isMutableColumn), 'version'])),
+        .doUpdateSet(buildAssignments(ENTRY_COLUMNS)),
     ),
 );
 
@@ -51,7 +58,7 @@ export const upsertSession = prepareQuery((db, row: LogTables['readingSessions']
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'id'])
-        .doUpdateSet(pickColumns(row, [...SESSION_COLUMNS.filter(isMutableColumn), 'version'])),
+        .doUpdateSet(buildAssignments(SESSION_COLUMNS)),
     ),
 );
 
@@ -61,6 +68,15 @@ export const selectBookEntries = prepareQuery((db, params: { userId: string; boo
     .select(ENTRY_COLUMNS)
     .where('bookId', '=', params.bookId)
     .where('userId', '=', params.userId),
+);
+
+// Not `findVisibleBooks`: PostgreSQL plans a list of one id again on every run.
+export const selectVisibleBook = prepareQuery((db, params: { userId: string; bookId: string }) =>
+  db
+    .selectFrom('books')
+    .select(BOOK_SUMMARY_COLUMNS)
+    .where('id', '=', params.bookId)
+    .where((eb) => eb('ownerId', 'is', null).or('ownerId', '=', params.userId)),
 );
 
 export const selectSession = prepareQuery((db, params: { userId: string; id: string }) =>

@@ -1,6 +1,6 @@
 import { goalSchema, noteSchema, type Goal, type Note } from '@reading-habit/core/log/rows';
 import { prepareQuery } from '../db/preparedQuery';
-import { isMutableColumn, pickColumns } from '../log/queries';
+import { buildAssignments, pickColumns } from '../log/queries';
 import type { LogTables } from '../log/tables';
 
 export const NOTE_COLUMNS = Object.keys(noteSchema.entries) as (keyof Note)[];
@@ -51,7 +51,7 @@ export const upsertNote = prepareQuery((db, row: LogTables['logNotes']) =>
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'id'])
-        .doUpdateSet(pickColumns(row, [...NOTE_COLUMNS.filter(isMutableColumn), 'version'])),
+        .doUpdateSet(buildAssignments(NOTE_COLUMNS)),
     ),
 );
 
@@ -62,6 +62,6 @@ export const upsertGoal = prepareQuery((db, row: LogTables['readingGoals']) =>
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'id'])
-        .doUpdateSet(pickColumns(row, [...GOAL_COLUMNS.filter(isMutableColumn), 'version'])),
+        .doUpdateSet(buildAssignments(GOAL_COLUMNS)),
     ),
 );

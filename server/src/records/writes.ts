@@ -32,7 +32,7 @@ export async function applyNote({ writer, applied }: Push, row: unknown): Promis
   if (!current.text && !current.deleted) {
     throw new ApiError('invalid_input', 'text: Must not be empty unless the note is deleted');
   }
-  const bookEntries = await writer.listBookEntries(current.bookId);
+  const bookEntries = await writer.cache.listBookEntries(current.bookId);
   if (bookEntries.length === 0) throw createNotFoundError('logged book', current.bookId);
 
   const isAdded = !current.deleted && (!previous || previous.deleted);

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@reading-habit/core/dates';
 import { SYNC_LIMITS } from '@reading-habit/core/log/contract';
-import { createEntryChange, createSessionChange, LOG_BOOK_ID } from '../../support/logRows';
+import { createEntryChange, createNoteChange, createPrivateBookChange, createSessionChange, LOG_BOOK_ID } from '../../support/logRows';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import type { TestReader } from '../../support/testServer';
 
@@ -48,11 +48,82 @@ describe('merging', () => {
     expect(entries).toMatchObject([{ pageCount: 412, startedAt: null }]);
   });
 
+  test('an absent field of a session is unchanged', async () => {
+    const session = createSession({ updatedAt: 1 });
+    const fields = { note: 'Kept', timeZone: 'Asia/Tokyo' };
+    const { cursor } = await pushRows([createEntryChange()], [{ ...session, ...fields }]);
+    const { sessions } = await pushRows([], [{ ...session, minutes: 40, updatedAt: 2 }], cursor);
+    expect(sessions).toMatchObject([{ ...fields, minutes: 40 }]);
+  });
+
+  test('versions of one session in one request merge as they do in separate requests', async () => {
+    const session = createSession();
+    const versions = [
+      { ...session, note: 'Kept', updatedAt: 1 },
+      { ...session, minutes: 30, updatedAt: 3 },
+      { ...session, minutes: 20, updatedAt: 2 },
+    ];
+    const { sessions } = await pushRows([createEntryChange()], versions);
+    expect(sessions).toMatchObject([{ note: 'Kept', minutes: 30 }]);
+  });
+
+  test('the newest of many concurrent edits of one session is stored', async () => {
+    await pushRows([createEntryChange()]);
+    const session = createSession();
+    const stamps = Array.from({ length: 20 }, (_, index) => 20 - index);
+    await Promise.all(stamps.map((updatedAt) => pushRows([], [{ ...session, updatedAt }])));
+    expect((await pushRows([])).sessions).toMatchObject([{ updatedAt: 20 }]);
+  });
+
   test('deleting a session empties its note', async () => {
     const session = createSession({ note: 'Private', updatedAt: 1 });
     await pushRows([createEntryChange()], [session]);
     const { sessions } = await pushRows([], [{ ...session, deleted: true, updatedAt: 2 }]);
     expect(sessions).toMatchObject([{ deleted: true, note: null }]);
+  });
+});
+
+describe('the response to an up-to-date device', () => {
+  function createRowOfEachKind() {
+    const series = { name: 'Letters', position: 1.5 };
+    const book = createPrivateBookChange(reader.id, { isbn13: '2253002690', series });
+    const entry = createEntryChange({ bookId: book.id, percent: 12.5, tags: ['Cornwall'] });
+    return {
+      privateBooks: [book],
+      entries: [entry],
+      sessions: [createSession({ entryId: entry.id, note: '', updatedAt: 1 })],
+      notes: [createNoteChange({ bookId: book.id })],
+      goals: [{ id: '2026', bookCount: 12, updatedAt: 1 }],
+    };
+  }
+
+  test('equals a pull from its cursor, for new rows', async () => {
+    const { serverTime, ...page } = await reader.api.syncLog({ cursor: 0, ...createRowOfEachKind() });
+
+    const pulledPage = await reader.api.syncLog({ cursor: 0 });
+    expect(pulledPage).toEqual({ ...page, serverTime: expect.any(Number) });
+  });
+
+  test.each([{ title: 'Renamed' }, { deleted: true }])(
+    'equals a pull from its cursor, for rows changed by %j',
+    async (fields) => {
+      const rows = createRowOfEachKind();
+      const { cursor } = await reader.api.syncLog({ cursor: 0, ...rows });
+      const changedRows = Object.fromEntries(
+        Object.entries(rows).map(([kind, [row]]) => [kind, [{ ...row, ...fields, updatedAt: 2 }]]),
+      );
+
+      const { serverTime, ...page } = await reader.api.syncLog({ cursor, ...changedRows });
+
+      const pulledPage = await reader.api.syncLog({ cursor });
+      expect(pulledPage).toEqual({ ...page, serverTime: expect.any(Number) });
+    },
+  );
+
+  test('is paged when the written rows exceed a page', async () => {
+    const notes = Array.from({ length: SYNC_LIMITS.maxResponseNotes + 1 }, () => createNoteChange());
+    const response = await reader.api.syncLog({ cursor: 0, entries: [createEntryChange()], notes });
+    expect([response.notes.length, response.hasMore]).toEqual([SYNC_LIMITS.maxResponseNotes, true]);
   });
 });
 
