@@ -17,7 +17,12 @@ import { countPrivateBooks, upsertPrivateBooks } from '../privateBooks/queries';
 import { upsertGoal, upsertNote } from '../records/queries';
 import type { Transaction } from '../transaction';
 import { LogCache, type LogKeys } from './LogCache';
-import { incrementReadingStats, upsertEntry, upsertSession, type ReadingStatsDelta } from './queries';
+import {
+  incrementReadingStats,
+  upsertEntry,
+  upsertSession,
+  type ReadingStatsDelta,
+} from './queries';
 
 export type LogOwner = Pick<UserRow, 'id' | 'timeZone' | 'createdAt' | 'logVersion'>;
 

@@ -8,10 +8,12 @@ import {
 } from '@reading-habit/core/log/rows';
 import {
   getNextEntryId,
+  getPageCount,
   isFinishedRead,
   isOpenRead,
   parseEntryId,
 } from '@reading-habit/core/log/rules';
+import { reconcilePercent } from '@reading-habit/core/log/transitions';
 import { parseInput } from '../http/input';
 import type { LogWriter } from './LogWriter';
 import { assertNotFuture, type Push } from './push';
@@ -101,6 +103,7 @@ export async function applyEntry(push: Push, row: unknown): Promise<void> {
   if (previous && change.updatedAt <= previous.updatedAt) return;
 
   const current: LogEntry = { ...ENTRY_DEFAULTS, ...previous, ...change, id };
+  current.percent = reconcilePercent(previous, current, getPageCount(current, book));
   assertNotFuture('startedAt', current.startedAt, tx.now);
   assertNotFuture('finishedAt', current.finishedAt, tx.now);
 

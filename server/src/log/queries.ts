@@ -45,9 +45,7 @@ export const upsertEntry = prepareQuery((db, row: LogTables['logEntries']) =>
     .insertInto('logEntries')
     .values(pickColumns(row, [...ENTRY_COLUMNS, 'userId', 'version']))
     .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'id'])
-        .doUpdateSet(buildAssignments(ENTRY_COLUMNS)),
+      conflict.columns(['userId', 'id']).doUpdateSet(buildAssignments(ENTRY_COLUMNS)),
     ),
 );
 
@@ -56,9 +54,7 @@ export const upsertSession = prepareQuery((db, row: LogTables['readingSessions']
     .insertInto('readingSessions')
     .values(pickColumns(row, [...SESSION_COLUMNS, 'userId', 'version']))
     .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'id'])
-        .doUpdateSet(buildAssignments(SESSION_COLUMNS)),
+      conflict.columns(['userId', 'id']).doUpdateSet(buildAssignments(SESSION_COLUMNS)),
     ),
 );
 

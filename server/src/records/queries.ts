@@ -49,9 +49,7 @@ export const upsertNote = prepareQuery((db, row: LogTables['logNotes']) =>
     .insertInto('logNotes')
     .values(pickColumns(row, [...NOTE_COLUMNS, 'userId', 'version']))
     .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'id'])
-        .doUpdateSet(buildAssignments(NOTE_COLUMNS)),
+      conflict.columns(['userId', 'id']).doUpdateSet(buildAssignments(NOTE_COLUMNS)),
     ),
 );
 
@@ -60,8 +58,6 @@ export const upsertGoal = prepareQuery((db, row: LogTables['readingGoals']) =>
     .insertInto('readingGoals')
     .values(pickColumns(row, [...GOAL_COLUMNS, 'userId', 'version']))
     .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'id'])
-        .doUpdateSet(buildAssignments(GOAL_COLUMNS)),
+      conflict.columns(['userId', 'id']).doUpdateSet(buildAssignments(GOAL_COLUMNS)),
     ),
 );
