@@ -5,6 +5,8 @@ const ESM_ONLY_PACKAGES = ['@exodus/bytes', 'expo-server-sdk', 'uuid'];
 const swcOptions = { jsc: { target: 'es2022' }, module: { type: 'commonjs', lazy: true } };
 
 const baseProject = {
+  // The default, the repository's root, makes Jest crawl node_modules for each project.
+  roots: ['app', 'core', 'dev', 'production', 'server', 'test'].map((name) => `<rootDir>/${name}`),
   transform: { '\\.[jt]s$': ['@swc/jest', swcOptions] },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
 };
@@ -15,7 +17,10 @@ function createApiProject(databaseEngine) {
     ...baseProject,
     displayName: databaseEngine,
     testMatch: ['<rootDir>/test/api/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/api/setup.ts'],
     globals: { DATABASE_ENGINE: databaseEngine },
+    // A global is slow to look up inside Jest's sandbox, and Kysely uses these for every query node.
+    sandboxInjectedGlobals: ['Array', 'Object'],
   };
 }
 

@@ -11,6 +11,7 @@ import { startServer, type RunningServer } from '@reading-habit/server/server';
 import type { Environment } from '@reading-habit/server/settings';
 import { createCheckedClient } from './checkedClient';
 import { startSmtpListener } from './smtpListener';
+import { createStorageFromTemplate } from './templateDatabase';
 import { TestClock } from './testClock';
 import { createTestStorage } from './testStorage';
 
@@ -55,9 +56,11 @@ async function createReader(server: RunningServer, options: ReaderOptions = {}) 
   return { id, email, nickname, token, api };
 }
 
-/** Starts the real server with its production ports on an empty database, under a test clock. */
+/** Starts the real server with its production ports on a new database, under a test clock. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const storage = await createTestStorage();
+  const storage = options.settings?.CATALOGUE_FILE
+    ? await createTestStorage()
+    : await createStorageFromTemplate();
   const smtp = await startSmtpListener();
   const clock = new TestClock();
   const settings = {

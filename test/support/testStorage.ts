@@ -27,21 +27,27 @@ async function runAdminStatement(statement: string) {
   }
 }
 
-async function createPostgresDatabase() {
+/** `template1` is PostgreSQL's default, an empty database. */
+async function createPostgresDatabase(templateName = 'template1') {
   const databaseName = `reading_habit_test_${randomUUID().replaceAll('-', '')}`;
-  await runAdminStatement(`create database ${databaseName}`);
+  await runAdminStatement(`create database ${databaseName} template ${templateName}`);
   const url = getAdminUrl();
   url.pathname = `/${databaseName}`;
+  // No test crashes PostgreSQL itself, so no commit needs to wait for the disk.
+  url.searchParams.set('options', '--synchronous_commit=off');
   return {
     url: url.href,
     drop: () => runAdminStatement(`drop database ${databaseName} with (force)`),
   };
 }
 
-/** Creates an empty data directory and database, and returns the settings that select them. */
-export async function createTestStorage(engine = databaseEngine) {
+/**
+ * Creates a data directory and a database, and returns the settings that select them. Both are
+ * empty, unless `templateName` names a PostgreSQL database to copy.
+ */
+export async function createTestStorage(engine = databaseEngine, templateName?: string) {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'reading-habit-'));
-  const postgres = engine === 'postgres' ? await createPostgresDatabase() : undefined;
+  const postgres = engine === 'postgres' ? await createPostgresDatabase(templateName) : undefined;
   return {
     settings: { DATA_DIR: dataDirectory, DATABASE_URL: postgres?.url ?? '' },
     async remove() {

@@ -1,0 +1,3 @@
+import { dropPostgresTemplate } from '../support/templateDatabase';
+
+afterAll(dropPostgresTemplate);
