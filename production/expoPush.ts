@@ -2,8 +2,8 @@ import type { PushMessage } from '@reading-habit/core/notifications/contract';
 import { ACTIVITY_CHANNEL_ID } from '@reading-habit/core/notifications/rules';
 import type { Push, PushFailure, PushReceipt, PushTicket } from '@reading-habit/server/ports';
 import { parseSettings, type Environment } from '@reading-habit/server/settings';
-import { Expo, type ExpoPushErrorReceipt, type ExpoPushTicket } from 'expo-server-sdk';
-import { Agent, type Dispatcher } from 'undici';
+import type { Expo, ExpoPushErrorReceipt, ExpoPushTicket } from 'expo-server-sdk';
+import type { Dispatcher } from 'undici';
 import * as v from 'valibot';
 
 // Shutdown waits for a request in progress, and undici's default is five minutes.
@@ -27,10 +27,20 @@ function toTicket(token: string, ticket: ExpoPushTicket): PushTicket {
   return { token, status: 'accepted', receiptId: ticket.id };
 }
 
+/** Imports the SDK here, because it adds 17 MB to a process and most servers never use it. */
+async function createClient(accessToken?: string, httpAgent?: Dispatcher): Promise<Expo> {
+  const { Expo } = await import('expo-server-sdk');
+  const { Agent } = await import('undici');
+  const timeouts = { headersTimeout: REQUEST_TIMEOUT_MS, bodyTimeout: REQUEST_TIMEOUT_MS };
+  return new Expo({ accessToken, httpAgent: httpAgent ?? new Agent(timeouts) });
+}
+
 class ExpoPush implements Push {
-  constructor(private readonly client: Expo) {}
+  constructor(private readonly clientPromise: Promise<Expo>) {}
 
   async sendMessages(messages: PushMessage[]): Promise<PushTicket[]> {
+    const { Expo } = await import('expo-server-sdk');
+    const client = await this.clientPromise;
     // A malformed token is never sent, so that it cannot fail the request for the others.
     const tickets = messages
       .filter(({ to }) => !Expo.isExpoPushToken(to))
@@ -39,9 +49,9 @@ class ExpoPush implements Push {
       .filter(({ to }) => Expo.isExpoPushToken(to))
       .map((message) => ({ ...message, sound: 'default', channelId: ACTIVITY_CHANNEL_ID }));
 
-    for (const chunk of this.client.chunkPushNotifications(expoMessages)) {
+    for (const chunk of client.chunkPushNotifications(expoMessages)) {
       // The SDK throws unless there is one ticket for each message, at the same index.
-      const expoTickets = await this.client.sendPushNotificationsAsync(chunk);
+      const expoTickets = await client.sendPushNotificationsAsync(chunk);
       tickets.push(
         ...expoTickets.map((ticket, index) => toTicket(String(chunk[index]?.to), ticket)),
       );
@@ -50,9 +60,10 @@ class ExpoPush implements Push {
   }
 
   async getReceipts(receiptIds: string[]): Promise<Map<string, PushReceipt>> {
+    const client = await this.clientPromise;
     const receipts = new Map<string, PushReceipt>();
-    for (const chunk of this.client.chunkPushNotificationReceiptIds(receiptIds)) {
-      const expoReceipts = await this.client.getPushNotificationReceiptsAsync(chunk);
+    for (const chunk of client.chunkPushNotificationReceiptIds(receiptIds)) {
+      const expoReceipts = await client.getPushNotificationReceiptsAsync(chunk);
       for (const [id, receipt] of Object.entries(expoReceipts)) {
         receipts.set(id, receipt.status === 'ok' ? { status: 'delivered' } : toFailure(receipt));
       }
@@ -61,15 +72,9 @@ class ExpoPush implements Push {
   }
 }
 
-/** Returns null unless `PUSH_SERVICE` is set. Every request goes through `httpAgent`. */
-export function createExpoPush(
-  environment: Environment,
-  httpAgent: Dispatcher = new Agent({
-    headersTimeout: REQUEST_TIMEOUT_MS,
-    bodyTimeout: REQUEST_TIMEOUT_MS,
-  }),
-): Push | null {
+/** Returns null unless `PUSH_SERVICE` is set. With `httpAgent`, every request goes through it. */
+export function createExpoPush(environment: Environment, httpAgent?: Dispatcher): Push | null {
   const { PUSH_SERVICE, EXPO_ACCESS_TOKEN } = parseSettings(settingsSchema, environment);
   if (!PUSH_SERVICE) return null;
-  return new ExpoPush(new Expo({ accessToken: EXPO_ACCESS_TOKEN, httpAgent }));
+  return new ExpoPush(createClient(EXPO_ACCESS_TOKEN, httpAgent));
 }
