@@ -45,7 +45,7 @@ test('an unknown path returns a JSON 404', async () => {
 });
 
 test('the OpenAPI document describes every endpoint', async () => {
-  const { paths } = await server.guest.getOpenApiDocument();
+  const { paths } = JSON.parse(Buffer.from(await server.guest.getOpenApiDocument()).toString());
 
   const operationIds = Object.values(paths).flatMap((pathItem) =>
     Object.values(pathItem).map((operation) => operation.operationId),

@@ -17,6 +17,6 @@ export const systemEndpoints = {
     path: '/openapi.json',
     access: 'guest',
     input: emptyInputSchema,
-    output: v.record(v.string(), v.unknown()),
+    download: 'application/json',
   },
 } satisfies Endpoints;

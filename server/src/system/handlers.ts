@@ -1,7 +1,7 @@
 import type { systemEndpoints } from '@reading-habit/core/system/contract';
 import type { Handlers } from '../http/handler';
 import { checkHealth } from './health';
-import { getOpenApiDocument } from './openApi';
+import { getOpenApiJson } from './openApi';
 
 export const systemHandlers: Handlers<typeof systemEndpoints> = {
   async getHealth(context) {
@@ -9,5 +9,5 @@ export const systemHandlers: Handlers<typeof systemEndpoints> = {
     return { status: 'ok' };
   },
 
-  getOpenApiDocument: async () => getOpenApiDocument(),
+  getOpenApiDocument: async () => ({ body: getOpenApiJson() }),
 };

@@ -88,8 +88,8 @@ function buildOpenApiDocument(): JsonObject {
   };
 }
 
-let cachedDocument: JsonObject | undefined;
+let cachedJson: Buffer | undefined;
 
-export function getOpenApiDocument(): JsonObject {
-  return (cachedDocument ??= buildOpenApiDocument());
+export function getOpenApiJson(): Buffer {
+  return (cachedJson ??= Buffer.from(JSON.stringify(buildOpenApiDocument())));
 }
