@@ -23,8 +23,10 @@ export interface PhotoStore {
   writeFile(fileName: string, content: Buffer): Promise<void>;
   /** Resolves to null for a missing file. */
   readFile(fileName: string): Promise<Buffer | null>;
-  /** Succeeds for a missing file too. */
+  /** Also deletes what an interrupted write of the file left. Succeeds for a missing file too. */
   deleteFile(fileName: string): Promise<void>;
+  /** Deletes what any interrupted write left. Absent if the store's writes leave nothing. */
+  deleteAbandonedFiles?(): Promise<void>;
 }
 
 /** `unregistered` means that the device token will never work again. */

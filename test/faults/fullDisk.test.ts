@@ -48,7 +48,9 @@ testOnLinux(
     expect(await getHealthStatus(server.url)).toBe(200);
     expect(await pullLog(reader)).toMatchObject({ entries: [{ percent: 40 }] });
     await reader.api.uploadPhoto({}, { file });
-    expect(readdirSync(getPhotoDirectory(storage.DATA_DIR))).toHaveLength(2);
+    const photoDirectory = getPhotoDirectory(storage.DATA_DIR);
+    const photoEntries = readdirSync(photoDirectory, { recursive: true, withFileTypes: true });
+    expect(photoEntries.filter((entry) => entry.isFile())).toHaveLength(2);
     expect(server.readOutput()).toContain('"endpoint":"getHealth","status":200');
   },
 );

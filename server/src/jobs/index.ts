@@ -4,7 +4,7 @@ import { deleteExpiredCoverRequestsJob } from '../covers/jobs';
 import { eraseAccountsJob } from '../deletion/jobs';
 import { resumeImportsJob } from '../imports/jobs';
 import { checkPushReceiptsJob, pruneNotificationsJob } from '../notifications/jobs';
-import { deleteExpiredPhotosJob } from '../photos/jobs';
+import { deleteAbandonedFilesJob, deleteExpiredPhotosJob } from '../photos/jobs';
 import { sweepAwardsJob } from '../rewards/jobs';
 import type { Job } from './job';
 
@@ -12,6 +12,7 @@ export const jobs: Job[] = [
   deleteExpiredAuthRowsJob,
   deleteExpiredCoverRequestsJob,
   deleteExpiredPhotosJob,
+  deleteAbandonedFilesJob,
   failExpiredRunsJob,
   resumeImportsJob,
   sweepAwardsJob,

@@ -19,16 +19,18 @@ export const photoHandlers: Handlers<typeof photoEndpoints> = {
     const photo = await context.transaction((tx) =>
       insertUnattachedPhoto(tx, viewer.id, dimensions),
     );
-    await Promise.all(
+    const writeResults = await Promise.allSettled(
       PHOTO_VARIANTS.map((variant) =>
         context.photoStore.writeFile(getPhotoFileName(photo.id, variant), variants[variant]),
       ),
     );
-    // An erasure of the account during those writes found no files to delete.
+    // An erasure of the account during those writes cannot delete the files that came after it.
     if (!(await isPhotoVisible(context.db, photo.id, viewer.id))) {
       await deletePhotos(context, [photo.id]);
       throw createInvalidTokenError();
     }
+    const failedWrite = writeResults.find((result) => result.status === 'rejected');
+    if (failedWrite) throw failedWrite.reason;
     return photo;
   },
 

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@reading-habit/core/dates';
+import { DAY_MS, HOUR_MS } from '@reading-habit/core/dates';
 import { PHOTO_VARIANTS } from '@reading-habit/core/photos/rules';
 import type { Context } from '../context';
 import type { Job } from '../jobs/job';
@@ -47,5 +47,14 @@ export const deleteExpiredPhotosJob: Job = {
       await deletePhotos(context, photoIds);
       photoIds = await context.transaction(claimExpiredPhotos);
     }
+  },
+};
+
+/** For partial files that no row of `photos` leads to, such as a cover's. */
+export const deleteAbandonedFilesJob: Job = {
+  name: 'deleteAbandonedFiles',
+  intervalMs: DAY_MS,
+  async run({ photoStore }) {
+    await photoStore.deleteAbandonedFiles?.();
   },
 };
