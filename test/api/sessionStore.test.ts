@@ -1,4 +1,5 @@
 import { readStoredAccount } from '@reading-habit/app/src/features/accounts/AccountStore';
+import { createDeviceKey } from '@reading-habit/server/auth/deviceKeys';
 import { awardPoints } from '@reading-habit/server/rewards/ledger';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { TestDevice } from '../support/testDevice';
@@ -29,6 +30,25 @@ test('a session opened with the mailed code resumes after an offline restart', a
   await device.startApp();
 
   expect(device.reader.accountStore.account).toMatchObject({ email, nickname: null });
+});
+
+test("sign-in requests after a sign-out carry the earlier sign-in's device key", async () => {
+  const email = 'returning@example.test';
+  const { sessionStore } = await device.startApp();
+  async function signIn() {
+    await sessionStore.requestCode(email);
+    await sessionStore.signIn({ email, code: server.smtp.getLatestCode(email) });
+  }
+  await signIn();
+  await sessionStore.signOut();
+  const requestCodeSpy = jest.spyOn(sessionStore.backend.api, 'requestSignInCode');
+  const signInSpy = jest.spyOn(sessionStore.backend.api, 'signIn');
+
+  await signIn();
+
+  const deviceKey = createDeviceKey(server.context.config.sessionSecret, email);
+  expect(requestCodeSpy).toHaveBeenCalledWith({ email, deviceKey });
+  expect(signInSpy).toHaveBeenCalledWith(expect.objectContaining({ deviceKey }));
 });
 
 test('a refused code leaves a guest with no token', async () => {

@@ -2,6 +2,7 @@ import type { authEndpoints } from '@reading-habit/core/auth/contract';
 import { ApiError } from '@reading-habit/core/errors';
 import { findOrCreateUser } from '../accounts/queries';
 import type { Handlers } from '../http/handler';
+import { createDeviceKey } from './deviceKeys';
 import { authMessages } from './messages';
 import { createAuthSession, revokeAuthSessions } from './sessions';
 import { issueSignInCode } from './signInCodes';
@@ -9,10 +10,11 @@ import { enforceSignInLimits } from './signInLimits';
 import { verifySignInCode } from './verifySignInCode';
 
 export const authHandlers: Handlers<typeof authEndpoints> = {
-  async requestSignInCode(context, { input: { email }, clientAddress }) {
+  async requestSignInCode(context, { input, clientAddress }) {
     const { config } = context;
+    const { email } = input;
     const code = await context.transaction(async (tx) => {
-      await enforceSignInLimits(tx, config, 'requestCode', { email, clientAddress });
+      await enforceSignInLimits(tx, config, 'requestCode', { ...input, clientAddress });
       return issueSignInCode(tx, config.sessionSecret, email);
     });
 
@@ -43,7 +45,10 @@ export const authHandlers: Handlers<typeof authEndpoints> = {
     });
 
     if (!claims) throw new ApiError('invalid_code', authMessages.invalidCode);
-    return { token: context.tokenCodec.sign(claims) };
+    return {
+      token: context.tokenCodec.sign(claims),
+      deviceKey: createDeviceKey(config.sessionSecret, email),
+    };
   },
 
   async signOut(context, { input, viewer }) {

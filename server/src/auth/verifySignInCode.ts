@@ -1,7 +1,7 @@
 import type { Config } from '../config';
 import type { Transaction } from '../transaction';
 import { consumeCodeAttempt, redeemSignInCode } from './signInCodes';
-import { enforceSignInLimits } from './signInLimits';
+import { enforceSignInLimits, type Requester } from './signInLimits';
 
 /**
  * Counts the attempt against every limit, and spends the code if it matches. Commit even when this
@@ -10,10 +10,10 @@ import { enforceSignInLimits } from './signInLimits';
 export async function verifySignInCode(
   tx: Transaction,
   config: Config,
-  { email, code, clientAddress }: { email: string; code: string; clientAddress: string },
+  attempt: Requester & { code: string },
 ): Promise<boolean> {
-  await enforceSignInLimits(tx, config, 'submitCode', { email, clientAddress });
-  if (!(await consumeCodeAttempt(tx, config.sessionSecret, email))) return false;
-  await enforceSignInLimits(tx, config, 'compareCode', { email, clientAddress });
-  return redeemSignInCode(tx, config.sessionSecret, { email, code });
+  await enforceSignInLimits(tx, config, 'submitCode', attempt);
+  if (!(await consumeCodeAttempt(tx, config.sessionSecret, attempt.email))) return false;
+  await enforceSignInLimits(tx, config, 'compareCode', attempt);
+  return redeemSignInCode(tx, config.sessionSecret, attempt);
 }

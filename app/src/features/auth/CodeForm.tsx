@@ -6,7 +6,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { useAppServices } from '../../services/hooks';
-import { useApiMutation } from '../../services/useApiMutation';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
@@ -32,7 +31,8 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
     mutationFn: (validCode: string) => sessionStore.signIn({ email, code: validCode }),
     onError: showError,
   });
-  const resendCode = useApiMutation('requestSignInCode', {
+  const resendCode = useMutation({
+    mutationFn: () => sessionStore.requestCode(email),
     onSuccess() {
       changeCode('');
       showToast(messages.codeResent);
@@ -83,7 +83,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
           variant="text"
           label={messages.resendCode}
           loading={resendCode.isPending}
-          onPress={() => resendCode.mutate({ email })}
+          onPress={() => resendCode.mutate()}
         />
       </Row>
     </>

@@ -1,8 +1,9 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { authEndpoints } from '@reading-habit/core/auth/contract';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useApiMutation } from '../../services/useApiMutation';
+import { useAppServices } from '../../services/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -16,17 +17,19 @@ interface EmailFormProps {
 }
 
 export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactElement {
+  const { sessionStore } = useAppServices();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: valibotResolver(authEndpoints.requestSignInCode.input),
     defaultValues: { email: initialEmail },
   });
-  const requestCode = useApiMutation('requestSignInCode', {
-    onSuccess: (_output, { email }) => onCodeSent(email),
+  const requestCode = useMutation({
+    mutationFn: (email: string) => sessionStore.requestCode(email),
+    onSuccess: (_output, email) => onCodeSent(email),
     onError: (error) => setError('root', { message: describeSignInError(error) }),
   });
-  const submitEmail = handleSubmit((input) => {
+  const submitEmail = handleSubmit(({ email }) => {
     // A second request would invalidate the code of the first.
-    if (!requestCode.isPending) requestCode.mutate(input);
+    if (!requestCode.isPending) requestCode.mutate(email);
   });
   const failureMessage = formState.errors.root?.message;
 

@@ -7,6 +7,7 @@ import type { ConnectivityStore } from '../../services/ConnectivityStore';
 import type { Device } from '../../services/device';
 import { openReaderServices, type ReaderServices } from '../../services/readerServices';
 import { readStoredAccount, writeStoredAccount } from '../accounts/AccountStore';
+import { readDeviceKey, writeDeviceKey } from './deviceKey';
 
 /** Who is using the app: a guest, or a reader together with that reader's stores. */
 export class SessionStore {
@@ -33,8 +34,17 @@ export class SessionStore {
     if (account) await this.switchToReader(token, account);
   }
 
+  async requestCode(email: string): Promise<void> {
+    const deviceKey = await readDeviceKey(this.device);
+    await this.backend.api.requestSignInCode({ email, deviceKey });
+  }
+
   async signIn(credentials: ApiInput<'signIn'>): Promise<Account> {
-    const { token } = await this.backend.api.signIn(credentials);
+    const { token, deviceKey } = await this.backend.api.signIn({
+      ...credentials,
+      deviceKey: await readDeviceKey(this.device),
+    });
+    await writeDeviceKey(this.device, deviceKey);
     const api = createApiClient({ baseUrl: this.device.serverUrl, getToken: () => token });
     const account = await api.getAccount();
     await writeStoredAccount(this.device.openStorage(account.id), account);
