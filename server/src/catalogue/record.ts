@@ -29,8 +29,16 @@ function createRangeSchema(min: number, max: number): v.GenericSchema<number> {
   return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
-const titleSchema = v.pipe(createStringSchema(limits.MAX_TITLE_LENGTH), v.nonEmpty());
-const nameSchema = v.pipe(createStringSchema(limits.MAX_NAME_LENGTH), v.nonEmpty());
+function createSingleLineSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    createStringSchema(maxLength),
+    v.nonEmpty(),
+    v.transform((text) => text.replace(/[\t\r\n]+/g, ' ')),
+  );
+}
+
+const titleSchema = createSingleLineSchema(limits.MAX_TITLE_LENGTH);
+const nameSchema = createSingleLineSchema(limits.MAX_NAME_LENGTH);
 
 const recordSchema = v.object({
   id: idSchema,
