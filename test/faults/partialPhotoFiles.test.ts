@@ -21,7 +21,11 @@ async function createPartialFile() {
   const completePaths = listFilePaths();
 
   const fileName = getPhotoFileName(photo.id, 'full');
-  const result = await runEntryPoint('test/faults/support/killDuringPhotoWrite.ts', [fileName], storage);
+  const result = await runEntryPoint(
+    'test/faults/support/killDuringPhotoWrite.ts',
+    [fileName],
+    storage,
+  );
   expect(result).toEqual({ exitCode: null, output: '' });
 
   const partialPath = listFilePaths().find((filePath) => !completePaths.includes(filePath));

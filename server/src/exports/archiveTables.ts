@@ -179,6 +179,7 @@ export const EXCLUDED_TABLES: Partial<Record<keyof Schema, string>> = {
   reviewTotals: 'Holds totals over all readers',
   thoughtCounts: 'Holds totals over all readers',
   importBatches: 'Holds rows only on their way into the log',
+  importMatches: 'Is bookkeeping about books that are exported',
   importWrites: 'Is bookkeeping about log rows that are exported',
   nicknameTerms: 'Is an index over the nickname, which is exported',
   diskProbe: 'Belongs to no account',

@@ -22,6 +22,7 @@ export class PrivateBookIndex {
   }
 
   findId(book: BookFields): string | undefined {
+    if (this.volumesByTitle.size === 0) return undefined;
     return this.idsByIsbn.get(book.isbn13) ?? this.findIdByTitle(book);
   }
 

@@ -7,6 +7,7 @@ import { findPrivateBooks } from '../privateBooks/queries';
 import { matchCatalogue } from './matchCatalogue';
 import { messages } from './messages';
 import type { ImportRecord } from './parsing/record';
+import { findPreviousMatches } from './previousMatches';
 import { PrivateBookIndex } from './PrivateBookIndex';
 import { addRecord, type ImportedWork } from './works';
 
@@ -49,12 +50,13 @@ export async function groupIntoWorks(
   }
 
   for await (const batch of iterateInBatches(records)) {
-    const matches = await matchCatalogue(db, batch);
+    const previousMatches = await findPreviousMatches(db, userId, batch);
+    const catalogueMatches = await matchCatalogue(db, batch);
     for (const [index, record] of batch.entries()) {
-      // The reader's own book comes first, even if the catalogue has gained the title since.
+      // The reader's own book precedes one that the catalogue has gained since.
       const ownBookId = ownBooks.findId(record.book);
-      const match = ownBookId ? null : matches[index];
-      const knownBookId = ownBookId ?? match?.id;
+      const match = previousMatches[index] ?? (ownBookId ? null : catalogueMatches[index]);
+      const knownBookId = match?.id ?? ownBookId;
       if (!knownBookId && !record.book.title) {
         problems.push({ row: record.rowNumber, title: '', message: messages.noTitle });
         continue;

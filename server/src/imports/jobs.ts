@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@reading-habit/core/dates';
 import type { Job } from '../jobs/job';
+import { deleteOrphanedBatches } from './batches';
 import { listActiveImports } from './queries';
 import { runImport } from './runner';
 
@@ -8,6 +9,7 @@ export const resumeImportsJob: Job = {
   name: 'resumeImports',
   intervalMs: MINUTE_MS,
   async run(context) {
+    await context.transaction(deleteOrphanedBatches);
     for (const key of await listActiveImports(context.db)) await runImport(context, key);
   },
 };

@@ -24,6 +24,8 @@ export const messages = {
   internalError: 'Something went wrong on our side, so nothing was imported. Try again.',
 
   noTitle: 'This row has no title, so it was left out.',
+  totalsRow:
+    'This row looks like a total, so it was left out. If it is a book, add its author and import the file again.',
   tooManyRowsForBook: `This book already has ${MAX_READS_PER_BOOK} reads and notes in the file, so this row added none.`,
   extraCells: 'This row has more cells than there are columns, so some may be misplaced.',
   unclosedQuote:

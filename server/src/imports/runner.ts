@@ -37,7 +37,11 @@ export async function beginUndo(
   key: ImportKey,
   error?: ImportError,
 ): Promise<void> {
-  await tx.db.deleteFrom('importBatches').where('userId', '=', key.userId).execute();
+  await tx.db
+    .deleteFrom('importBatches')
+    .where('userId', '=', key.userId)
+    .where('importId', '=', key.id)
+    .execute();
   await updateImport(tx, key, { status: 'undoing', error: error ? JSON.stringify(error) : null });
 }
 

@@ -33,8 +33,17 @@ export interface ImportTables {
     /** JSON array of `ImportProblem`. */
     problems: string;
   };
-  /** What the user's running import has yet to write. `works` is a JSON array of `ImportedWork`. */
-  importBatches: { userId: string; position: number; works: string };
+  /** What an import has yet to write. Stored before its row in `imports`. */
+  importBatches: {
+    userId: string;
+    importId: string;
+    position: number;
+    createdAt: number;
+    /** JSON array of `ImportedWork`. */
+    works: string;
+  };
+  /** The book that each imported row became, by `computeRowKey`. */
+  importMatches: { userId: string; rowKey: string; bookId: string };
   importWrites: ImportWrite & { importId: string; userId: string };
 }
 

@@ -12,6 +12,8 @@ export interface ImportedWork {
   /** The catalogue's fields, or those from which a private book is created. */
   book: BookFields;
   rowCount: number;
+  /** The distinct keys of its first rows. Absent from a batch of stored format 1. */
+  rowKeys?: string[];
   reads: ImportedRead[];
 }
 
@@ -37,6 +39,7 @@ function hasOnlyWantStatus(reads: ImportedRead[]): boolean {
  */
 export function addRecord(work: ImportedWork, record: ImportRecord): ImportProblem | null {
   work.rowCount++;
+  work.rowKeys = [...new Set(work.rowKeys).add(record.rowKey)].slice(0, MAX_READS_PER_BOOK);
   if (countLogRows(work) >= MAX_READS_PER_BOOK) {
     return { row: record.rowNumber, title: work.book.title, message: messages.tooManyRowsForBook };
   }

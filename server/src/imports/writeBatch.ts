@@ -4,26 +4,11 @@ import { queryInChunks } from '../db/chunks';
 import { loadBookLogs } from '../log/bookLogs';
 import { LogWriter } from '../log/LogWriter';
 import type { Transaction } from '../transaction';
+import { takeNextBatch } from './batches';
 import { planWork, type WorkPlan } from './planWork';
+import { storeMatches } from './previousMatches';
 import type { ImportKey } from './queries';
 import type { ImportedWork } from './works';
-
-async function takeNextBatch(tx: Transaction, userId: string): Promise<ImportedWork[] | null> {
-  const batch = await tx.db
-    .deleteFrom('importBatches')
-    .where('userId', '=', userId)
-    .where('position', '=', (eb) =>
-      eb
-        .selectFrom('importBatches')
-        .select('position')
-        .where('userId', '=', userId)
-        .orderBy('position')
-        .limit(1),
-    )
-    .returning('works')
-    .executeTakeFirst();
-  return batch ? (JSON.parse(batch.works) as ImportedWork[]) : null;
-}
 
 async function writePlans(
   tx: Transaction,
@@ -53,7 +38,7 @@ function countRows(works: ImportedWork[]): number {
 
 /** Moves the running import's next batch into the log. Returns false if none was left. */
 export async function writeNextBatch(tx: Transaction, key: ImportKey): Promise<boolean> {
-  const works = await takeNextBatch(tx, key.userId);
+  const works = await takeNextBatch(tx, key);
   if (!works) return false;
 
   const bookIds = works.map(({ bookId }) => bookId);
@@ -82,5 +67,6 @@ export async function writeNextBatch(tx: Transaction, key: ImportKey): Promise<b
     .execute();
   const storedEntries = new Map(bookIds.map((bookId) => [bookId, getBookLog(bookId).entries]));
   await writePlans(tx, key, plans, storedEntries);
+  await storeMatches(tx, key.userId, works);
   return true;
 }

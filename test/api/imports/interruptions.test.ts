@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@reading-habit/core/dates';
 import { MAX_READ_NUMBER } from '@reading-habit/core/log/rows';
 import { createImport } from '@reading-habit/server/imports/createImport';
 import { runImport } from '@reading-habit/server/imports/runner';
@@ -30,6 +31,47 @@ test('the next job run completes an interrupted import', async () => {
   await server.runJobs();
 
   expect(await getReport()).toMatchObject({ status: 'done', imported: 250 });
+});
+
+test('an import that was interrupted hours ago keeps its batches', async () => {
+  const { getReport } = await createInterruptedImport();
+  server.clock.advanceBy(2 * HOUR_MS);
+
+  await server.runJobs();
+
+  expect(await getReport()).toMatchObject({ status: 'done', imported: 250 });
+});
+
+describe('of two simultaneous uploads', () => {
+  async function uploadTwice() {
+    const reader = await server.createReader();
+    const results = await Promise.allSettled(
+      ['A', 'B'].map((Author) => {
+        const file = createCsv(ROWS.map((row) => ({ ...row, Author })));
+        return createImport(server.context, reader.id, { file });
+      }),
+    );
+    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+    return reader;
+  }
+
+  test('only one reaches the log', async () => {
+    const reader = await uploadTwice();
+
+    await server.runJobs();
+
+    expect((await pullLog(reader)).entries).toHaveLength(250);
+  });
+
+  test("the refused one's batches are deleted after an hour", async () => {
+    const reader = await uploadTwice();
+    server.clock.advanceBy(HOUR_MS);
+
+    await server.runJobs();
+
+    const batchQuery = server.context.db.selectFrom('importBatches').select('position');
+    expect(await batchQuery.where('userId', '=', reader.id).execute()).toEqual([]);
+  });
 });
 
 test('concurrent runners write each row once', async () => {

@@ -67,6 +67,41 @@ describe('a second import', () => {
     expect(await importRows([row])).toMatchObject({ privateRows: 1, unchangedRows: 1 });
   });
 
+  test('keeps a private book that the reader has renamed', async () => {
+    await importRows([PRIVATE]);
+    await editFirstRow('privateBooks', { title: 'Louder Seas' });
+    const expectedLog = await pullLog(reader);
+
+    await importRows([PRIVATE]);
+
+    expect(await pullLog(reader)).toEqual(expectedLog);
+  });
+
+  test("keeps a catalogue book although the row's ISBN now leads to another", async () => {
+    const row = { ...FINISHED, ISBN: '9781783303502' };
+    await importRows([row]);
+    const expectedLog = await pullLog(reader);
+    await loadCatalogue(server, [
+      { id: 'rivers-reissue', title: 'Still Waters', authors: ['M. Holt'], isbn13: row.ISBN },
+    ]);
+
+    await importRows([row]);
+
+    expect(await pullLog(reader)).toEqual(expectedLog);
+  });
+
+  test('keeps a catalogue book that has been renamed', async () => {
+    const book = { id: 'renamed', title: 'First Title', authors: ['A. Writer'] };
+    const row = { Title: book.title, Author: 'A. Writer' };
+    await loadCatalogue(server, [book]);
+    await importRows([row]);
+    await loadCatalogue(server, [{ ...book, title: 'Second Title' }]);
+
+    await importRows([row]);
+
+    expect((await pullLog(reader)).entries).toMatchObject([{ bookId: 'renamed' }]);
+  });
+
   test('from a newer file finishes the read that the first began', async () => {
     await importRows([READING]);
     await importRows([FINISHED]);
@@ -164,6 +199,21 @@ describe('an undo', () => {
     await undoImport(server, reader, first.id);
 
     expect((await pullLog(reader)).entries).toEqual([]);
+  });
+
+  test('lets the next import use the books that the catalogue has gained', async () => {
+    const row = { ...PRIVATE, Title: 'Later Arrival' };
+    const { id } = await importRows([row]);
+    await loadCatalogue(server, [{ id: 'later', title: row.Title, authors: [row.Author] }]);
+
+    await undoImport(server, reader, id);
+    await importRows([row]);
+
+    expect(await pullLog(reader)).toMatchObject({
+      privateBooks: [],
+      entries: [{ bookId: 'later', status: 'finished' }],
+      notes: [{ bookId: 'later', text: 'A gift' }],
+    });
   });
 
   test('lets the same file be imported again', async () => {

@@ -45,8 +45,11 @@ function parsePageCount(text: string): number | null {
 export function readBook(reader: RowReader): BookFields {
   const { cells } = reader;
   const isbnCells = [cells.isbn13, cells.isbn, ...splitList(cells.isbnList)].filter(Boolean);
+  const fullTitle = reader.readText(collapseWhitespace(cells.title), limits.MAX_TITLE_LENGTH);
+  const { title, series } = splitSeriesSuffix(fullTitle);
   return {
-    ...splitSeriesSuffix(reader.readText(collapseWhitespace(cells.title), limits.MAX_TITLE_LENGTH)),
+    title,
+    series,
     authors: readAuthors(reader),
     isbn13: isbnCells.map(parseIsbnCell).find(Boolean) ?? null,
     publishedYear: parseYear(cells.originalYear) ?? parseYear(cells.editionYear),

@@ -1,6 +1,6 @@
 import type { AmbiguousDate } from '@reading-habit/core/imports/contract';
 import type { DateOrder } from '@reading-habit/core/imports/rules';
-import { iterateInBatches } from '../../iterateInBatches';
+import { forEachInTimeSlices } from '../forEachInTimeSlices';
 import { parseDate, splitDateRanges } from './dates';
 import type { TableRow } from './table';
 
@@ -20,18 +20,16 @@ function listReadDates({ cells }: TableRow): string[] {
 export async function detectDateOrder(rows: TableRow[]): Promise<DateOrderEvidence> {
   const provenOrders = new Set<DateOrder>();
   let ambiguity: DateOrderEvidence['ambiguity'] = null;
-  for await (const batch of iterateInBatches(rows)) {
-    for (const row of batch) {
-      const readDates = listReadDates(row);
-      for (const text of [...readDates, row.cells.addedAt]) {
-        const { dmy, mdy } = parseDate(text);
-        if (dmy === mdy) continue;
-        if (!dmy || !mdy) provenOrders.add(dmy ? 'dmy' : 'mdy');
-        else if (!ambiguity && readDates.includes(text))
-          ambiguity = { row, date: { text, dmy, mdy } };
-      }
+  await forEachInTimeSlices(rows, (row) => {
+    const readDates = listReadDates(row);
+    for (const text of [...readDates, row.cells.addedAt]) {
+      const { dmy, mdy } = parseDate(text);
+      if (dmy === mdy) continue;
+      if (!dmy || !mdy) provenOrders.add(dmy ? 'dmy' : 'mdy');
+      else if (!ambiguity && readDates.includes(text))
+        ambiguity = { row, date: { text, dmy, mdy } };
     }
-  }
+  });
   const [provenOrder = null, conflictingOrder] = provenOrders;
   return { provenOrder: conflictingOrder ? null : provenOrder, ambiguity };
 }

@@ -1,5 +1,6 @@
 import { addDays, isLocalDate, type LocalDate } from '@reading-habit/core/dates';
 import type { DateOrder } from '@reading-habit/core/imports/rules';
+import { LRUCache } from 'lru-cache';
 import { splitList } from './text';
 
 const MONTH_NAMES =
@@ -7,6 +8,7 @@ const MONTH_NAMES =
     ' ',
   );
 const MAX_DATE_LENGTH = 64;
+const MAX_CACHED_DATES = 2000;
 /** As in POSIX, a two-digit year from 69 on is in the 1900s. */
 const FIRST_YEAR_OF_1900S = 69;
 /** Day 0 of a spreadsheet's serial dates. */
@@ -48,9 +50,7 @@ function toOnlyReading(date: LocalDate | null): DateReadings {
   return { dmy: date, mdy: date };
 }
 
-/** Ignores a time of day and its zone: the date is kept as it was written. */
-export function parseDate(text: string): DateReadings {
-  if (!text || text.length > MAX_DATE_LENGTH) return toOnlyReading(null);
+function computeReadings(text: string): DateReadings {
   if (/^\d{5}(\.\d+)?$/.test(text)) {
     return toOnlyReading(addDays(SERIAL_DATE_EPOCH, Math.floor(Number(text))));
   }
@@ -69,6 +69,17 @@ export function parseDate(text: string): DateReadings {
   if (isMonthName(first)) return toOnlyReading(buildDate(third, first, second));
   if (isMonthName(second)) return toOnlyReading(buildDate(third, second, first));
   return { dmy: buildDate(third, second, first), mdy: buildDate(third, first, second) };
+}
+
+// A file repeats its dates, and each is parsed several times.
+const readingsCache = new LRUCache<string, DateReadings>({
+  max: MAX_CACHED_DATES,
+  memoMethod: computeReadings,
+});
+
+/** Ignores a time of day and its zone: the date is kept as it was written. */
+export function parseDate(text: string): DateReadings {
+  return text && text.length <= MAX_DATE_LENGTH ? readingsCache.memo(text) : toOnlyReading(null);
 }
 
 function isDate(text: string): boolean {

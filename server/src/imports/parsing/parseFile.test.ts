@@ -27,6 +27,9 @@ describe('a file as people save it', () => {
     ['UTF-16', Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
     ['decomposed accents', CLEAN.normalize('NFD')],
     ['blank rows', CLEAN.replaceAll('\n', '\n\n,,,\n  \n')],
+    ['a code fence', `\`\`\`csv\n${CLEAN}\`\`\``],
+    ['a rule under the header', CLEAN.replace('\n', '\n-----,-----,-----,-----\n')],
+    ['a repeated header', CLEAN.replace('Salt', '\uFEFFTitle,Author,ISBN,Date Read\nSalt')],
     ['a title above the header', `My "books, by title\n\nsep=,\n${CLEAN}`],
     ['an ISBN in a formula', CLEAN.replace('0306406152', '="0306406152"')],
     ['an ISBN without its leading zero', CLEAN.replace('0306406152', '306406152')],
@@ -40,6 +43,32 @@ describe('a file as people save it', () => {
   ])('with %s equals the clean file', async (_name, content) => {
     expect(await parseFile(Buffer.from(content), NOW)).toEqual(await parseText(CLEAN));
   });
+});
+
+describe('a row of totals', () => {
+  const SHEET = 'Title,Author,Pages,ISBN\nMoth,Jun Abe,120,\nSalt,Ines Brandt,300,\n';
+
+  test.each([
+    'Total,,420,',
+    'TOTAL:,2 books,420 pages,',
+    'Grand Total,,,',
+    '2021 subtotal,,420,',
+    'Average,,210,',
+    '2,Total,420,',
+    'Total,,=SUM(C2:C3),',
+  ])('%s is reported, and is no book', async (line) => {
+    expect(await parseText(SHEET + line)).toEqual({
+      ...(await parseText(SHEET)),
+      problems: [expect.objectContaining({ row: 3, message: expect.stringContaining('a total') })],
+    });
+  });
+
+  test.each(['Total Recall,,420,', 'Sum,David Eagleman,110,', 'Total,,,0306406152', '1984,,328,'])(
+    '%s is a book',
+    async (line) => {
+      expect(await parseText(SHEET + line)).toMatchObject({ rowCount: 3, problems: [] });
+    },
+  );
 });
 
 describe('a refusal names its cause', () => {
@@ -123,6 +152,10 @@ describe('reads', () => {
     ]);
   });
 
+  test('a format can be in full-width letters', async () => {
+    expect((await parseRow({ Binding: 'Ｐａｐｅｒｂａｃｋ' })).reads[0].format).toBe('paper');
+  });
+
   test('shelves that are no status become tags', async () => {
     const { reads } = await parseRow({
       'Exclusive Shelf': 'fiction',
@@ -184,6 +217,25 @@ describe('text', () => {
     expect((await parseFile(file, NOW)).problems).toMatchObject([
       { row: 2, message: expect.stringContaining('UTF-8') },
     ]);
+  });
+
+  test.each(['utf8', 'utf16le'] as const)(
+    'in %s survives the boundaries of chunks',
+    async (encoding) => {
+      const title = '채식📚'.repeat(50);
+      const file = Buffer.from(`\uFEFFTitle\n${`${title}\n`.repeat(500)}`, encoding);
+
+      const { records } = await parseFile(file, NOW);
+
+      expect(records.map(({ book }) => book.title)).toEqual(Array(500).fill(title));
+    },
+  );
+
+  test('an overlong list is shortened before it is parsed, and reported', async () => {
+    const { reads, problems } = await parseRow({ Tags: `${'sea,'.repeat(100_000)}sky` });
+
+    expect(reads[0].tags).toEqual(['sea']);
+    expect(problems).toEqual([expect.stringContaining('5,000 characters')]);
   });
 
   test('an overlong title is shortened between characters, and reported', async () => {

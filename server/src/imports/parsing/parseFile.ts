@@ -1,8 +1,9 @@
 import { ApiError } from '@reading-habit/core/errors';
 import type { ImportError, ImportProblem } from '@reading-habit/core/imports/contract';
 import { MAX_IMPORT_READS, type DateOrder } from '@reading-habit/core/imports/rules';
-import { iterateInBatches } from '../../iterateInBatches';
+import { forEachInTimeSlices } from '../forEachInTimeSlices';
 import { messages } from '../messages';
+import { MAX_CELL_LENGTH } from './cells';
 import { detectDateOrder } from './dateOrder';
 import { readRecord, type ImportRecord } from './record';
 import { RowReader } from './RowReader';
@@ -12,6 +13,7 @@ import { truncateText } from './text';
 const MAX_PROBLEM_TITLE_LENGTH = 80;
 
 interface ParsedFile {
+  /** Rows of totals are not counted. */
   rowCount: number;
   /** One for each row, or none if there is an `error`. */
   records: ImportRecord[];
@@ -30,7 +32,8 @@ export async function parseFile(
   now: number,
   statedOrder?: DateOrder,
 ): Promise<ParsedFile> {
-  const rows = await readTable(file);
+  const tableRows = await readTable(file);
+  const rows = tableRows.filter(({ isTotals }) => !isTotals);
   const { provenOrder, ambiguity } = await detectDateOrder(rows);
   const dateOrder = provenOrder ?? statedOrder ?? null;
   if (ambiguity && !dateOrder) {
@@ -44,20 +47,22 @@ export async function parseFile(
   }
 
   const records: ImportRecord[] = [];
-  const problems: ImportProblem[] = [];
+  const problems = tableRows
+    .filter(({ isTotals }) => isTotals)
+    .map((row) => createProblem(row, messages.totalsRow));
   let readCount = 0;
-  for await (const batch of iterateInBatches(rows)) {
-    for (const row of batch) {
-      const reader = new RowReader(row.cells, dateOrder, now);
-      if (row.hasExtraCells) reader.problems.add(messages.extraCells);
-      if (row.hasUnclosedQuote) reader.problems.add(messages.unclosedQuote);
-      const record = readRecord(reader, row.rowNumber);
-      records.push(record);
-      problems.push(...[...reader.problems].map((message) => createProblem(row, message)));
-      readCount += record.reads.length;
-    }
-    if (readCount > MAX_IMPORT_READS)
+  await forEachInTimeSlices(rows, (row) => {
+    const reader = new RowReader(row.cells, dateOrder, now);
+    if (row.hasExtraCells) reader.problems.add(messages.extraCells);
+    if (row.hasUnclosedQuote) reader.problems.add(messages.unclosedQuote);
+    if (row.hasTruncatedCell) reader.problems.add(messages.truncatedText(MAX_CELL_LENGTH));
+    const record = readRecord(reader, row.rowNumber);
+    records.push(record);
+    for (const message of reader.problems) problems.push(createProblem(row, message));
+    readCount += record.reads.length;
+    if (readCount > MAX_IMPORT_READS) {
       throw new ApiError('payload_too_large', messages.tooManyReads);
-  }
+    }
+  });
   return { rowCount: rows.length, records, problems, error: null };
 }

@@ -1,5 +1,6 @@
+import { hash } from 'node:crypto';
 import type { BookFields } from '@reading-habit/core/books/fields';
-import { toTextKey } from '@reading-habit/core/books/text';
+import { foldLetters, toTextKey } from '@reading-habit/core/books/text';
 import type { LogEntry, Note } from '@reading-habit/core/log/rows';
 import { isOpenRead } from '@reading-habit/core/log/rules';
 import {
@@ -20,6 +21,9 @@ import { splitList, toPlainText } from './text';
 /** Markup counts towards this, so it is larger than the limit of the resulting text. */
 const MAX_HTML_LENGTH = 4 * MAX_NOTE_LENGTH;
 
+/** 96 bits in base64. */
+const ROW_KEY_LENGTH = 16;
+
 const FORMAT_PATTERNS: [BookFormat, RegExp][] = [
   ['audiobook', /^(digital )?(audi|mp3)/i],
   ['ebook', /\be-?book|kindle|nook|kobo|digital|epub|pdf/i],
@@ -38,6 +42,8 @@ export interface ImportRecord {
   rowNumber: number;
   /** The book's id in the app that wrote the file. */
   sourceBookId: string;
+  /** Equal for rows that describe their book alike, in this file or another. */
+  rowKey: string;
   book: BookFields;
   reads: ImportedRead[];
 }
@@ -61,11 +67,19 @@ function readNotes(reader: RowReader): ImportedNote[] {
   return notes.filter(({ text }) => text);
 }
 
+/** Covers every field that decides which book a row matches. */
+function computeRowKey(sourceBookId: string, book: BookFields): string {
+  const { title, authors, series, isbn13, publishedYear } = book;
+  const fields = [sourceBookId, title, authors[0], series, isbn13, publishedYear];
+  return hash('sha256', JSON.stringify(fields), 'base64url').slice(0, ROW_KEY_LENGTH);
+}
+
 export function readRecord(reader: RowReader, rowNumber: number): ImportRecord {
   const { cells, now } = reader;
   const book = readBook(reader);
   const rating = reader.readValue(cells.rating, parseRating, messages.invalidRating) || null;
-  const format = FORMAT_PATTERNS.find(([, pattern]) => pattern.test(cells.format))?.[0] ?? null;
+  const formatText = foldLetters(cells.format);
+  const format = FORMAT_PATTERNS.find(([, pattern]) => pattern.test(formatText))?.[0] ?? null;
   // Goodreads gives an audiobook's hours or discs as its pages.
   const pageCount = format === 'audiobook' ? null : book.pageCount;
   // Stamped with the day it was shelved, a read keeps its order and loses to any edit made here.
@@ -75,7 +89,9 @@ export function readRecord(reader: RowReader, rowNumber: number): ImportRecord {
   const datedReads = readReads(reader);
   const ratedRead = datedReads.find((read) => !isOpenRead(read)) ?? datedReads[0];
   const reads = datedReads.map((read, index) => ({
-    ...read,
+    status: read.status,
+    startedAt: read.startedAt,
+    finishedAt: read.finishedAt,
     format,
     pageCount,
     updatedAt,
@@ -83,5 +99,11 @@ export function readRecord(reader: RowReader, rowNumber: number): ImportRecord {
     tags: index === 0 ? readTags(reader) : [],
     notes: index === 0 ? readNotes(reader) : [],
   }));
-  return { rowNumber, sourceBookId: cells.bookId, book: { ...book, pageCount }, reads };
+  return {
+    rowNumber,
+    sourceBookId: cells.bookId,
+    rowKey: computeRowKey(cells.bookId, book),
+    book: { ...book, pageCount },
+    reads,
+  };
 }

@@ -1,40 +1,41 @@
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { ApiError } from '@reading-habit/core/errors';
 import { MAX_IMPORT_ROWS } from '@reading-habit/core/imports/rules';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { messages } from '../messages';
-import { COLUMNS, findColumns, type Column } from './columns';
-import { cleanCell } from './text';
+import { pickCells, type RowCells } from './cells';
+import { findColumns, type Column } from './columns';
+import { isTotalsRow } from './totals';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SEARCH_LENGTH = 32 * 1024;
 const HEADER_SEARCH_LINES = 30;
 const CHUNK_BYTES = 32 * 1024;
 const MAX_ROW_LENGTH = 1024 * 1024;
 const MAX_COLUMN_COUNT = 1000;
+const RULE_PATTERN = /^[\s\-=_*~`]*$/;
 const UNCLOSED_QUOTE_PATTERN = /^"[^"]*[\r\n]/;
 
-export interface TableRow {
-  /** 1 is the first row under the header. Blank rows are not counted. */
+export interface TableRow extends RowCells {
+  /** 1 is the first row under the header. Blank and separator rows are not counted. */
   rowNumber: number;
-  /** Empty for a column that the file lacks. */
-  cells: Record<Column, string>;
+  isTotals: boolean;
   hasExtraCells: boolean;
   /** A cell's opening quotation mark was never closed, so it may hold the rows that followed. */
   hasUnclosedQuote: boolean;
 }
 
 interface Header {
+  /** In UTF-16 code units of the decoded file, within its first chunk. */
   offset: number;
   delimiter: string;
   knownColumnCount: number;
 }
 
 /** Returns the line and delimiter that name the most known columns, the title among them. */
-function findHeader(text: string): Header {
-  const lines = [...text.slice(0, HEADER_SEARCH_LENGTH).matchAll(/[^\r\n]+/g)];
+function findHeader(file: Uint8Array): Header {
+  const lines = [...legacyHookDecode(file.subarray(0, CHUNK_BYTES)).matchAll(/[^\r\n]+/g)];
   let header: Header | undefined;
   for (const line of lines.slice(0, HEADER_SEARCH_LINES)) {
     for (const delimiter of DELIMITERS) {
@@ -48,19 +49,22 @@ function findHeader(text: string): Header {
   return header;
 }
 
-async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    yield bytes.subarray(start, start + CHUNK_BYTES);
+async function* decodeInChunks(file: Uint8Array, headerOffset: number): AsyncGenerator<string> {
+  const decoder = new TextDecoder(getBOMEncoding(file) ?? 'utf-8');
+  for (let start = 0; start < file.length; start += CHUNK_BYTES) {
+    const end = start + CHUNK_BYTES;
+    const text = decoder.decode(file.subarray(start, end), { stream: end < file.length });
+    yield start === 0 ? text.slice(headerOffset) : text;
     await yieldToEventLoop();
   }
 }
 
-function pickCells(record: string[], columns: Map<Column, number>): TableRow['cells'] {
-  const cells = COLUMNS.map((column) => {
-    const cell = record[columns.get(column) ?? record.length];
-    return [column, cell ? cleanCell(cell) : ''];
-  });
-  return Object.fromEntries(cells) as TableRow['cells'];
+/** Recognizes a line such as "-----", and the second header of two files that were joined. */
+function isSeparatorRow(record: string[], headerRecord: string[]): boolean {
+  return (
+    record.every((cell) => RULE_PATTERN.test(cell)) ||
+    headerRecord.every((name, index) => name.trim() === record[index]?.trim())
+  );
 }
 
 async function collectRows(
@@ -68,16 +72,18 @@ async function collectRows(
   dialect: Options,
 ): Promise<TableRow[]> {
   const rows: TableRow[] = [];
-  let header: { columns: Map<Column, number>; cellCount: number } | undefined;
+  let header: { columns: Map<Column, number>; record: string[] } | undefined;
   for await (const record of records) {
     if (!header) {
-      header = { columns: findColumns(record), cellCount: record.length };
+      header = { columns: findColumns(record), record };
       continue;
     }
+    if (isSeparatorRow(record, header.record)) continue;
     rows.push({
       rowNumber: rows.length + 1,
-      cells: pickCells(record, header.columns),
-      hasExtraCells: record.slice(header.cellCount).some((cell) => cell.trim()),
+      ...pickCells(record, header.columns),
+      isTotals: isTotalsRow(record),
+      hasExtraCells: record.slice(header.record.length).some((cell) => cell.trim()),
       hasUnclosedQuote:
         Boolean(dialect.relax_quotes) && record.some((cell) => UNCLOSED_QUOTE_PATTERN.test(cell)),
     });
@@ -85,7 +91,7 @@ async function collectRows(
   return rows;
 }
 
-async function parseRows(bytes: Buffer, dialect: Options): Promise<TableRow[]> {
+async function parseRows(chunks: AsyncIterable<string>, dialect: Options): Promise<TableRow[]> {
   const parser = parse({
     ...dialect,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -99,29 +105,27 @@ async function parseRows(bytes: Buffer, dialect: Options): Promise<TableRow[]> {
       throw new ApiError('payload_too_large', messages.tooManyRows);
     },
   });
-  return pipeline(splitIntoChunks(bytes), parser, (records) => collectRows(records, dialect));
+  return pipeline(chunks, parser, (records) => collectRows(records, dialect));
 }
 
 /** Spreadsheets follow CSV's quoting rules. LibraryThing and hand-written files do not. */
-async function parseRowsWithAnyQuoting(bytes: Buffer, delimiter: string): Promise<TableRow[]> {
+async function parseRowsWithAnyQuoting(file: Uint8Array): Promise<TableRow[]> {
+  const { offset, delimiter } = findHeader(file);
   const isTabSeparated = delimiter === '\t';
   const dialect: Options = { delimiter, ltrim: !isTabSeparated };
   try {
-    return await parseRows(bytes, dialect);
+    return await parseRows(decodeInChunks(file, offset), dialect);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const quoting: Options = isTabSeparated ? { quote: false } : { relax_quotes: true };
-    return parseRows(bytes, { ...dialect, ...quoting });
+    return parseRows(decodeInChunks(file, offset), { ...dialect, ...quoting });
   }
 }
 
 /** Throws an `ApiError` that names the cause unless `file` is a table of books within the limits. */
 export async function readTable(file: Uint8Array): Promise<TableRow[]> {
-  const text = legacyHookDecode(file);
-  const { offset, delimiter } = findHeader(text);
-  const bytes = Buffer.from(text.slice(offset));
   try {
-    const rows = await parseRowsWithAnyQuoting(bytes, delimiter);
+    const rows = await parseRowsWithAnyQuoting(file);
     if (rows.length === 0) throw new ApiError('invalid_input', messages.noRows);
     return rows;
   } catch (error) {

@@ -42,7 +42,7 @@ export function truncateText(text: string, maxLength: number): string {
 }
 
 export function splitList(text: string, separator: RegExp = /[,;|]/): string[] {
-  return text.split(separator).map(collapseWhitespace).filter(Boolean);
+  return text ? text.split(separator).map(collapseWhitespace).filter(Boolean) : [];
 }
 
 export function hasMarkup(text: string): boolean {
