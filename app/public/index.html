@@ -12,8 +12,6 @@
     <style>
       html {
         background-color: light-dark(#faf6ef, #16140f);
-        /* The semibold fonts are registered with a normal weight; see fontFamily.web.ts. */
-        font-synthesis-weight: none;
       }
       /* react-native-web needs a full-height root, and scrolls inside it. */
       html,
@@ -26,6 +24,14 @@
       }
       #root {
         display: flex;
+      }
+      /* A multiline field grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+      /* See ListCell.web.tsx. */
+      div:has(> [data-list-cell]) {
+        reading-flow: source-order;
       }
     </style>
     <script src="/restoreColorScheme.js"></script>

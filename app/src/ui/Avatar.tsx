@@ -5,6 +5,8 @@ import { resolveServerUrl } from '../device/serverUrl';
 import { COVER_TEXT_COLOR, getCoverColor } from './coverColors';
 import { radius, strongFont } from './tokens';
 
+export const DEFAULT_AVATAR_SIZE = 36;
+
 interface AvatarProps {
   nickname: string;
   avatarUrl?: string | null;
@@ -12,7 +14,11 @@ interface AvatarProps {
 }
 
 /** Decorative: the nickname beside it, or the control around it, carries the accessible name. */
-export function Avatar({ nickname, avatarUrl, size = 36 }: AvatarProps): ReactElement {
+export function Avatar({
+  nickname,
+  avatarUrl,
+  size = DEFAULT_AVATAR_SIZE,
+}: AvatarProps): ReactElement {
   const [initial] = nickname.trim().toUpperCase();
   return (
     <View

@@ -49,5 +49,5 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { rowGap: 0, paddingHorizontal: spacing.md, borderRadius: radius.md },
   content: { paddingVertical: spacing.md },
-  message: { flex: 1, fontSize: 14, lineHeight: 20 },
+  message: { flex: 1, minWidth: 0, fontSize: 14, lineHeight: 20 },
 });

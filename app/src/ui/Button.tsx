@@ -82,5 +82,5 @@ const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
   text: { minHeight: layout.touchTarget, paddingHorizontal: spacing.sm },
   muted: { minHeight: layout.touchTarget, paddingHorizontal: spacing.sm },
   grow: { paddingHorizontal: spacing.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

@@ -9,9 +9,11 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ChipProps extends ButtonAction, Omit<TouchableProps, 'children' | 'onPress' | 'style'> {
   /** Makes the chip a checkbox. Add `role="radio"` where only one chip can be selected. */
   selected?: boolean;
+  /** Shares a row's width with the other growing chips, for labels of a few letters. */
+  grow?: boolean;
 }
 
-export function Chip({ label, icon, selected, onPress, ...props }: ChipProps): ReactElement {
+export function Chip({ label, icon, selected, grow, onPress, ...props }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = selected ? 'onAction' : 'text';
   return (
@@ -19,10 +21,10 @@ export function Chip({ label, icon, selected, onPress, ...props }: ChipProps): R
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, grow && styles.growingTarget]}
       {...props}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, grow && styles.growingChip, selected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -38,6 +40,7 @@ const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
     maxWidth: '100%',
     minWidth: layout.touchTarget,
     minHeight: layout.touchTarget,
+    paddingVertical: spacing.xs,
     borderRadius: radius.full,
   },
   chip: {
@@ -52,6 +55,8 @@ const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  growingTarget: { flexGrow: 1, paddingHorizontal: 2 },
+  growingChip: { paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.action, backgroundColor: colors.action },
   label: { flexShrink: 1 },
 }));

@@ -6,6 +6,7 @@ import { Row } from './Row';
 interface ChipGroupProps<Value> {
   label: string;
   hideLabel?: boolean;
+  error?: string;
   options: readonly Value[];
   getLabel: (option: Value) => string;
   value: Value | undefined;
@@ -17,6 +18,7 @@ interface ChipGroupProps<Value> {
 export function ChipGroup<Value extends string | number>({
   label,
   hideLabel,
+  error,
   options,
   getLabel,
   value,
@@ -24,7 +26,7 @@ export function ChipGroup<Value extends string | number>({
 }: ChipGroupProps<Value>): ReactElement | null {
   if (options.length === 0) return null;
   return (
-    <Field label={label} hideLabel={hideLabel}>
+    <Field label={label} hideLabel={hideLabel} error={error}>
       <Row wrap role="radiogroup" aria-label={label} style={{ rowGap: 0 }}>
         {options.map((option) => (
           <Chip

@@ -12,6 +12,8 @@ export interface EmptyStateProps {
   /** Says what to do next. */
   message?: string;
   icon?: LucideIcon;
+  /** Replaces the icon. */
+  picture?: ReactElement;
   action?: ButtonAction;
   /** Further actions, under the main one. */
   children?: ReactNode;
@@ -21,15 +23,18 @@ export function EmptyState({
   title,
   message,
   icon = BookOpen,
+  picture,
   action,
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon icon={icon} size={32} color="action" />
-      </View>
+      {picture ?? (
+        <View style={styles.iconCircle}>
+          <Icon icon={icon} size={32} color="action" />
+        </View>
+      )}
       <Text variant="title" headingLevel={2} align="center">
         {title}
       </Text>

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Dot } from './Dot';
 import { Icon } from './Icon';
-import { createStyles } from './theme';
-import type { ColorName } from './tokens';
+import { layout, radius, spacing, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
@@ -29,7 +29,6 @@ export function IconButton({
   style,
   ...props
 }: IconButtonProps): ReactElement {
-  const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
@@ -38,12 +37,12 @@ export function IconButton({
       {...props}
     >
       <Icon icon={icon} size={size} color={color} filled={filled} />
-      {showBadge && <View style={styles.badge} />}
+      {showBadge && <Dot inset={spacing.sm} />}
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
+const styles = StyleSheet.create({
   button: {
     width: layout.touchTarget,
     height: layout.touchTarget,
@@ -51,13 +50,4 @@ const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  badge: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    width: 10,
-    height: 10,
-    borderRadius: radius.full,
-    backgroundColor: colors.accent,
-  },
-}));
+});

@@ -7,7 +7,9 @@ import { ContentTitleContext } from './contentTitle';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { SCROLL_REGION_PROPS } from './keyboardAccess';
+import { ListCell } from './ListCell';
 import { messages } from './messages';
+import { SideMarginContext } from './sideMargin';
 import { SkeletonRows } from './Skeleton';
 import { useTheme } from './theme';
 import { spacing, type SpacingName } from './tokens';
@@ -70,13 +72,14 @@ export function List<Item>({
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
   const contentTitle = useContext(ContentTitleContext);
+  const sideMargin = useContext(SideMarginContext);
   const [isPastFirstItem, setIsPastFirstItem] = useState(false);
   const hasItems = items.length > 0;
   const canLoadMore = hasMore && !isLoadingMore && !state.isError && !state.isOffline;
   const cellStyle = [styles.cell, { paddingBottom: gap === 'none' ? 0 : spacing[gap] }];
 
   return (
-    <View style={styles.container}>
+    <View style={{ flex: 1, marginHorizontal: -sideMargin }}>
       <FlashList
         ref={ref}
         data={items}
@@ -84,6 +87,7 @@ export function List<Item>({
         getItemType={getItemType}
         numColumns={columnCount}
         renderItem={({ item, index }) => <View style={cellStyle}>{renderItem(item, index)}</View>}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <>
             {header && <View style={[styles.cell, styles.header]}>{header}</View>}
@@ -124,7 +128,7 @@ export function List<Item>({
           setIsPastFirstItem((viewableItems[0]?.index ?? 0) > 0)
         }
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingHorizontal: sideMargin - CELL_PADDING }}
         {...SCROLL_REGION_PROPS}
       />
     </View>
@@ -143,9 +147,6 @@ function ListState(props: ListStateProps): ReactElement {
 const CELL_PADDING = spacing.md / 2;
 
 const styles = StyleSheet.create({
-  // Extends under the Screen's margins, so that the scroll indicator is at the display's edge.
-  container: { flex: 1, marginHorizontal: -spacing.lg },
-  content: { paddingHorizontal: spacing.lg - CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.md, paddingBottom: spacing.xl },

@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -11,6 +11,7 @@ import type { MenuAction } from './ActionMenu';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { messages } from './messages';
+import { SideMarginContext } from './sideMargin';
 import { layout, spacing } from './tokens';
 
 /** A handle has no other gesture to tell a drag from, so even a quick movement starts one. */
@@ -67,12 +68,13 @@ export function ReorderScrollView({
   scrollableRef,
   children,
 }: ReorderScrollViewProps): ReactElement {
+  const sideMargin = useContext(SideMarginContext);
   return (
     <Animated.ScrollView
       ref={scrollableRef}
       keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
+      style={{ marginHorizontal: -sideMargin }}
+      contentContainerStyle={[styles.content, { paddingHorizontal: sideMargin }]}
     >
       {children}
     </Animated.ScrollView>
@@ -121,9 +123,7 @@ export function listMoveActions(
 }
 
 const styles = StyleSheet.create({
-  // Extends under the Screen's margins, so that a lifted row is not clipped.
-  scrollView: { marginHorizontal: -spacing.lg },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   handle: {
     width: layout.touchTarget,
     height: layout.touchTarget,

@@ -11,6 +11,7 @@ import { contentStyles } from './contentStyles';
 import { ContentTitleContext, useContentTitle } from './contentTitle';
 import { SCROLL_REGION_PROPS } from './keyboardAccess';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SideMarginContext, useScreenSideMargin } from './sideMargin';
 import { createStyles } from './theme';
 import { layout, spacing } from './tokens';
 import { useIsWideWindow } from './useIsWideWindow';
@@ -39,6 +40,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sideMargin = useScreenSideMargin();
   const refreshControl = useRefreshControl(onRefresh);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const headerRef = useRef<View>(null);
@@ -50,7 +52,11 @@ export function Screen({
   const contentInset = footer ? 0 : bottomInset;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const heightBelowFooter = insets.bottom + (hasTabBar ? layout.tabBarHeight : 0);
-  const content = <ContentTitleContext value={contentTitle}>{children}</ContentTitleContext>;
+  const content = (
+    <ContentTitleContext value={contentTitle}>
+      <SideMarginContext value={sideMargin}>{children}</SideMarginContext>
+    </ContentTitleContext>
+  );
 
   return (
     <View

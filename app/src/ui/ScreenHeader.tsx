@@ -50,7 +50,7 @@ export function ScreenHeader({
           <Text
             aria-hidden
             variant="label"
-            align="left"
+
             numberOfLines={1}
             maxFontSizeMultiplier={2}
           >

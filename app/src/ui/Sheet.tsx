@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -15,13 +15,16 @@ import { messages } from './messages';
 import { registerOpenSheet } from './openSheets';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
+import { SideMarginContext } from './sideMargin';
 import { Text } from './Text';
 import { createStyles } from './theme';
+import { spacing } from './tokens';
 import { useIsWideWindow } from './useIsWideWindow';
 
 const ENTER_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 const SHEET_ENTER_DISTANCE = 240;
 const DIALOG_ENTER_DISTANCE = 16;
+const COMPACT_HEIGHT = 440;
 
 interface SheetProps {
   visible: boolean;
@@ -30,6 +33,8 @@ interface SheetProps {
   onClose: () => void;
   /** Pass false for a List: the sheet then takes all the height it can. */
   scroll?: boolean;
+  /** Limits the height of a sheet whose List is usually short. */
+  compact?: boolean;
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -44,7 +49,9 @@ export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
   if (!visible || !isScreenFocused) return null;
   return (
     <Overlay label={props.title} onRequestClose={() => props.onClose()}>
-      <SheetPanel {...props} />
+      <SideMarginContext value={spacing.lg}>
+        <SheetPanel {...props} />
+      </SideMarginContext>
     </Overlay>
   );
 }
@@ -53,12 +60,14 @@ function SheetPanel({
   title,
   onClose,
   scroll = true,
+  compact,
   footer,
   children,
 }: Omit<SheetProps, 'visible'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
+  const { fontScale } = useWindowDimensions();
   useEffect(() => registerOpenSheet(), []);
 
   const progress = useSharedValue(0);
@@ -88,11 +97,12 @@ function SheetPanel({
             styles.panel,
             isWide ? styles.dialog : { paddingBottom: insets.bottom },
             !scroll && styles.fill,
+            compact && { maxHeight: COMPACT_HEIGHT * fontScale + insets.bottom },
             slideStyle,
           ]}
         >
           <Row style={styles.header}>
-            <Text variant="title" headingLevel={2} numberOfLines={3} style={styles.fill}>
+            <Text variant="title" headingLevel={2} numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} color="muted" label={messages.close} onPress={onClose} />
@@ -108,14 +118,14 @@ function SheetPanel({
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </View>
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
+const useStyles = createStyles(({ colors, radius, layout }) => ({
   fill: { flex: 1 },
   backdrop: { backgroundColor: colors.scrim },
   frame: {
@@ -137,5 +147,7 @@ const useStyles = createStyles(({ colors, spacing, radius, layout }) => ({
   },
   dialog: { maxWidth: layout.dialogMaxWidth, maxHeight: 720, borderRadius: radius.xl },
   header: { padding: spacing.sm, paddingTop: spacing.md, paddingLeft: spacing.lg },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.line },
 }));

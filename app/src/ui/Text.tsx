@@ -1,12 +1,14 @@
 import { use, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { ContentTitleContext } from './contentTitle';
+import { getWrappingStyle } from './textWrapping';
 import { useTheme } from './theme';
 import { typography, type ColorName, type TextVariant } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
+  /** Defaults to `left`, except for `prose`, which follows the direction of its script. */
   align?: 'left' | 'center' | 'right';
   /** Marks the text as a heading for screen readers. Level 1 is the screen's title. */
   headingLevel?: 1 | 2 | 3;
@@ -24,7 +26,7 @@ const variantStyles = StyleSheet.create(typography);
 export function Text({
   variant = 'body',
   color = 'text',
-  align,
+  align = variant === 'prose' ? undefined : 'left',
   headingLevel,
   style,
   ...props
@@ -36,7 +38,13 @@ export function Text({
       ref={contentTitle?.headingRef}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
+      lineBreakStrategyIOS="hangul-word"
+      style={[
+        variantStyles[variant],
+        getWrappingStyle(props.children),
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );

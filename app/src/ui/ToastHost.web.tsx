@@ -1,13 +1,23 @@
 import { Toaster } from 'burnt/web';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
+import { isAnySheetOpen } from './openSheets';
 import { useTheme } from './theme';
 import { useIsWideWindow } from './useIsWideWindow';
 
-export function ToastHost(): ReactElement {
+/** Over the backdrop, clear of the sheet's buttons. A change of `position` would restart toasts. */
+const ABOVE_SHEET_OFFSET = 'calc(100dvh - 64px - env(safe-area-inset-top))';
+
+export const ToastHost = observer(function ToastHost(): ReactElement {
   const { colors, radius, spacing, layout, fontFamily } = useTheme();
   const isWide = useIsWideWindow();
-  const offset = { bottom: `calc(${layout.toastBottomOffset}px + env(safe-area-inset-bottom))` };
+  const isSheetOpen = isAnySheetOpen();
+  const offset = {
+    bottom: isSheetOpen
+      ? ABOVE_SHEET_OFFSET
+      : `calc(${layout.toastBottomOffset}px + env(safe-area-inset-bottom))`,
+  };
   const toastStyle = {
     insetInline: 0,
     width: 'fit-content',
@@ -32,9 +42,9 @@ export function ToastHost(): ReactElement {
       visibleToasts={1}
       offset={offset}
       mobileOffset={{ ...offset, left: 0, right: 0 }}
-      style={{ marginLeft: isWide ? layout.sideRailWidth / 2 : 0 }}
+      style={{ marginLeft: isWide && !isSheetOpen ? layout.sideRailWidth / 2 : 0 }}
       toastOptions={{ style: toastStyle }}
     />,
     document.body,
   );
-}
+});

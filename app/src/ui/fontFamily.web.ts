@@ -5,7 +5,7 @@ export const fontFamily = {
   serif: 'Literata_400Regular, Georgia, serif',
 } as const;
 
-/** `fontWeight` selects the fallback's bold. index.html keeps it from thickening a bundled font. */
+/** `fontWeight` makes the fallback family bold too. */
 export const strongFont = {
   sans: { fontFamily: 'Inter_600SemiBold, system-ui, sans-serif', fontWeight: '600' },
   serif: { fontFamily: 'Literata_600SemiBold, Georgia, serif', fontWeight: '600' },

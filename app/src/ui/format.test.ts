@@ -4,6 +4,7 @@ import {
   formatLocalDate,
   formatRelativeTime,
   toDeviceDateTime,
+  isolateDirection,
 } from './format';
 
 test.each([
@@ -44,4 +45,13 @@ test('toDeviceDateTime returns the wall-clock date and time', () => {
     date: '2026-12-31',
     time: '23:05',
   });
+});
+
+test.each([
+  ['ليلى', '\u200Eليلى\u200E'],
+  ['נועה', '\u200Eנועה\u200E'],
+  ['Mara', 'Mara'],
+  ['책벌레', '책벌레'],
+])('isolateDirection marks %s only if it is right-to-left', (name, expected) => {
+  expect(isolateDirection(name)).toBe(expected);
 });

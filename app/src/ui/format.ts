@@ -4,6 +4,10 @@ import { messages } from './messages';
 // Hermes has Intl.NumberFormat and Intl.DateTimeFormat, but no RelativeTimeFormat or PluralRules.
 const LOCALE = 'en-GB';
 
+/** Hebrew, Arabic and their neighbouring blocks, with their presentation forms. */
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 const numberFormat = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 1 });
 
 const DATE_STYLES = {
@@ -82,6 +86,11 @@ export function toDeviceDateTime(instant: Date): { date: string; time: string } 
     instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS,
   ).toISOString();
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+}
+
+/** Keeps a right-to-left `name` from reordering the English line that includes it. */
+export function isolateDirection(name: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(name) ? LEFT_TO_RIGHT_MARK + name + LEFT_TO_RIGHT_MARK : name;
 }
 
 /** Makes a short phrase, such as "6 days left", wrap as one word. */

@@ -33,6 +33,7 @@ export function AddToRoadmapButton({ book, grow }: AddToRoadmapButtonProps): Rea
       <Sheet
         visible={isOpen}
         scroll={false}
+        compact
         title={messages.picker.title}
         onClose={() => setIsOpen(false)}
         footer={<Button icon={Plus} label={messages.picker.startNew} onPress={startRoadmap} />}

@@ -1,0 +1,2 @@
+/** A phone keeps FlashList's own cell; see ListCell.web.tsx. */
+export const ListCell = undefined;
