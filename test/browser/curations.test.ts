@@ -42,14 +42,14 @@ test('an editor drafts, publishes and unpublishes a curation', async ({ openApp,
     await getButton(page, 'Options for Dracula').click();
     await getButton(page, 'Move up').click();
     await getButton(page, 'Save draft').click();
-    await expect(getCard(page)).toContainText('Draft');
+    await expect(page.getByRole('article')).toContainText('Draft');
     await expectPhotoLoaded(page);
     expect((await server.guest.listCurations({})).items).toEqual([]);
   });
 
   await getCard(page).click();
   await getButton(page, 'Publish').click();
-  await expect(getCard(page)).toContainText('Published');
+  await expect(page.getByRole('article')).toContainText('Published');
   const guestPage = await openApp({ expectedLoadFailures: [/status of 404/] });
 
   await test.step('a guest opens it from Home', async () => {
@@ -66,13 +66,38 @@ test('an editor drafts, publishes and unpublishes a curation', async ({ openApp,
   await test.step("unpublishing ends the guest's link", async () => {
     await getCard(page).click();
     await getButton(page, 'Unpublish').click();
-    await expect(getCard(page)).toContainText('Draft');
+    await expect(page.getByText('Curation unpublished')).toBeVisible();
+    await expect(page.getByRole('article')).toContainText('Draft');
     await guestPage.reload();
     await expect(guestPage.getByText('Collection not found')).toBeVisible();
     await guestPage.goto('/');
     await expect(getButton(guestPage, 'Sign in').first()).toBeVisible();
     await expect(guestPage.getByText('From our editors')).toBeHidden();
   });
+});
+
+test('an editor previews a draft', async ({ openApp, server }) => {
+  const reader = await server.createReader({ role: 'editor' });
+  const bookIds = ['dune', 'the-hobbit', 'emma'];
+  await reader.api.createCuration({ title: TITLE, bookIds, status: 'draft' });
+  const page = await openApp({ reader, path: '/editor' });
+
+  await getButton(page, 'Preview').click();
+
+  await expect(page.getByText('This is a draft. Only editors can see it.')).toBeVisible();
+});
+
+test("a guest copies a collection's link", async ({ openApp, server }) => {
+  const { api } = await server.createReader({ role: 'editor' });
+  const bookIds = ['dune', 'the-hobbit', 'emma'];
+  const { id } = await api.createCuration({ title: TITLE, bookIds, status: 'published' });
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await openApp({ path: `/curation/${id}`, permissions });
+
+  await getButton(page, 'Share collection').click();
+
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
 });
 
 test('a mouse swipe moves the carousel without opening a card', async ({ openApp, server }) => {

@@ -64,6 +64,18 @@ test('a moderator suspends an author, hides their comment and reverses both', as
   expect(await host.api.getPost({ postId: hostPost.id })).toMatchObject({ commentCount: 1 });
 });
 
+test('the Moderation tab has a dot until the queue is empty', async ({ server, openApp }) => {
+  const { targets } = await createAuthoredContent(server);
+  await reportTarget(server, targets.comment);
+  const page = await openApp({ reader: await server.createReader({ role: 'moderator' }) });
+  await expect(page.getByTestId('open-reports-dot')).toBeVisible();
+
+  await openTab(page, 'Moderation');
+  await pressButton(page, 'Hide');
+
+  await expect(page.getByTestId('open-reports-dot')).toBeHidden();
+});
+
 test('a reader gets neither the Moderation tab nor its screen', async ({ server, openApp }) => {
   const page = await openApp({ reader: await server.createReader(), path: '/moderation' });
 

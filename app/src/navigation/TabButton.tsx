@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
+import { View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -17,7 +17,7 @@ interface TabButtonProps {
 }
 
 export function TabButton({
-  tab: { title, icon },
+  tab: { title, icon, Badge },
   isSelected,
   showLabel = true,
   style,
@@ -35,7 +35,10 @@ export function TabButton({
       onPress={onPress}
       style={style}
     >
-      <Icon icon={icon} size={22} color={color} />
+      <View>
+        <Icon icon={icon} size={22} color={color} />
+        {Badge && <Badge />}
+      </View>
       {showLabel && (
         <Text
           variant={isSelected ? 'label' : 'body'}

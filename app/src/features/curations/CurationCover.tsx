@@ -30,7 +30,8 @@ export function CurationCover({ curation, photoSource }: CurationCoverProps): Re
   const { id, title, bookCount, previewBooks } = curation;
   const styles = useStyles();
   const height = useCoverHeight();
-  const isTitleShort = title.length <= MAX_SHORT_TITLE_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const isTitleShort = title.length * fontScale <= MAX_SHORT_TITLE_LENGTH;
   return (
     <View style={[styles.cover, { height, backgroundColor: getCoverColor(id) }]}>
       <View style={[StyleSheet.absoluteFill, styles.shade]} />

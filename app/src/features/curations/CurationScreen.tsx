@@ -1,6 +1,7 @@
 import type { Curation } from '@reading-habit/core/curations/contract';
 import { Image } from 'expo-image';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../services/hooks';
 import { Banner } from '../../ui/Banner';
@@ -17,7 +18,7 @@ import { FinishedProgress } from '../books/FinishedProgress';
 import { ReadingStatusTag } from '../books/ReadingStatusTag';
 import { SaveAsRoadmapButton } from '../roadmaps/SaveAsRoadmapButton';
 import { messages } from './messages';
-import { openCurationEditor } from './navigation';
+import { openCurationEditor, shareCurationLink } from './navigation';
 import { useCoverSource } from './useCoverSource';
 
 export function CurationScreen({ curation }: { curation: Curation }): ReactElement {
@@ -31,13 +32,22 @@ export function CurationScreen({ curation }: { curation: Curation }): ReactEleme
       hideTitle
       title={title}
       actions={
-        isEditor && (
-          <IconButton
-            icon={Pencil}
-            label={messages.editor.edit}
-            onPress={() => openCurationEditor(id)}
-          />
-        )
+        <>
+          {status === 'published' && (
+            <IconButton
+              icon={Share}
+              label={messages.share}
+              onPress={() => shareCurationLink(id, title)}
+            />
+          )}
+          {isEditor && (
+            <IconButton
+              icon={Pencil}
+              label={messages.editor.edit}
+              onPress={() => openCurationEditor(id)}
+            />
+          )}
+        </>
       }
     >
       {status === 'draft' && <Banner message={messages.draftNotice} />}

@@ -14,6 +14,7 @@ export const messages = {
   },
   searchBooks: 'Search books',
   notFound: { title: 'Collection not found', message: 'The editors may have taken it down.' },
+  share: 'Share collection',
   browse: 'Browse collections',
   editor: {
     title: 'Editor',
@@ -46,7 +47,14 @@ export const messages = {
     publish: 'Publish',
     unpublish: 'Unpublish',
     saveChanges: 'Save changes',
-    saved: { draft: 'Saved as a draft', published: 'Curation published' },
+    /** By the status before saving, and then the status after it. */
+    saved: {
+      draft: { draft: 'Saved as a draft', published: 'Curation published' },
+      published: { draft: 'Curation unpublished', published: 'Changes saved' },
+    },
+    preview: 'Preview',
+    catalogue: 'Catalogue',
+    catalogueHint: 'To correct a book’s details, open its page and choose the pencil.',
     deleteConfirmation: {
       title: 'Delete this curation?',
       message: 'Its note, cover and book list are deleted for everyone.',

@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import { resolveServerUrl } from '../../device/serverUrl';
+import { shareLink } from '../../device/shareLink';
 
 export function openCurationList(): void {
   router.navigate('/curation');
@@ -14,4 +16,8 @@ export function openNewCuration(): void {
 
 export function openCurationEditor(curationId: string): void {
   router.push({ pathname: '/curation/[curationId]/edit', params: { curationId } });
+}
+
+export function shareCurationLink(curationId: string, title: string): Promise<void> {
+  return shareLink(resolveServerUrl(`/curation/${encodeURIComponent(curationId)}`), title);
 }

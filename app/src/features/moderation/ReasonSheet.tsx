@@ -5,11 +5,9 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { useConfirmDiscard } from '../../ui/discardGuard';
-import { Field } from '../../ui/Field';
 import { FormField } from '../../ui/FormField';
-import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { messages } from './messages';
@@ -63,19 +61,14 @@ export function ReasonSheet({
       footer={<Button label={submitLabel} loading={isSubmitting} onPress={submitReason} />}
     >
       <Text color="muted">{introduction}</Text>
-      <Field label={messages.reasonLabel} error={fieldState.error?.message}>
-        <Row wrap role="radiogroup" aria-label={messages.reasonLabel}>
-          {messages.reasonCategories.map((category) => (
-            <Chip
-              key={category}
-              role="radio"
-              label={category}
-              selected={category === field.value}
-              onPress={() => field.onChange(category)}
-            />
-          ))}
-        </Row>
-      </Field>
+      <ChipGroup
+        label={messages.reasonLabel}
+        error={fieldState.error?.message}
+        options={messages.reasonCategories}
+        getLabel={(category) => category}
+        value={field.value}
+        onChange={(category = '') => field.onChange(category)}
+      />
       <FormField
         multiline
         control={control}

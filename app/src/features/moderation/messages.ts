@@ -1,6 +1,6 @@
 import type { ContentKind, DecisionAction } from '@reading-habit/core/moderation/rules';
 import type { ConfirmOptions } from '../../ui/confirm';
-import { formatCount } from '../../ui/format';
+import { formatCount, isolateDirection } from '../../ui/format';
 
 const TARGET_NAMES: Record<ContentKind, string> = {
   post: 'Post',
@@ -85,8 +85,10 @@ export const messages = {
     liftSuspension: 'Suspension lifted',
   } satisfies Record<DecisionAction, string>,
   account: 'Account',
-  attribution: (nickname: string, time: string): string => `${nickname} · ${time}`,
-  decidedBy: (nickname: string, date: string): string => `Decided by ${nickname} · ${date}`,
+  attribution: (nickname: string, time: string): string =>
+    `${isolateDirection(nickname)} · ${time}`,
+  decidedBy: (nickname: string, date: string): string =>
+    `Decided by ${isolateDirection(nickname)} · ${date}`,
   suspendedSince: (date: string): string => `Since ${date}`,
   lift: 'Lift',
   liftLabel: (nickname: string): string => `Lift ${nickname}’s suspension`,

@@ -63,7 +63,8 @@ export function useCurationForm(curation: Curation | undefined): CurationForm {
     goBack();
   }
 
-  const onSuccess = ({ status }: Curation): void => leaveScreen(messages.editor.saved[status]);
+  const savedMessages = messages.editor.saved[curation?.status ?? 'draft'];
+  const onSuccess = ({ status }: Curation): void => leaveScreen(savedMessages[status]);
   const creation = useApiMutation('createCuration', { invalidates, onSuccess });
   const update = useApiMutation('updateCuration', { invalidates, onSuccess });
   const deletion = useApiMutation('deleteCuration', {
