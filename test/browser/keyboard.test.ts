@@ -97,3 +97,36 @@ test('Tab reaches nothing on a covered screen', async ({ server, openApp }) => {
     expect(await focusedCoveredRegions.count()).toBe(0);
   }
 });
+
+test('Tab follows the order of a list whose rows are recycled', async ({ server, openApp }) => {
+  const reader = await server.createReader();
+  const texts = Array.from({ length: 15 }, (_, index) => `Chapter ${index + 1}`);
+  for (const text of texts) {
+    server.clock.advanceBy(1);
+    await reader.api.createPost({ type: 'experience', text });
+  }
+  const page = await openApp({ reader, path: '/community' });
+  const [newestText, ...olderTexts] = texts.toReversed();
+  await focusByKeyboard(getButton(page, newestText));
+  const controlCount = await page.getByRole('article').first().locator('[tabindex="0"]').count();
+
+  for (const text of olderTexts) {
+    await expect(getButton(page, text)).toBeAttached();
+    for (let pressCount = 0; pressCount < controlCount; pressCount++) {
+      await page.keyboard.press('Tab');
+    }
+    await expect(getButton(page, text)).toBeFocused();
+  }
+});
+
+test('the comment field takes the focus after a comment is sent', async ({ server, openApp }) => {
+  const reader = await server.createReader();
+  const { id } = await reader.api.createPost({ type: 'experience', text: 'Up all night' });
+  const page = await openApp({ reader, path: `/post/${id}` });
+
+  await focusByKeyboard(page.getByLabel('Add a comment'));
+  await page.keyboard.type('Worth it');
+  await activateByKeyboard(getButton(page, 'Send comment'));
+
+  await expect(page.getByLabel('Add a comment')).toBeFocused();
+});

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { MINUTE_MS } from '@reading-habit/core/dates';
 import { insertBook } from '../support/insertBook';
 import { createJpeg } from '../support/testPhotos';
 import { expect, test } from './fixtures';
@@ -74,6 +75,37 @@ test('a post with photos is written, liked, discussed live and deleted', async (
   await expect(visitor.getByText('Follow readers from book pages')).toBeVisible();
   await getButton(visitor, 'Find a book').click();
   await expect(visitor).toHaveURL(/\/search$/);
+});
+
+test('returning to the Community tab loads the posts written since', async ({
+  server,
+  openApp,
+}) => {
+  const author = await server.createReader();
+  const page = await openApp({ reader: await server.createReader(), path: '/community' });
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await author.api.createPost(DRAFT);
+  await page.clock.setFixedTime(Date.now() + MINUTE_MS);
+  await page.getByRole('tab', { name: 'Community' }).click();
+
+  await expect(page.getByText(TEXT)).toBeVisible();
+});
+
+test('a post offers to follow only an author who is not followed', async ({ server, openApp }) => {
+  const author = await server.createReader({ nickname: 'Ben' });
+  await author.api.createPost(DRAFT);
+  const reader = await server.createReader();
+  const page = await openApp({ reader, path: '/community' });
+  await getButton(page, 'Follow Ben').click();
+  await expect(getButton(page, 'Following Ben. Unfollow')).toBeVisible();
+  await expect.poll(() => reader.api.getFollowedIds()).toEqual({ userIds: [author.id] });
+
+  await page.reload();
+
+  await expect(page.getByText(TEXT)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Follow/ })).toBeHidden();
 });
 
 test('a draft survives a lost response and a restart, and posts once', async ({

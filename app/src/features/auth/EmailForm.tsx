@@ -8,6 +8,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormField } from '../../ui/FormField';
+import { CoverFan } from './CoverFan';
 import { messages } from './messages';
 import { describeSignInError } from './signInErrors';
 
@@ -35,7 +36,11 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
 
   return (
     <>
-      <EmptyState title={messages.emailTitle} message={messages.emailIntro} />
+      <EmptyState
+        picture={<CoverFan />}
+        title={messages.emailTitle}
+        message={messages.emailIntro}
+      />
       <FormField
         control={control}
         name="email"

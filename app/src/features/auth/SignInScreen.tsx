@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useGoBackWhen } from '../../navigation/useGoBackWhen';
 import { useAccount } from '../../services/hooks';
+import { Column } from '../../ui/Column';
 import { Screen } from '../../ui/Screen';
+import { layout } from '../../ui/tokens';
 import { LegalNotice } from '../legal/LegalNotice';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
@@ -15,16 +18,22 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen title={messages.signIn}>
-      <SessionExpiredBanner />
-      {isCodeSent ? (
-        <CodeForm email={email} onChangeEmail={() => setStep({ email, isCodeSent: false })} />
-      ) : (
-        <EmailForm
-          initialEmail={email}
-          onCodeSent={(recipient) => setStep({ email: recipient, isCodeSent: true })}
-        />
-      )}
-      <LegalNotice />
+      <Column gap="md" style={styles.form}>
+        <SessionExpiredBanner />
+        {isCodeSent ? (
+          <CodeForm email={email} onChangeEmail={() => setStep({ email, isCodeSent: false })} />
+        ) : (
+          <EmailForm
+            initialEmail={email}
+            onCodeSent={(recipient) => setStep({ email: recipient, isCodeSent: true })}
+          />
+        )}
+        <LegalNotice />
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { width: '100%', maxWidth: layout.dialogMaxWidth, alignSelf: 'center' },
+});

@@ -2,6 +2,11 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MINUTES } from '@reading-habit/co
 
 export const messages = {
   signIn: 'Sign in',
+  pictureBooks: {
+    left: { id: 'persuasion', title: 'Persuasion', authors: ['Jane Austen'] },
+    middle: { id: 'jane-eyre', title: 'Jane Eyre', authors: ['Charlotte Brontë'] },
+    right: { id: 'anna-karenina', title: 'Anna Karenina', authors: ['Leo Tolstoy'] },
+  },
   emailTitle: 'Your next chapter starts here',
   emailIntro:
     'Keep your reading log, follow a roadmap and meet other readers. New or returning, all you need is your email.',

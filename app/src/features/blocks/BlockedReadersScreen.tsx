@@ -7,6 +7,7 @@ import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ReaderGate } from '../auth/ReaderGate';
+import { ReaderRowsSkeleton } from '../readers/skeletons';
 import { messages } from './messages';
 import { useBlocking } from './useBlocking';
 
@@ -42,6 +43,7 @@ function BlockedReaderList(): ReactElement {
         />
       )}
       getKey={(reader) => reader.id}
+      skeleton={<ReaderRowsSkeleton />}
       empty={{ icon: Ban, ...messages.empty }}
     />
   );

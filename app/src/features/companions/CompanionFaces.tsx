@@ -2,8 +2,10 @@ import type { Companion } from '@reading-habit/core/companions/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
+import { isolateDirection } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
 import { messages } from './messages';
 
 const MAX_AVATARS = 3;
@@ -20,10 +22,12 @@ export function CompanionFaces(props: CompanionFacesProps): ReactElement | null 
   const companions = props.companions.filter(({ stepIndex }) => stepIndex === props.stepIndex);
   if (companions.length === 0) return null;
 
-  const nicknames = companions.slice(0, MAX_NICKNAMES).map(({ nickname }) => nickname);
+  const nicknames = companions
+    .slice(0, MAX_NICKNAMES)
+    .map(({ nickname }) => isolateDirection(nickname));
   const names = messages.companions.names(nicknames, companions.length - nicknames.length);
   return (
-    <Row>
+    <Row wrap style={styles.row}>
       <Row gap="xs">
         {companions.slice(0, MAX_AVATARS).map(({ id, nickname, avatarUrl }) => (
           <Avatar key={id} nickname={nickname} avatarUrl={avatarUrl} size={24} />
@@ -38,4 +42,4 @@ export function CompanionFaces(props: CompanionFacesProps): ReactElement | null 
   );
 }
 
-const styles = StyleSheet.create({ names: { flex: 1 } });
+const styles = StyleSheet.create({ row: { rowGap: spacing.xs }, names: { flexShrink: 1 } });

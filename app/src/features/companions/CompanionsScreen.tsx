@@ -8,6 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { FollowButton } from '../follows/FollowButton';
 import { AuthorLink } from '../readers/AuthorLink';
+import { ReaderRowsSkeleton } from '../readers/skeletons';
 import { messages as roadmapMessages } from '../roadmaps/messages';
 import { JoinButton } from './JoinButton';
 import { messages } from './messages';
@@ -32,6 +33,7 @@ export function CompanionsScreen({ roadmap }: { roadmap: SharedRoadmap }): React
             <FollowButton author={companion} />
           </Row>
         )}
+        skeleton={<ReaderRowsSkeleton />}
         empty={{ icon: Users, title: isJoined ? none : joinToSee }}
       />
     </Screen>

@@ -1,6 +1,6 @@
 export const messages = {
   libraryTitle: 'Export my library',
-  librarySubtitle: 'A CSV file for a spreadsheet or another app',
+  librarySubtitle: 'A CSV for a sheet or another app',
   archiveTitle: 'Download all my data',
   archiveSubtitle: 'A zip of everything, photos included',
   preparing: 'Preparing your file…',

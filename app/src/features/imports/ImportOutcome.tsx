@@ -12,7 +12,7 @@ export function ImportOutcome({ report }: { report: ImportReport }): ReactElemen
   const { status, fileName, error, keptBooks } = report;
   return (
     <Card>
-      <Text variant="caption" color="muted" numberOfLines={2}>
+      <Text variant="caption" color="muted" numberOfLines={1}>
         {fileName ?? messages.unnamedFile}
       </Text>
       <Text variant="title" headingLevel={2} aria-live="polite">
@@ -36,8 +36,8 @@ function ImportCounts({ report }: { report: ImportReport }): ReactElement {
       <Row wrap align="flex-start" justify="space-around">
         <Stat value={imported - privateRows} label={messages.catalogueRows} />
         <Stat value={privateRows} label={messages.privateRows} />
-        {unchangedRows > 0 && <Stat value={unchangedRows} label={messages.unchangedRows} />}
       </Row>
+      {unchangedRows > 0 && <Text color="muted">{messages.unchangedRows(unchangedRows)}</Text>}
       {privateRows > 0 && (
         <Text variant="caption" color="muted">
           {messages.privateHint}

@@ -4,7 +4,7 @@ import { formatCount, formatNumber } from '../../ui/format';
 export const messages = {
   title: 'Import',
   open: 'Import my library',
-  openSubtitle: 'From Goodreads, StoryGraph or a sheet',
+  openSubtitle: 'Goodreads, StoryGraph or a sheet',
   guestMessage: 'Sign in to import your library from another app.',
 
   heading: 'Bring your books over',
@@ -70,7 +70,8 @@ export const messages = {
   continuesInBackground: 'You can leave this screen. It carries on without you.',
   catalogueRows: 'in the catalogue',
   privateRows: 'as private books',
-  unchangedRows: 'already in your log',
+  unchangedRows: (count: number) =>
+    `${formatNumber(count)} of these ${count === 1 ? 'was' : 'were'} already in your log.`,
   privateHint: "Books that aren't in the catalogue work like any other, and only you can see them.",
   keptBooks: (bookCount: number) =>
     bookCount === 0

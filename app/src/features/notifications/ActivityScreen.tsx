@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { isPushSupported } from '../../device/pushToken';
@@ -8,6 +7,8 @@ import { Banner } from '../../ui/Banner';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { ReaderGate } from '../auth/ReaderGate';
+import { openCommunity } from '../posts/navigation';
+import { ReaderRowsSkeleton } from '../readers/skeletons';
 import { messages } from './messages';
 import { NotificationRow } from './NotificationRow';
 import { useMarkAsRead } from './useMarkAsRead';
@@ -46,10 +47,11 @@ function NotificationList(): ReactElement {
       )}
       getKey={({ id }) => id}
       offlineMessage={messages.offline}
+      skeleton={<ReaderRowsSkeleton />}
       empty={{
         icon: Bell,
         ...messages.empty,
-        action: { label: messages.openCommunity, onPress: () => router.dismissTo('/community') },
+        action: { label: messages.openCommunity, onPress: openCommunity },
       }}
     />
   );

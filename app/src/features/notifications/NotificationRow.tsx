@@ -6,13 +6,10 @@ import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
-import { formatRelativeTime } from '../../ui/format';
+import { formatRelativeTime, isolateDirection } from '../../ui/format';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { messages } from './messages';
-
-/** Keeps the sentence left-to-right when it starts with a right-to-left nickname. */
-const LEFT_TO_RIGHT_MARK = '\u200E';
 
 interface NotificationRowProps {
   notification: ActivityNotification;
@@ -27,8 +24,7 @@ export function NotificationRow({ notification, isUnread }: NotificationRowProps
       <Avatar nickname={actor.nickname} avatarUrl={actor.avatarUrl} size={40} />
       <Column grow gap="xs">
         <Text>
-          {LEFT_TO_RIGHT_MARK}
-          <Text variant="label">{actor.nickname}</Text> {messages.action[type]}
+          <Text variant="label">{isolateDirection(actor.nickname)}</Text> {messages.action[type]}
         </Text>
         {excerpt ? (
           <Text variant="prose" numberOfLines={3}>

@@ -12,37 +12,40 @@ import { PhotoFailureBanner } from './PhotoFailureBanner';
 import { PickPhotoButton } from './PickPhotoButton';
 import type { PhotoUpload } from './usePhotoUpload';
 
-const THUMBNAIL_SIZE = 112;
+/** Four fit in one row on a small phone. */
+const THUMBNAIL_SIZE = 76;
 
 /** The form field for several photos: thumbnails with upload progress, and a button to add more. */
 export function PhotoPicker({ upload }: { upload: PhotoUpload }): ReactElement {
   const styles = useStyles();
   return (
     <Column gap="sm">
-      <Row wrap>
-        {upload.photos.map(({ uri, status, percent }, index) => (
-          <View key={uri}>
-            <Image
-              source={uri}
-              accessibilityLabel={messages.photo(index + 1)}
-              style={[styles.thumbnail, status !== 'uploaded' && styles.dimmed]}
-            />
-            {status === 'uploading' && (
-              <View style={styles.progress}>
-                <ProgressBar percent={percent} label={messages.uploading} />
-              </View>
-            )}
-            <View style={styles.removeBackground} />
-            <IconButton
-              icon={X}
-              size={16}
-              label={messages.removePhoto(index + 1)}
-              onPress={() => upload.removePhoto(uri)}
-              style={styles.removeButton}
-            />
-          </View>
-        ))}
-      </Row>
+      {upload.photos.length > 0 && (
+        <Row wrap>
+          {upload.photos.map(({ uri, status, percent }, index) => (
+            <View key={uri}>
+              <Image
+                source={uri}
+                accessibilityLabel={messages.photo(index + 1)}
+                style={[styles.thumbnail, status !== 'uploaded' && styles.dimmed]}
+              />
+              {status === 'uploading' && (
+                <View style={styles.progress}>
+                  <ProgressBar percent={percent} label={messages.uploading} />
+                </View>
+              )}
+              <View style={styles.removeBackground} />
+              <IconButton
+                icon={X}
+                size={16}
+                label={messages.removePhoto(index + 1)}
+                onPress={() => upload.removePhoto(uri)}
+                style={styles.removeButton}
+              />
+            </View>
+          ))}
+        </Row>
+      )}
       <PhotoFailureBanner upload={upload} />
       <PickPhotoButton
         label={messages.addPhotos}

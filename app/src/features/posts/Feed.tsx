@@ -1,7 +1,9 @@
 import type { FeedName, Post } from '@reading-habit/core/posts/contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useApiList } from '../../services/useApiList';
 import { Column } from '../../ui/Column';
 import type { EmptyStateProps } from '../../ui/EmptyState';
@@ -38,11 +40,15 @@ function renderFeedItem(post: Post, index: number): ReactElement {
 }
 
 export function Feed({ feed }: { feed: FeedName }): ReactElement {
-  const posts = useApiList('listPosts', { feed });
+  const listRef = useRef<FlashListRef<Post>>(null);
+  useScrollToTop(listRef);
+  // A tab stays mounted, so it is regaining focus that reloads a stale feed.
+  const posts = useApiList('listPosts', { feed }, { enabled: useIsFocused() });
   const isEmpty = posts.items.length === 0 && !posts.isLoading && !posts.isError;
   return (
     <List
       {...posts}
+      ref={listRef}
       renderItem={renderFeedItem}
       getKey={(post) => post.id}
       skeleton={<PostSkeleton count={3} />}

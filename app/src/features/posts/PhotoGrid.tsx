@@ -9,6 +9,8 @@ import { PostPhoto } from './PostPhoto';
 
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 2;
+/** Keeps an upright photo shorter than a desktop window. */
+const MAX_GRID_WIDTH = 440;
 
 /** Two tiles to a row. With an odd count, the first photo has a row to itself. */
 function isFullWidthTile(index: number, photoCount: number): boolean {
@@ -58,7 +60,13 @@ export function PhotoGrid({ photos }: { photos: Photo[] }): ReactElement | null 
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden', borderRadius: radius.md },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: MAX_GRID_WIDTH,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+  },
   tile: {
     width: '50%',
     aspectRatio: 4 / 3,

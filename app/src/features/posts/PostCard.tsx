@@ -35,7 +35,7 @@ export const PostCard = memo(function PostCard({
         <AuthorLink author={post.author}>
           <PostCaption post={post} />
         </AuthorLink>
-        <FollowButton author={post.author} />
+        <FollowButton hideIfFollowed author={post.author} />
       </Row>
       {post.hidden && <Banner tone="accent" icon={EyeOff} message={getPostWording(post).hidden} />}
       <PostContent post={post} isExpanded={isExpanded} hideBook={hideBook} />

@@ -47,8 +47,8 @@ function PostLoader({ postId }: { postId: string }): ReactElement {
       const action = { label: messages.openCommunity, onPress: openCommunity };
       return <EmptyState icon={EyeOff} {...messages.unavailable} action={action} />;
     }
-    if (!isOnline) return <ErrorState offline title={messages.offline} />;
-    return error ? <ErrorState onRetry={() => void refetch()} /> : <PostSkeleton />;
+    if (!isOnline) return <ErrorState offline title={messages.offline} onRetry={refetch} />;
+    return error ? <ErrorState onRetry={refetch} /> : <PostSkeleton />;
   }
 
   if (!post || isUnavailable) return <Screen title={messages.post}>{renderFallback()}</Screen>;

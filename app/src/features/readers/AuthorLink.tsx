@@ -25,9 +25,7 @@ export function AuthorLink({ author, children }: AuthorLinkProps): ReactElement 
     <>
       <Avatar nickname={nickname} avatarUrl={avatarUrl} />
       <Column grow>
-        <Text variant="label" align="left">
-          {nickname}
-        </Text>
+        <Text variant="label">{nickname}</Text>
         {children}
       </Column>
     </>

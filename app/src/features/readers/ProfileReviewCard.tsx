@@ -20,7 +20,9 @@ export function ProfileReviewCard({ review }: { review: ProfileReview }): ReactE
         <Row gap="md">
           <BookCover book={review.book} width={52} />
           <Column grow gap="xs" align="flex-start">
-            <Text variant="heading">{review.book.title}</Text>
+            <Text variant="heading" numberOfLines={2}>
+              {review.book.title}
+            </Text>
             <ReviewDetails review={review} />
             {review.hidden && <Tag tone="accent" icon={EyeOff} label={messages.hiddenReview} />}
           </Column>

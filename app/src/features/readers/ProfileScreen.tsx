@@ -12,7 +12,6 @@ import { ErrorState } from '../../ui/ErrorState';
 import { Screen } from '../../ui/Screen';
 import { ScrollingRow } from '../../ui/ScrollingRow';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { ContentMenu } from '../moderation/ContentMenu';
 import { Badge } from '../rewards/Badge';
@@ -20,6 +19,7 @@ import { messages } from './messages';
 import { ProfileGate } from './ProfileGate';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileReviewCard } from './ProfileReviewCard';
+import { ProfileSkeleton } from './skeletons';
 
 export function ProfileScreen({ userId }: { userId: string }): ReactElement {
   const account = useAccount();
@@ -63,7 +63,7 @@ function ProfileFallback({ query }: { query: UseQueryResult<Profile> }): ReactEl
   if (hasErrorCode(query.error, 'not_found')) {
     return <EmptyState icon={UserRoundX} {...messages.unavailable} />;
   }
-  if (query.isLoading) return <SkeletonRows />;
+  if (query.isLoading) return <ProfileSkeleton />;
   return <ErrorState offline={!isOnline} onRetry={query.refetch} />;
 }
 

@@ -5,10 +5,12 @@ import { useApiList } from '../../services/useApiList';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { ReaderSuggestions } from '../readerSuggestions/ReaderSuggestions';
 import { useSearchQuery } from '../search/useSearchQuery';
 import { messages } from './messages';
 import { ProfileGate } from './ProfileGate';
 import { ReaderRow } from './ReaderRow';
+import { ReaderRowsSkeleton } from './skeletons';
 
 export function ReaderSearchScreen(): ReactElement {
   return (
@@ -44,10 +46,12 @@ function ReaderSearch(): ReactElement {
         onRefresh={hasQuery ? readers.onRefresh : undefined}
         renderItem={(reader) => <ReaderRow reader={reader} />}
         getKey={(reader) => reader.id}
+        skeleton={<ReaderRowsSkeleton />}
         empty={{
           icon: UserRoundSearch,
           ...(hasQuery ? messages.noResults : messages.searchPrompt),
         }}
+        footer={!hasQuery && <ReaderSuggestions />}
         offlineMessage={messages.offline}
       />
     </>

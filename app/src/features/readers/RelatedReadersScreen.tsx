@@ -12,6 +12,7 @@ import { FindReadersButton } from './FindReadersButton';
 import { messages } from './messages';
 import { ProfileGate } from './ProfileGate';
 import { ReaderRow } from './ReaderRow';
+import { ReaderRowsSkeleton } from './skeletons';
 
 const RELATION_OPTIONS = RELATIONS.map((value) => ({ value, label: messages.relations[value] }));
 
@@ -46,6 +47,7 @@ function RelatedReaderList({ userId, relation }: RelatedReadersProps): ReactElem
       {...readers}
       renderItem={(reader) => <ReaderRow reader={reader} />}
       getKey={(reader) => reader.id}
+      skeleton={<ReaderRowsSkeleton />}
       empty={{ icon: Users, ...messages.emptyRelations[relation] }}
       offlineMessage={messages.offline}
     />

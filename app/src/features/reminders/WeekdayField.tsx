@@ -20,10 +20,11 @@ export function WeekdayField({ value, error, onChange }: WeekdayFieldProps): Rea
 
   return (
     <Field label={messages.days} hint={formatWeekdays(value)} error={error}>
-      <Row wrap gap="xs" role="group" aria-label={messages.days}>
+      <Row wrap role="group" aria-label={messages.days} style={{ gap: 0 }}>
         {messages.weekdayNames.map((name, weekday) => (
           <Chip
             key={name}
+            grow
             label={name.slice(0, 2)}
             aria-label={name}
             selected={value.includes(weekday)}

@@ -6,6 +6,9 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
+import { useGrowStyle } from '../../ui/useGrowStyle';
+
+const MESSAGE_MIN_WIDTH = 160;
 
 interface CoverPanelProps {
   icon: LucideIcon;
@@ -18,12 +21,15 @@ interface CoverPanelProps {
 /** Replaces a spoiler or a locked thought. */
 export function CoverPanel({ icon, action, children }: CoverPanelProps): ReactElement {
   const styles = useStyles();
+  const growStyle = useGrowStyle(MESSAGE_MIN_WIDTH);
   return (
-    <Row gap="md" style={styles.panel}>
-      <Icon icon={icon} color="muted" />
-      <Column grow>
-        <Text color="muted">{children}</Text>
-      </Column>
+    <Row wrap justify="flex-end" style={styles.panel}>
+      <Row gap="md" style={growStyle}>
+        <Icon icon={icon} color="muted" />
+        <Column grow>
+          <Text color="muted">{children}</Text>
+        </Column>
+      </Row>
       <Button variant="text" {...action} />
     </Row>
   );

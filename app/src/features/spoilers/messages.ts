@@ -3,5 +3,5 @@ export const messages = {
   show: 'Show',
   showLabel: 'Show spoiler',
   switchLabel: 'Contains spoilers',
-  switchDescription: 'It stays covered until a reader chooses to see it.',
+  switchDescription: 'Covered until a reader asks to see it.',
 };

@@ -40,6 +40,12 @@ export function CommentThread({ post, isLive }: CommentThreadProps): ReactElemen
     if (listedSentCommentId) listRef.current?.scrollToEnd();
   }, [listedSentCommentId]);
 
+  function handleSent(commentId: string): void {
+    setSentCommentId(commentId);
+    // The send button is disabled now, and so has lost the keyboard focus.
+    inputRef.current?.focus();
+  }
+
   const header = (
     <>
       <PostCard
@@ -74,7 +80,7 @@ export function CommentThread({ post, isLive }: CommentThreadProps): ReactElemen
           wording={wording}
           postId={post.id}
           inputRef={inputRef}
-          onSent={setSentCommentId}
+          onSent={handleSent}
         />
       }
     >

@@ -58,7 +58,7 @@ export const BookField = observer(function BookField({
             label={messages.compose.linkBook}
             onPress={openPicker}
           />
-          <Row wrap>
+          <Row wrap style={{ rowGap: 0 }}>
             {suggestedBooks?.map((suggestedBook) => (
               <Chip
                 key={suggestedBook.id}

@@ -68,14 +68,14 @@ export function PostForm({ initialDraft }: { initialDraft: PostDraft }): ReactEl
         maxCharacters={MAX_POST_LENGTH}
         style={styles.text}
       />
-      <SpoilerSwitch control={control} name="isSpoiler" />
-      <BookField book={bookField.value} onChange={bookField.onChange} />
-      <RoadmapField roadmapId={roadmapField.value} onChange={roadmapField.onChange} />
       <Field label={messages.compose.photosLabel(MAX_POST_PHOTOS)}>
         <PhotoPicker upload={upload} />
       </Field>
+      <BookField book={bookField.value} onChange={bookField.onChange} />
+      <SpoilerSwitch control={control} name="isSpoiler" />
+      <RoadmapField roadmapId={roadmapField.value} onChange={roadmapField.onChange} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ text: { ...typography.prose, minHeight: 168 } });
+const styles = StyleSheet.create({ text: { ...typography.prose, minHeight: 132 } });
