@@ -74,9 +74,10 @@ export const QUICK_LOG_FORM_SCHEMAS = {
   audioMinutes: createQuickLogFormSchema(durationTextSchema),
 };
 
-export const pageCountFormSchema = v.object({
-  pageCount: createNumberFieldSchema<number | null>(entrySchema.entries.pageCount, null),
-});
+export const pageCountFieldSchema = createNumberFieldSchema<number | null>(
+  entrySchema.entries.pageCount,
+  null,
+);
 
 export type SessionFormValues = Record<keyof SessionFields, string>;
 

@@ -1,14 +1,11 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { getPageCount } from '@reading-habit/core/log/rules';
 import { getAudioLengthFields } from '@reading-habit/core/records/audio';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import type { EntrySheetProps } from '../log/entryProps';
-import { FormSheet } from '../log/FormSheet';
-import { saveEdit } from '../log/saveEdit';
+import { FieldSheet } from '../log/FieldSheet';
 import { DurationField } from './DurationField';
 import { toDurationText } from './durationText';
-import { audioLengthFormSchema } from './forms';
+import { audioLengthFieldSchema } from './forms';
 import { messages } from './messages';
 
 export function AudioLengthSheet({
@@ -17,36 +14,21 @@ export function AudioLengthSheet({
   book,
   onClose,
 }: EntrySheetProps): ReactElement {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(audioLengthFormSchema),
-    defaultValues: { length: toDurationText(entry.audioLengthMinutes) },
-  });
-  const submitLength = handleSubmit(async ({ length }) => {
-    const isSaved = await saveEdit(() =>
-      logStore.updateEntry(entry.id, (current) =>
-        getAudioLengthFields(current, length, getPageCount(current, book)),
-      ),
+  function saveLength(minutes: number | null): Promise<void> {
+    return logStore.updateEntry(entry.id, (current) =>
+      getAudioLengthFields(current, minutes, getPageCount(current, book)),
     );
-    if (isSaved) onClose();
-  });
+  }
 
   return (
-    <FormSheet
+    <FieldSheet
       title={messages.audioLength}
-      submitLabel={messages.save}
-      isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting}
-      onSubmit={submitLength}
+      Input={DurationField}
+      inputProps={{ label: messages.length, hint: messages.audioLengthHint }}
+      initialText={toDurationText(entry.audioLengthMinutes)}
+      schema={audioLengthFieldSchema}
+      onSave={saveLength}
       onClose={onClose}
-    >
-      <DurationField
-        control={control}
-        name="length"
-        label={messages.length}
-        hint={messages.audioLengthHint}
-        autoFocus
-        onSubmitEditing={() => submitLength()}
-      />
-    </FormSheet>
+    />
   );
 }

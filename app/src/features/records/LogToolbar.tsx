@@ -81,7 +81,7 @@ function FilterChips({ query: { filter, updateFilter } }: { query: LogQuery }): 
     tag: filter.tag,
   };
   return (
-    <Row wrap style={styles.chips}>
+    <Row wrap style={{ rowGap: 0 }}>
       {Object.entries(labelsByField).map(([field, label]) =>
         label ? (
           <Chip
@@ -100,5 +100,4 @@ function FilterChips({ query: { filter, updateFilter } }: { query: LogQuery }): 
 const styles = StyleSheet.create({
   toolbar: { gap: 0, marginRight: -spacing.sm },
   search: { marginRight: spacing.xs },
-  chips: { rowGap: 0 },
 });

@@ -1,14 +1,10 @@
-import { tagsSchema } from '@reading-habit/core/records/fields';
-import { addTags, toTagKey } from '@reading-habit/core/records/rules';
+import { toTagKey } from '@reading-habit/core/records/rules';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import * as v from 'valibot';
 import { Chip } from '../../ui/Chip';
-import { FormField } from '../../ui/FormField';
 import { Row } from '../../ui/Row';
 import type { EntrySheetProps } from '../log/entryProps';
-import { FormSheet } from '../log/FormSheet';
-import { saveEdit } from '../log/saveEdit';
+import { FieldSheet } from '../log/FieldSheet';
+import { createTagsFieldSchema } from './forms';
 import { messages } from './messages';
 import { listTags, MAX_TAG_CHIPS } from './tags';
 
@@ -18,46 +14,32 @@ export function TagsSheet({ logStore, entry, onClose }: EntrySheetProps): ReactE
   const ownKeys = entry.tags.map(toTagKey);
   const otherTags = knownTags.filter((tag) => !ownKeys.includes(toTagKey(tag)));
   const chipTags = [...new Set(entry.tags), ...otherTags.slice(0, MAX_TAG_CHIPS)];
-
-  const { control, handleSubmit, formState, setValue, setError } = useForm({
-    defaultValues: { selectedTags: entry.tags, text: '' },
-  });
-  const selectedTags = useWatch({ control, name: 'selectedTags' });
+  const [selectedTags, setSelectedTags] = useState(entry.tags);
 
   function toggleTag(tag: string): void {
-    const tags = selectedTags.includes(tag)
-      ? selectedTags.filter((other) => other !== tag)
-      : [...selectedTags, tag];
-    setValue('selectedTags', tags, { shouldDirty: true });
+    const isSelected = selectedTags.includes(tag);
+    setSelectedTags(
+      isSelected ? selectedTags.filter((other) => other !== tag) : [...selectedTags, tag],
+    );
   }
 
-  const submitTags = handleSubmit(async ({ text }) => {
-    const result = v.safeParse(tagsSchema, addTags(selectedTags, text, knownTags));
-    if (!result.success) return setError('text', { message: result.issues[0].message });
-    const tags = result.output;
-    if (await saveEdit(() => logStore.updateEntry(entry.id, () => ({ tags })))) onClose();
-  });
-
   return (
-    <FormSheet
+    <FieldSheet
       title={messages.tags}
-      submitLabel={messages.save}
-      isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting}
-      onSubmit={submitTags}
+      inputProps={{
+        label: messages.newTag,
+        placeholder: messages.newTagPlaceholder,
+        hint: messages.newTagHint,
+        autoCapitalize: 'none',
+        autoFocus: chipTags.length === 0,
+        selectTextOnFocus: false,
+      }}
+      initialText=""
+      schema={createTagsFieldSchema(selectedTags, knownTags)}
+      isDirty={chipTags.some((tag) => selectedTags.includes(tag) !== entry.tags.includes(tag))}
+      onSave={(tags) => logStore.updateEntry(entry.id, () => ({ tags }))}
       onClose={onClose}
     >
-      <FormField
-        control={control}
-        name="text"
-        label={messages.newTag}
-        placeholder={messages.newTagPlaceholder}
-        hint={messages.newTagHint}
-        autoCapitalize="none"
-        autoFocus={chipTags.length === 0}
-        enterKeyHint="done"
-        onSubmitEditing={() => submitTags()}
-      />
       {chipTags.length > 0 && (
         <Row wrap style={{ rowGap: 0 }}>
           {chipTags.map((tag) => (
@@ -70,6 +52,6 @@ export function TagsSheet({ logStore, entry, onClose }: EntrySheetProps): ReactE
           ))}
         </Row>
       )}
-    </FormSheet>
+    </FieldSheet>
   );
 }

@@ -1,17 +1,13 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { goalBookCountSchema } from '@reading-habit/core/records/fields';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import * as v from 'valibot';
 import { Button } from '../../ui/Button';
-import { FormField } from '../../ui/FormField';
+import { FieldSheet } from '../log/FieldSheet';
 import { createNumberFieldSchema } from '../log/forms';
-import { FormSheet } from '../log/FormSheet';
 import type { LogStore } from '../log/LogStore';
 import { saveEdit } from '../log/saveEdit';
 import { messages } from './messages';
 
-const goalFormSchema = v.object({ bookCount: createNumberFieldSchema(goalBookCountSchema) });
+const goalFieldSchema = createNumberFieldSchema(goalBookCountSchema);
 
 interface GoalSheetProps {
   logStore: LogStore;
@@ -21,38 +17,26 @@ interface GoalSheetProps {
 
 export function GoalSheet({ logStore, year, onClose }: GoalSheetProps): ReactElement {
   const savedGoal = logStore.getGoal(year);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(goalFormSchema),
-    defaultValues: { bookCount: String(savedGoal ?? '') },
-  });
+  const saveGoal = (bookCount: number | null): Promise<void> =>
+    logStore.recordEditor.setGoal(year, bookCount);
 
-  async function saveGoal(bookCount: number | null): Promise<void> {
-    if (await saveEdit(() => logStore.recordEditor.setGoal(year, bookCount))) onClose();
+  async function removeGoal(): Promise<void> {
+    if (await saveEdit(() => saveGoal(null))) onClose();
   }
-  const submitGoal = handleSubmit(({ bookCount }) => saveGoal(bookCount));
 
   return (
-    <FormSheet
+    <FieldSheet
       title={messages.goalName(year)}
       submitLabel={messages.saveGoal}
-      isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting}
-      onSubmit={submitGoal}
+      inputProps={{ label: messages.goalField, hint: messages.goalHint, inputMode: 'numeric' }}
+      initialText={String(savedGoal ?? '')}
+      schema={goalFieldSchema}
+      onSave={saveGoal}
       onClose={onClose}
     >
-      <FormField
-        control={control}
-        name="bookCount"
-        label={messages.goalField}
-        hint={messages.goalHint}
-        inputMode="numeric"
-        autoFocus
-        selectTextOnFocus
-        onSubmitEditing={() => submitGoal()}
-      />
       {savedGoal !== null && (
-        <Button variant="danger" label={messages.removeGoal} onPress={() => saveGoal(null)} />
+        <Button variant="danger" label={messages.removeGoal} onPress={removeGoal} />
       )}
-    </FormSheet>
+    </FieldSheet>
   );
 }
