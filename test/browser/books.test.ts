@@ -60,3 +60,13 @@ test('a book that only the log holds opens offline', async ({ server, openApp })
   await expect(page.getByRole('button', { name: 'Continue reading' })).toBeVisible();
   await expect(page.getByText('Live reviews need a connection')).toBeVisible();
 });
+
+test("the About tab lists a book's facts and leads to its subjects", async ({ openApp }) => {
+  const page = await openApp({ path: '/book/frankenstein' });
+
+  await page.getByRole('tab', { name: 'About' }).click();
+  await expect(page.getByText(/^978\d{10}$/)).toBeVisible();
+  await page.getByRole('button', { name: 'Dangerous Experiments', exact: true }).click();
+
+  await expect(page).toHaveURL('/subject/dangerous%20experiments');
+});

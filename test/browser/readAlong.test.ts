@@ -87,7 +87,7 @@ test('a review and a post that contain spoilers stay covered until shown', async
   await authorPage.getByRole('switch', { name: 'Contains spoilers' }).click();
   await pressButton(authorPage, 'Save review');
 
-  for (const tabName of ['One-line reviews', 'Posts']) {
+  for (const tabName of ['Reviews', 'Posts']) {
     await page.getByRole('tab', { name: tabName }).click();
     await expect(page.getByRole('article')).toContainText('Contains spoilers');
     await expect(page.getByRole('article')).not.toContainText('He goes back.');

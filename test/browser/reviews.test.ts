@@ -120,3 +120,12 @@ test('the author sees that their review is hidden, without refreshing', async ({
   await expect(page.getByText('This review is hidden after being reported')).toBeVisible();
   await expect(page.getByText('Reported thoughts')).toBeVisible();
 });
+
+test('the newest review is on the first screen of a phone', async ({ server, openApp }) => {
+  const reader = await server.createReader({ nickname: 'Mina' });
+  await reader.api.saveReview({ bookId, text: 'The creature gets the best lines.' });
+
+  const page = await openApp({ path });
+
+  await expect(page.getByRole('article')).toBeInViewport({ ratio: 1 });
+});

@@ -130,6 +130,7 @@ test('a private book is shared on confirmation, and a companion can start it', a
 test("a roadmap found on a book's page is attached to a post", async ({ openApp }) => {
   await publishRoadmap(mina);
   const page = await openApp({ reader: jonas, path: '/book/dracula' });
+  await page.getByRole('tab', { name: 'About' }).click();
   await pressButton(page, /Roadmap by Mina/);
   await pressButton(page, 'Share roadmap');
   await pressButton(page, 'Attach to a post');

@@ -8,23 +8,33 @@ import { Chip } from '../../ui/Chip';
 import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { spacing, type TextVariant } from '../../ui/tokens';
 import { formatYearAndLength } from './bookText';
 import { messages } from './messages';
 import { openAuthor, openSeries } from './navigation';
 
-export const HERO_COVER_WIDTH = 116;
-/** A longer title is set in a smaller size. */
-const MAX_SHORT_TITLE_LENGTH = 44;
+export const HERO_COVER_WIDTH = 104;
+const MAX_DISPLAY_TITLE_LENGTH = 20;
+const MAX_LARGE_TITLE_LENGTH = 60;
+
+/** A longer title is set smaller, so that it leaves room for the actions and the first review. */
+function getTitleVariant(title: string): TextVariant {
+  if (title.length <= MAX_DISPLAY_TITLE_LENGTH) return 'display';
+  return title.length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading';
+}
 
 export function BookHero({ book }: { book: BookSummary }): ReactElement {
   const { series } = book;
   const details = formatYearAndLength(book);
-  const titleVariant = book.title.length > MAX_SHORT_TITLE_LENGTH ? 'title' : 'display';
   return (
     <Column align="center">
       <BookCover book={book} width={HERO_COVER_WIDTH} />
-      <Text variant={titleVariant} headingLevel={1} align="center" style={styles.title}>
+      <Text
+        variant={getTitleVariant(book.title)}
+        headingLevel={1}
+        align="center"
+        style={styles.title}
+      >
         {book.title}
       </Text>
       <Row wrap gap="xs" justify="center" style={styles.authors}>
@@ -49,6 +59,7 @@ export function BookHero({ book }: { book: BookSummary }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.lg },
-  authors: { alignSelf: 'stretch' },
+  title: { marginTop: spacing.md },
+  // The negative margins take back the empty part of the authors' touch targets.
+  authors: { alignSelf: 'stretch', marginVertical: -spacing.sm },
 });

@@ -5,18 +5,20 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
 import { CorrectBookButton } from '../catalogueEditing/CorrectBookButton';
-import { BookRoadmaps } from '../companions/BookRoadmaps';
 import { WantToReadButton } from '../log/WantToReadButton';
 import { WritePostButton } from '../posts/WritePostButton';
 import { PrivateBookActions } from '../privateBooks/PrivateBookActions';
-import { BookAbout } from './BookAbout';
 import { BookActions } from './BookActions';
-import { BookDiscussion } from './BookDiscussion';
+import { BookDescription } from './BookDescription';
+import { BookFactRow } from './BookFactRow';
+import { listBookFacts } from './bookFacts';
 import { BookHero } from './BookHero';
 import { BookStats } from './BookStats';
+import { BookTabs } from './BookTabs';
 import { BookUnavailable } from './BookUnavailable';
 import { messages } from './messages';
 import { ShareBookButton } from './ShareBookButton';
+import { SubjectChips } from './SubjectChips';
 import { useBook } from './useBook';
 
 export const BookScreen = observer(function BookScreen({
@@ -37,14 +39,13 @@ export const BookScreen = observer(function BookScreen({
   const overview = (
     <>
       <BookHero book={book} />
+      {detail?.description ? <BookDescription text={detail.description} /> : null}
       {isPrivate ? (
         <Banner icon={Lock} message={messages.privateBook} />
       ) : (
         <BookStats detail={detail} />
       )}
       <BookActions book={book} />
-      <BookAbout book={book} description={detail?.description} otherTitles={detail?.otherTitles} />
-      {isPrivate ? <WritePostButton bookId={bookId} /> : <BookRoadmaps bookId={bookId} />}
     </>
   );
 
@@ -62,14 +63,16 @@ export const BookScreen = observer(function BookScreen({
       }
     >
       {isPrivate ? (
-        overview
+        <>
+          {overview}
+          <WritePostButton bookId={bookId} />
+          <SubjectChips subjects={book.subjects} />
+          {listBookFacts(book).map((fact) => (
+            <BookFactRow key={fact.label} {...fact} />
+          ))}
+        </>
       ) : (
-        <BookDiscussion
-          bookId={bookId}
-          reviewCount={detail?.reviewCount}
-          header={overview}
-          onRefreshHeader={refetchBook}
-        />
+        <BookTabs book={book} detail={detail} header={overview} onRefreshHeader={refetchBook} />
       )}
     </Screen>
   );

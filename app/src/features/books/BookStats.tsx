@@ -8,7 +8,7 @@ import { messages } from './messages';
 export function BookStats({ detail }: { detail?: BookDetail }): ReactElement {
   const { averageRating, readerCount, averageProgress = null } = detail ?? {};
   return (
-    <Row wrap align="flex-start">
+    <Row wrap align="flex-start" style={{ columnGap: 0 }}>
       <Stat value={averageRating?.toFixed(1) ?? messages.noValue} label={messages.rating} />
       <Stat value={readerCount ?? messages.noValue} label={messages.readers(readerCount)} />
       <Stat

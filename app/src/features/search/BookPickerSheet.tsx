@@ -1,13 +1,12 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
 import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/Sheet';
 import { Tag } from '../../ui/Tag';
 import { BookRow } from '../books/BookRow';
 import { AddPrivateBookButton } from '../privateBooks/AddPrivateBookButton';
 import { BookSearchField } from './BookSearchField';
+import { LoggedBookList } from './LoggedBookList';
 import { messages } from './messages';
 import { SearchResults } from './SearchResults';
 import { useSearchQuery } from './useSearchQuery';
@@ -76,7 +75,7 @@ function BookPicker({
           footer={!catalogueOnly && <AddPrivateBookButton query={query} onAdded={pickBook} />}
         />
       ) : (
-        <EmptyState icon={Search} title={messages.promptTitle} message={messages.promptHint} />
+        <LoggedBookList renderBook={renderBook} catalogueOnly={catalogueOnly} />
       )}
     </>
   );

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
-import { Chip } from '../../ui/Chip';
-import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { formatSubject } from '../books/bookText';
-import { openSubject } from '../books/navigation';
+import { SubjectChips } from '../books/SubjectChips';
 import { messages } from './messages';
 import { SubjectPreview } from './SubjectPreview';
 
@@ -29,11 +26,7 @@ export function BrowseSubjects(): ReactElement {
         <SubjectPreview key={subject} subject={subject} />
       ))}
       <SectionHeader title={messages.moreSubjects} />
-      <Row wrap gap="xs">
-        {OTHER_SUBJECTS.map((subject) => (
-          <Chip key={subject} label={formatSubject(subject)} onPress={() => openSubject(subject)} />
-        ))}
-      </Row>
+      <SubjectChips subjects={OTHER_SUBJECTS} />
     </>
   );
 }

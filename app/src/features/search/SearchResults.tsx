@@ -61,7 +61,7 @@ export const SearchResults = observer(function SearchResults({
       empty={{ icon: SearchX, title: messages.noResults, message: messages.noResultsHint }}
       errorMessage={hasErrorCode(results.error, 'rate_limited') ? messages.busy : undefined}
       offlineMessage={messages.offline}
-      footer={footer}
+      footer={results.isLoading && !results.isOffline ? undefined : footer}
     />
   );
 });

@@ -16,6 +16,7 @@ export const messages = {
   seeAll: 'See all',
   moreSubjects: 'More subjects',
   pickerTitle: 'Choose a book',
+  fromLog: 'From your log',
   promptTitle: 'Which book?',
   promptHint: 'Type part of a title, an author’s name or an ISBN.',
   alreadyAdded: 'Added',
