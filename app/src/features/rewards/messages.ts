@@ -37,7 +37,7 @@ export const messages = {
     offline: 'Points history needs a connection to update',
     amount: (points: number): string => `+${formatNumber(points)}`,
     unknownBook: 'a book',
-    session: (date: string): string => `Read on ${date}`,
+    session: 'A day of reading',
     review: (title: string): string => `Reviewed ${title}`,
     finishBook: (title: string): string => `Finished ${title}`,
     challenge30: 'Completed the 30-day challenge',

@@ -7,7 +7,7 @@ import { formatCompactNumber } from './statisticsText';
 const MAX_BAR_HEIGHT = 92;
 const MIN_BAR_HEIGHT = 2;
 /** Twelve columns leave no room for larger labels. The summary under the chart scales freely. */
-const MAX_LABEL_SCALE = 1.15;
+const MAX_LABEL_SCALE = 1.05;
 
 export interface Bar {
   value: number;
@@ -53,5 +53,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   bar: { borderTopLeftRadius: 5, borderTopRightRadius: 5, backgroundColor: colors.action },
   emptyBar: { backgroundColor: colors.line },
   // A label may be wider than its bar.
-  label: { marginHorizontal: -spacing.sm, fontSize: 12 },
+  label: { marginHorizontal: -spacing.sm, fontSize: 11 },
 }));

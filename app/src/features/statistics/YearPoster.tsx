@@ -58,7 +58,7 @@ export function YearPoster({
         </Row>
         <View>
           {listHighlights(statistics, goalCount).map(({ label, value }) => (
-            <Row key={label} accessible gap="lg" style={styles.highlight}>
+            <Row key={label} wrap accessible gap="lg" style={[styles.highlight, { rowGap: 0 }]}>
               <Text style={styles.label}>{label}</Text>
               <Text numberOfLines={2} style={styles.highlightValue}>
                 {value}
@@ -120,7 +120,8 @@ const styles = StyleSheet.create({
   highlight: { paddingVertical: 6, borderTopWidth: 1, borderTopColor: posterColors.line },
   highlightValue: {
     ...typography.heading,
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     fontSize: 15,
     lineHeight: 22,
     textAlign: 'right',
