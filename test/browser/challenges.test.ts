@@ -97,7 +97,7 @@ test('Home follows the date, and an unreachable run offers a fresh start', async
   await advanceDays(1);
   await expect(card).toContainText(/Day 3 of 30.*2-day streak.*Read 10 minutes today/);
   await advanceDays(5);
-  await expect(card).toContainText("This challenge can't be completed");
+  await expect(card).toContainText('This challenge can’t be completed');
 
   await card.click();
   await pressButton(page, 'Start fresh');
@@ -117,4 +117,17 @@ test('an empty history returns to the tab that opened it', async ({ server, open
 
   await expect(page).toHaveURL('/challenges');
   await expect(page.getByRole('tablist', { name: 'Main', includeHidden: true })).toHaveCount(1);
+});
+
+test('a missed yesterday is logged from the challenge', async ({ server, openApp }) => {
+  const reader = await createParticipant(server, { currentDay: 3, lastLoggedDay: 1 });
+  const page = await openApp({ reader, path: '/challenges' });
+  await expect(getImage(page, '3 March, today, not counted yet')).toBeVisible();
+
+  await pressButton(page, 'Log yesterday');
+  await page.getByRole('textbox', { name: 'Minutes' }).fill('15');
+  await pressButton(page, 'Save progress');
+
+  await expect(getImage(page, '2 March, counted')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Log / })).toHaveText(['Log today']);
 });

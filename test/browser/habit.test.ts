@@ -205,7 +205,23 @@ test("finishing a book offers a review and the roadmap's next step", async ({
   await pressButton(page, 'Save review');
   await expect(finishedSheet.getByText('Mind the gap.')).toBeVisible();
 
-  await expect(finishedSheet.getByText('Next in Elsewhere')).toBeVisible();
+  await expect(finishedSheet.getByText('Next in “Elsewhere”')).toBeVisible();
   await pressButton(page, /^Start.*Dune/);
   await expect(page.getByRole('heading', { name: 'Dune' })).toBeVisible();
+});
+
+test('the timer asks for no more minutes on a date that already counts', async ({
+  server,
+  openApp,
+}) => {
+  const reader = await createReaderWithLog(
+    server,
+    [ENTRY_AT_PAGE_180],
+    [createSessionChange(server.clock.now())],
+  );
+  const page = await openApp({ reader });
+
+  await pressButton(page, 'Start timer');
+
+  await expect(getVisibleText(page, 'The day already counts. Enjoy your book.')).toBeVisible();
 });

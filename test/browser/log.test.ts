@@ -173,3 +173,39 @@ test('a rejected session keeps its note until it is corrected', async ({ server,
     .poll(async () => (await reader.api.syncLog({ cursor: 0 })).sessions)
     .toMatchObject([{ date: '2020-05-01', note: 'Dated by a wrong clock.' }]);
 });
+
+test('a page past the end is kept for a corrected page count', async ({ server, openApp }) => {
+  const page = await openApp({ reader: await createReaderAtTwoPercent(server), path: ENTRY_PATH });
+  await savePage(page, '350');
+  await pressButton(page, 'Not yet');
+  await expect(getVisibleText(page, 'Page 300 of 300')).toBeVisible();
+
+  await pressButton(page, 'Edit page count');
+  await page.getByLabel('Pages in your edition').fill('400');
+  await pressButton(page, 'Save');
+
+  await expect(getVisibleText(page, 'Page 350 of 400')).toBeVisible();
+  await expect(page.getByText('Is your edition longer?')).toBeHidden();
+});
+
+test('Home offers to finish a book that was left at 100%', async ({ server, openApp }) => {
+  const reader = await server.createReader();
+  const entry = createEntryChange({ currentPage: 300, percent: 100 });
+  await reader.api.syncLog({ cursor: 0, entries: [entry] });
+  const page = await openApp({ reader });
+
+  await pressButton(page, 'Finish book');
+
+  await expect(page.getByRole('heading', { name: 'Finished. Well read!' })).toBeVisible();
+});
+
+test('minutes are logged from the first screen of an entry', async ({ server, openApp }) => {
+  const page = await openApp({ reader: await createReaderAtTwoPercent(server), path: ENTRY_PATH });
+  await expect(page.getByRole('button', { name: 'Log minutes' })).toBeInViewport();
+
+  await pressButton(page, 'Log minutes');
+  await page.getByLabel('Minutes').fill('25');
+  await pressButton(page, 'Save session');
+
+  await expect(getVisibleText(page, '1 session · 25 min')).toBeVisible();
+});

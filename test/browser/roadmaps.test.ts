@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createFixedRecommender } from '../support/fixedRecommender';
+import { createEntryChange } from '../support/logRows';
 import type { TestReader } from '../support/testServer';
 import { expect, test } from './fixtures';
 
@@ -75,7 +76,7 @@ test('after generation fails, a roadmap can be built by hand', async ({ server, 
   await pressButton(page, 'Persuasion');
   await pressButton(page, 'Save roadmap');
 
-  await expect(page.getByRole('heading', { name: 'Frankenstein and beyond' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Around Frankenstein' })).toBeVisible();
   await expectStepOrder(page, ['Frankenstein', 'Persuasion']);
 });
 
@@ -159,4 +160,28 @@ test('offline, generation waits for the connection', async ({ openApp }) => {
 
   await page.context().setOffline(false);
   await expectStepOrder(page, ['Frankenstein', 'Dracula', 'The Time Machine']);
+});
+
+for (const status of ['finished', 'dropped'] as const) {
+  test(`Home offers the step after a ${status} book`, async ({ openApp }) => {
+    await createGothicRoadmap();
+    const entry = createEntryChange({ bookId: 'frankenstein', status });
+    await reader.api.syncLog({ cursor: 0, entries: [entry] });
+    const page = await openApp({ reader });
+
+    await pressButton(page, 'Start Dracula');
+
+    await expect(page.getByRole('heading', { name: 'Dracula' })).toBeVisible();
+  });
+}
+
+test('the book picker offers the books in the log before a search', async ({ openApp }) => {
+  const entry = createEntryChange({ bookId: 'dracula', status: 'want' });
+  await reader.api.syncLog({ cursor: 0, entries: [entry] });
+  const page = await openApp({ reader, path: '/roadmap/new' });
+
+  await pressButton(page, 'Add a book');
+  await page.getByRole('button', { name: 'Dracula' }).click();
+
+  await expectStepOrder(page, ['Dracula']);
 });

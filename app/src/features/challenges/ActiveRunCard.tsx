@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { useGrowStyle } from '../../ui/useGrowStyle';
 import type { ChallengeStore } from './ChallengeStore';
 import { formatTodayNeed } from './challengeText';
+import { LogDayButtons } from './LogDayButtons';
 import { messages } from './messages';
 import { ProgressRing } from './ProgressRing';
 import { RunCalendar } from './RunCalendar';
@@ -32,7 +33,6 @@ export const ActiveRunCard = observer(function ActiveRunCard({
 }: ActiveRunCardProps): ReactElement {
   const { today, streak } = challengeStore;
   const { spareDayCount, outlook } = getRunProgress(run, today);
-  const isReachable = outlook === 'reachable';
   const deadline = preventLineBreaks(messages.endsBy(formatLocalDate(run.endDate, 'short')));
   const growStyle = useGrowStyle(TEXT_MIN_WIDTH);
   return (
@@ -49,23 +49,17 @@ export const ActiveRunCard = observer(function ActiveRunCard({
           </Text>
         </Column>
       </Row>
-      {!isReachable && (
-        <>
-          <Text>{formatTodayNeed(challengeStore)}</Text>
-          <Button
-            variant="quiet"
-            icon={Sunrise}
-            label={messages.freshStart.action}
-            onPress={onStartFresh}
-          />
-        </>
+      <Text>{formatTodayNeed(challengeStore)}</Text>
+      {outlook !== 'unreachable' && <LogDayButtons run={run} today={today} />}
+      {outlook !== 'reachable' && (
+        <Button
+          variant="quiet"
+          icon={Sunrise}
+          label={messages.freshStart.action}
+          onPress={onStartFresh}
+        />
       )}
       <RunCalendar run={run} today={today} />
-      {isReachable && (
-        <Text variant="caption" color="muted">
-          {formatTodayNeed(challengeStore)}
-        </Text>
-      )}
     </Card>
   );
 });

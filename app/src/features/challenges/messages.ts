@@ -16,9 +16,13 @@ export const messages = {
   startsOn: (date: string): string => `Day 1 is ${date}. Today belongs to your last challenge.`,
   today: {
     counted: 'Today counts.',
-    tooShort: `Today needs one session of ${MIN_COUNTING_MINUTES} minutes. Shorter ones don't add up, but you can edit one.`,
+    tooShort: `Today needs one session of ${MIN_COUNTING_MINUTES} minutes. Shorter ones don’t add up, but you can edit one.`,
     unlogged: `Read ${MIN_COUNTING_MINUTES} minutes today to count it.`,
   },
+
+  findBook: 'Find a book to read',
+  logToday: 'Log today',
+  logYesterday: 'Log yesterday',
 
   home: {
     title: 'Your week',
@@ -45,13 +49,13 @@ export const messages = {
 
   join: {
     dailyRule: `Read ${MIN_COUNTING_MINUTES} minutes a day`,
-    dailyRuleDetail: "In one session. Shorter ones don't add up.",
+    dailyRuleDetail: 'In one session. Shorter ones don’t add up.',
     spareRule: `${SPARE_DAY_COUNT} spare days`,
     spareRuleDetail: (length: number, startDate: string, endDate: string): string =>
       `Log any ${length} days from ${startDate} to ${endDate}.`,
     rewardDetail: 'Yours as soon as the last day is logged.',
     abandonsRun: (loggedCount: number): string =>
-      `Starting abandons your current challenge, with its ${formatCount(loggedCount, 'logged day')}. This can't be undone.`,
+      `Starting abandons your current challenge, with its ${formatCount(loggedCount, 'logged day')}. This can’t be undone.`,
     submit: 'Start challenge',
     started: 'Challenge started',
     offline: 'Joining a challenge needs a connection',
@@ -62,7 +66,7 @@ export const messages = {
     needsYesterday:
       'Did you read yesterday? Log it today and this challenge carries on. If not, a fresh start is ready when you are.',
     unreachable:
-      "This challenge can't be completed in the days that are left, and that's all right. Every day you read was worth it.",
+      'This challenge can’t be completed in the days that are left, and that’s all right. Every day you read was worth it.',
     action: 'Start fresh',
   },
 
@@ -75,13 +79,13 @@ export const messages = {
       `Your ${length}-day challenge ended on ${endDate}. Life gets busy, and every page you read is still yours.`,
   },
 
-  rules: `A day counts with one session of ${MIN_COUNTING_MINUTES} minutes or more, logged that day or the next. Shorter sessions don't add up.`,
+  rules: `A day counts with one session of ${MIN_COUNTING_MINUTES} minutes or more, logged that day or the next. Shorter sessions don’t add up.`,
 
   abandon: {
     action: 'Abandon challenge',
     title: 'Abandon this challenge?',
     message:
-      "This can't be undone. You keep your streak and your points, and can start again any time.",
+      'This can’t be undone. You keep your streak and your points, and can start again any time.',
     confirm: 'Abandon',
     cancel: 'Keep going',
   },

@@ -11,6 +11,7 @@ import { useGrowStyle } from '../../ui/useGrowStyle';
 import { BookHeading } from '../log/BookHeading';
 import { EntryProgress } from '../log/EntryProgress';
 import type { EntryEditorProps } from '../log/entryProps';
+import { FinishBookButton } from '../log/FinishBookButton';
 import { openEntry } from '../log/navigation';
 import { QuickLogSheet } from '../log/QuickLogSheet';
 import { UnlockBanner } from '../thoughts/UnlockBanner';
@@ -30,6 +31,7 @@ export const ReadingCard = memo(function ReadingCard({
   ...editorProps
 }: ReadingCardProps): ReactElement {
   const { entry, book } = editorProps;
+  const isAtEnd = entry.percent === 100 && entry.status === 'reading';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const growStyle = useGrowStyle(TEXT_MIN_WIDTH);
   const closeSheet = useCallback(() => setIsSheetOpen(false), []);
@@ -57,8 +59,13 @@ export const ReadingCard = memo(function ReadingCard({
         </Row>
       </Touchable>
       <UnlockBanner bookId={book.id} />
+      {isAtEnd && <FinishBookButton {...editorProps} />}
       <ButtonRow>
-        <TimerButton grow variant={isSecondary ? 'quiet' : 'primary'} entryId={entry.id} />
+        <TimerButton
+          grow
+          variant={isSecondary || isAtEnd ? 'quiet' : 'primary'}
+          entryId={entry.id}
+        />
         <Button
           grow
           variant="quiet"

@@ -11,6 +11,7 @@ export const messages = {
   firstBookMessage: 'Find it by title, author or ISBN, then log a few pages a day.',
   nextBookTitle: 'What will you read next?',
   nextBookMessage: 'Start a book, and it will wait for you here.',
+  browseSubjects: 'Not sure what to read?',
   guestTitle: 'Read a little every day',
   guestMessage:
     'Find a book, get a reading order that leads on from it, and see what other readers think.',

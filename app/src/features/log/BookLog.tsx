@@ -3,7 +3,6 @@ import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useValueWhileFocused } from '../../navigation/useValueWhileFocused';
-import { useIsOnline } from '../../services/hooks';
 import type { EmptyStateProps } from '../../ui/EmptyState';
 import { ImportButton } from '../imports/ImportButton';
 import { EntryList } from '../records/EntryList';
@@ -16,7 +15,7 @@ import type { LogStore } from './LogStore';
 import { messages } from './messages';
 import { RejectedRows } from './RejectedRows';
 import { StatusTabs } from './StatusTabs';
-import { SyncStatus } from './SyncStatus';
+import { SyncProblem } from './SyncProblem';
 
 interface BookLogProps {
   logStore: LogStore;
@@ -29,7 +28,6 @@ export const BookLog = observer(function BookLog({
   preferenceStore,
 }: BookLogProps): ReactElement {
   const [selection, setSelection] = useState<{ status: EntryStatus; queryKey: string }>();
-  const isOnline = useIsOnline();
   const entriesByStatus = useValueWhileFocused(() => logStore.entriesByStatus);
   const query = useLogQuery(logStore, entriesByStatus);
   const { matches } = query;
@@ -65,7 +63,7 @@ export const BookLog = observer(function BookLog({
         onChange={(value) => setSelection({ status: value, queryKey: query.key })}
         entriesByStatus={matches}
       />
-      {(!isOnline || logStore.isSyncFailing) && <SyncStatus logStore={logStore} />}
+      <SyncProblem logStore={logStore} />
       <EntryList
         {...preferenceStore.preferences}
         logStore={logStore}

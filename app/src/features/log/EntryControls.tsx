@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { memo, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
@@ -8,10 +7,12 @@ import { Card } from '../../ui/Card';
 import { TimerButton } from '../timer/TimerButton';
 import { EntryProgress } from './EntryProgress';
 import type { EntryEditorProps } from './entryProps';
+import { FinishBookButton } from './FinishBookButton';
+import { LogMinutesButton } from './LogMinutesButton';
 import { messages } from './messages';
+import { PageOverflowBanner } from './PageOverflowBanner';
 import { ProgressForm } from './ProgressForm';
 import { saveEdit } from './saveEdit';
-import { useFinishActions } from './useFinishActions';
 
 /** The main actions of an entry, which depend on its status. */
 export const EntryControls = memo(function EntryControls(props: EntryEditorProps): ReactElement {
@@ -42,23 +43,18 @@ export const EntryControls = memo(function EntryControls(props: EntryEditorProps
 
 function ReadingControls(props: EntryEditorProps): ReactElement {
   const { entry, book } = props;
-  const { finishEntry } = useFinishActions(props);
   return (
     <>
       <Card>
         <EntryProgress showThoughts entry={entry} book={book} />
         <ProgressForm {...props} />
       </Card>
+      <PageOverflowBanner {...props} />
       <ButtonRow>
         <TimerButton grow variant="quiet" entryId={entry.id} />
-        <Button
-          grow
-          variant="quiet"
-          icon={Check}
-          label={messages.finishBook}
-          onPress={finishEntry}
-        />
+        <LogMinutesButton {...props} />
       </ButtonRow>
+      <FinishBookButton {...props} />
     </>
   );
 }

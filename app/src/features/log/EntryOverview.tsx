@@ -24,9 +24,9 @@ export const EntryOverview = observer(function EntryOverview(
       <RejectedRows logStore={logStore} entryId={entry.id} />
       <EntryControls {...props} />
       <UnlockBanner bookId={book.id} />
-      {entry.status !== 'want' && <ReadAlongActions bookId={book.id} />}
       <RecordCard {...props} entry={deferredEntry} />
       {entry.status !== 'want' && !isPrivateBookId(book.id) && <OwnReviewCard bookId={book.id} />}
+      {entry.status !== 'want' && <ReadAlongActions bookId={book.id} />}
       <OtherReads entries={logStore.listReads(book.id).filter(({ id }) => id !== entry.id)} />
     </>
   );

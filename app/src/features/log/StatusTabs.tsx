@@ -1,5 +1,6 @@
 import { ENTRY_STATUSES, type EntryStatus } from '@reading-habit/core/log/rows';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { formatNumber } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -13,44 +14,54 @@ interface StatusTabsProps {
   entriesByStatus: Record<EntryStatus, readonly unknown[]>;
 }
 
+/** With large text the tabs scroll, because a second line would leave the list too little height. */
 export function StatusTabs({ value, onChange, entriesByStatus }: StatusTabsProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row wrap role="tablist" aria-label={messages.status} align="stretch" style={styles.tabs}>
-      {ENTRY_STATUSES.map((status) => {
-        const isSelected = status === value;
-        const color = isSelected ? 'action' : 'muted';
-        const entryCount = entriesByStatus[status].length;
-        return (
-          <Touchable
-            key={status}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={messages.statusWithCount(messages.statuses[status], entryCount)}
-            onPress={() => onChange(status)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Text variant="title" color={color}>
-              {formatNumber(entryCount)}
-            </Text>
-            <Text variant="captionStrong" color={color} align="center">
-              {messages.statuses[status]}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.tabs}
+    >
+      <Row role="tablist" aria-label={messages.status} align="stretch" style={styles.tabs}>
+        {ENTRY_STATUSES.map((status) => {
+          const isSelected = status === value;
+          const color = isSelected ? 'action' : 'muted';
+          const entryCount = entriesByStatus[status].length;
+          return (
+            <Touchable
+              key={status}
+              role="tab"
+              aria-selected={isSelected}
+              aria-label={messages.statusWithCount(messages.statuses[status], entryCount)}
+              onPress={() => onChange(status)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Text variant="title" color={color}>
+                {formatNumber(entryCount)}
+              </Text>
+              <Text variant="captionStrong" color={color} align="center">
+                {messages.statuses[status]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  tabs: { gap: 0 },
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  tabs: { flexGrow: 1, gap: 0 },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
+    outlineOffset: -2,
     borderBottomWidth: 2,
     borderBottomColor: colors.line,
   },

@@ -11,22 +11,27 @@ export function formatEndDate(status: EntryStatus, finishedAt: string): string {
   return status === 'dropped' ? messages.droppedOn(date) : messages.finishedOn(date);
 }
 
-/** Formats "Started 2 Jan 2027 · Finished 8 Jan 2027". Empty when neither date is known. */
+/** Formats "2 Jan 2027 – 8 Jan 2027" or "Started 2 Jan 2027". Empty when neither date is known. */
 export function formatEntryDates({ status, startedAt, finishedAt }: LogEntry): string {
-  return joinDetails([
-    startedAt && messages.startedOn(formatLocalDate(startedAt)),
-    finishedAt && formatEndDate(status, finishedAt),
-  ]);
+  if (startedAt && finishedAt)
+    return messages.dateRange(formatLocalDate(startedAt), formatLocalDate(finishedAt));
+  if (finishedAt) return formatEndDate(status, finishedAt);
+  return startedAt ? messages.startedOn(formatLocalDate(startedAt)) : '';
 }
 
-/** Formats "Page 151 of 280" or "1 h 35 min of 12 h". Null when the length is unknown. */
+/**
+ * Formats "Page 151 of 280" or "1 h 35 min of 12 h". Null when the length is unknown. A position past
+ * the end reads as the end; the entry keeps it, so that a corrected length restores it.
+ */
 export function formatPosition({ entry, book }: Read): string | null {
   if (entry.format === 'audiobook') {
-    const { audioPositionMinutes: position, audioLengthMinutes: length } = entry;
-    return length ? messages.timeOf(formatDuration(position), formatDuration(length)) : null;
+    const length = entry.audioLengthMinutes;
+    if (!length) return null;
+    const position = Math.min(entry.audioPositionMinutes, length);
+    return messages.timeOf(formatDuration(position), formatDuration(length));
   }
   const pageCount = getPageCount(entry, book);
-  return pageCount ? messages.pageOf(entry.currentPage, pageCount) : null;
+  return pageCount ? messages.pageOf(Math.min(entry.currentPage, pageCount), pageCount) : null;
 }
 
 /** Formats "25 min · 18 pages". */

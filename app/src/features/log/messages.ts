@@ -65,6 +65,7 @@ export const messages = {
   startedOn: (date: string): string => `Started ${date}`,
   finishedOn: (date: string): string => `Finished ${date}`,
   droppedOn: (date: string): string => `Dropped ${date}`,
+  dateRange: (startDate: string, endDate: string): string => `${startDate} – ${endDate}`,
   otherReads: 'Other reads',
 
   progressOf: (title: string): string => `Progress in ${title}`,
@@ -78,6 +79,8 @@ export const messages = {
   emptyAudioPosition: 'Enter hours, minutes or both',
   saveProgress: 'Save progress',
   progressSaved: 'Progress saved',
+  pageOverflow: (page: number, pageCount: number): string =>
+    `You entered page ${formatNumber(page)}, but this book ends at ${formatNumber(pageCount)}. Is your edition longer?`,
   editPageCount: 'Edit page count',
   pageCount: 'Pages in your edition',
   pageCountHint: (catalogueCount: number | null): string =>
@@ -88,7 +91,7 @@ export const messages = {
 
   emptyQuickLog: 'Enter minutes, progress or both',
   pagesReadCount: (count: number): string => `${formatCount(count, 'page')} read`,
-  loggedFor: (date: string): string => `Logged for ${date}, the day you started.`,
+  loggedFor: (date: string): string => `This session is dated ${date}.`,
   countingRule: `Fill in either or both. One session of ${MIN_COUNTING_MINUTES} minutes makes the day count.`,
 
   sessions: 'Reading sessions',
@@ -96,6 +99,7 @@ export const messages = {
     `${formatCount(count, 'session')} · ${duration}`,
   noSessionsTitle: 'No sessions yet',
   noSessionsMessage: 'Add one each time you read.',
+  logMinutes: 'Log minutes',
   addSession: 'Add session',
   editSession: 'Edit session',
   saveSession: 'Save session',

@@ -9,7 +9,7 @@ export const messages = {
   fit: {
     roadmapLabel: 'Roadmap to measure',
     title: (dayCount: number, roadmapTitle: string): string =>
-      `${dayCount} days along ${roadmapTitle}`,
+      `${dayCount} days along “${roadmapTitle}”`,
     progressLabel: 'Share of the remaining pages that you would read',
     finished: 'At your pace you’ll finish the whole roadmap.',
     partway: (bookCount: number, title: string): string =>

@@ -4,9 +4,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { getCoverTitle } from '../../ui/coverText';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { formatShortTitle } from '../books/bookText';
 import { CopyRoadmapButton } from '../companions/CopyRoadmapButton';
 import { openRoadmap } from '../roadmaps/navigation';
 import { RoadmapChips } from '../roadmaps/RoadmapChips';
@@ -72,7 +72,7 @@ export function ReroutePrompt({
   return (
     <Sheet
       visible
-      title={formatTitle(getCoverTitle(book.title))}
+      title={formatTitle(formatShortTitle(book.title))}
       onClose={onClose}
       footer={<Button variant="text" {...footerAction} />}
     >

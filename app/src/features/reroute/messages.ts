@@ -3,7 +3,7 @@ export const messages = {
   actionLabel: (bookTitle: string): string => `Reroute around ${bookTitle}`,
   question: (bookTitle: string): string => `Why did you drop ${bookTitle}?`,
   introduction: (roadmapTitle: string): string =>
-    `It’s part of ${roadmapTitle}. We can find another way, and the rest of the path stays.`,
+    `It’s part of “${roadmapTitle}”. We can find another way, and the rest of the path stays.`,
   roadmapLabel: 'Roadmap to reroute',
   keep: 'Keep the roadmap as it is',
   back: 'Choose another reason',

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
 import { Button } from '../../ui/Button';
-import { getCoverTitle } from '../../ui/coverText';
+import { formatShortTitle } from '../books/bookText';
 import { openEntry } from '../log/navigation';
 import { saveEdit } from '../log/saveEdit';
 import { messages } from './messages';
@@ -28,7 +28,7 @@ export const NextStepButton = observer(function NextStepButton({
     );
   }
 
-  const title = getCoverTitle(book.title);
+  const title = formatShortTitle(book.title);
   const entry = logStore.listReads(book.id).find(({ status }) => status === 'reading');
   if (entry) {
     return <Button label={messages.detail.continue(title)} onPress={() => openEntry(entry.id)} />;

@@ -1,7 +1,7 @@
 import type { Step } from '@reading-habit/core/roadmaps/contract';
 import type { StepStatus } from '@reading-habit/core/roadmaps/rules';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BookCover } from '../../ui/BookCover';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
@@ -12,6 +12,9 @@ import { radius, spacing, type Tone } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { joinDetails } from '../books/bookText';
 import { messages } from './messages';
+
+const COVER_WIDTH = 50;
+const MAX_FONT_SCALE_WITH_COVER = 1.4;
 
 const STATUS_TONES: Record<StepStatus, Tone> = {
   planned: 'neutral',
@@ -41,28 +44,31 @@ export function StepCard({
   children,
 }: StepCardProps): ReactElement {
   const pageCountText = book.pageCount ? messages.pageCount(book.pageCount) : null;
+  const details = joinDetails([pageCountText, detail]);
+  const hasRoomForCover = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_COVER;
   return (
     <Card style={styles.card}>
       <Touchable
         onPress={() => onPress()}
         style={[styles.body, Boolean(trailing) && styles.bodyBeforeControls]}
       >
-        <BookCover book={book} width={54} />
-        <Column grow gap="xs">
-          <Text variant="heading" numberOfLines={3} style={styles.title}>
+        {hasRoomForCover && <BookCover book={book} width={COVER_WIDTH} />}
+        <Column grow style={styles.text}>
+          <Text variant="heading" align="left" numberOfLines={3} style={styles.title}>
             {book.title}
           </Text>
-          <Row wrap style={styles.taggedRow}>
-            <Text variant="caption" color="muted" numberOfLines={1} style={styles.details}>
-              {book.authors[0]}
-            </Text>
-            {isRelated && <Tag label={messages.step.related} />}
-          </Row>
-          {reason ? <Text variant="caption">{reason}</Text> : null}
-          <Row wrap style={styles.taggedRow}>
-            <Text variant="caption" color="muted" style={styles.details}>
-              {joinDetails([pageCountText, detail])}
-            </Text>
+          <Text variant="caption" align="left">
+            {isRelated && (
+              <Text variant="captionStrong" color="action">{`${messages.step.related} · `}</Text>
+            )}
+            {reason || book.authors.join(', ')}
+          </Text>
+          <Row wrap style={{ rowGap: 2 }}>
+            {details ? (
+              <Text variant="caption" color="muted" style={styles.details}>
+                {details}
+              </Text>
+            ) : null}
             {status && <Tag tone={STATUS_TONES[status]} label={messages.step.status[status]} />}
           </Row>
           {children}
@@ -79,12 +85,13 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
+    gap: 10,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
     borderRadius: radius.lg,
   },
   bodyBeforeControls: { paddingRight: 0 },
-  taggedRow: { rowGap: spacing.xs },
+  text: { gap: 2 },
   details: { flexShrink: 1 },
-  title: { fontSize: 16, lineHeight: 22 },
+  title: { fontSize: 15, lineHeight: 20 },
 });

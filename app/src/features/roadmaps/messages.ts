@@ -60,7 +60,7 @@ export const messages = {
     failedHint: 'You can also pick the books yourself.',
     offline: 'Building a roadmap needs a connection',
     offlineHint: 'It will start as soon as you’re back online.',
-    defaultTitle: (bookTitle: string): string => `${bookTitle} and beyond`,
+    defaultTitle: (bookTitle: string): string => `Around ${bookTitle}`,
   },
 
   builder: {
@@ -97,7 +97,7 @@ export const messages = {
   },
 
   nextBook: {
-    nextIn: (roadmapTitle: string): string => `Next in ${roadmapTitle}`,
+    nextIn: (roadmapTitle: string): string => `Next in “${roadmapTitle}”`,
     build: 'Find what to read next',
   },
 

@@ -14,12 +14,17 @@ import { formatElapsedTime } from './timerText';
 const RING_SIZE = 248;
 const MAX_FONT_SCALE = 1.15;
 
+interface TimerDialProps {
+  timerStore: TimerStore;
+  /** An earlier session already made the timer's date count. */
+  isDateCounted: boolean;
+}
+
 /** The elapsed time, in a ring that fills as the session gets long enough to count. */
 export const TimerDial = observer(function TimerDial({
   timerStore,
-}: {
-  timerStore: TimerStore;
-}): ReactElement {
+  isDateCounted,
+}: TimerDialProps): ReactElement {
   const { timer, elapsedSeconds, elapsedMinutes } = timerStore;
   const remainingMinutes = MIN_COUNTING_MINUTES - elapsedMinutes;
   return (
@@ -43,9 +48,9 @@ export const TimerDial = observer(function TimerDial({
           </Text>
         </Ring>
       </Column>
-      {remainingMinutes > 0 ? (
+      {isDateCounted || remainingMinutes > 0 ? (
         <Text color="muted" align="center">
-          {messages.minutesToCount(remainingMinutes)}
+          {isDateCounted ? messages.alreadyCounted : messages.minutesToCount(remainingMinutes)}
         </Text>
       ) : (
         <Banner tone="accent" icon={Flame} message={messages.thresholdReached} />

@@ -8,6 +8,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { goBack } from '../../navigation/goBack';
+import { useReader } from '../../services/hooks';
 import { BookCover } from '../../ui/BookCover';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -28,7 +29,8 @@ export const TimerScreen = observer(function TimerScreen(): ReactElement {
   const confirm = useConfirm();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeTimer = useActiveTimer();
-  if (!activeTimer) return <NoTimerScreen />;
+  const reader = useReader();
+  if (!reader || !activeTimer) return <NoTimerScreen />;
 
   const { timerStore, timer, ...editorProps } = activeTimer;
   const { isUnattended, elapsedMinutes } = timerStore;
@@ -71,7 +73,10 @@ export const TimerScreen = observer(function TimerScreen(): ReactElement {
             {activeTimer.book.title}
           </Text>
         </Column>
-        <TimerDial timerStore={timerStore} />
+        <TimerDial
+          timerStore={timerStore}
+          isDateCounted={reader.challengeStore.countedDates.has(timer.date)}
+        />
       </Column>
       {isSheetOpen && (
         <QuickLogSheet

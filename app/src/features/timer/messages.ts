@@ -12,6 +12,7 @@ export const messages = {
   paused: 'Paused',
   minutesToCount: (count: number): string =>
     `${formatCount(count, 'more minute')} to make the day count`,
+  alreadyCounted: 'The day already counts. Enjoy your book.',
   thresholdReached: `${MIN_COUNTING_MINUTES} minutes reached. Finish when you like, and the day counts.`,
   unattended: (duration: string): string =>
     `This timer ran for ${duration}. How many minutes did you read?`,

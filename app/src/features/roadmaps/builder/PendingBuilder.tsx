@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useIsOnline } from '../../../services/hooks';
 import { Button } from '../../../ui/Button';
 import { ErrorState } from '../../../ui/ErrorState';
 import { Screen } from '../../../ui/Screen';
@@ -19,10 +20,11 @@ export function PendingBuilder({
   onBuildByHand,
 }: PendingBuilderProps): ReactElement {
   const { failed, failedHint, offline, offlineHint } = messages.generation;
+  const isOnline = useIsOnline();
 
   function renderState(): ReactElement {
-    if (query.isPaused) return <ErrorState offline title={offline} message={offlineHint} />;
-    if (query.isFetching) return <RoadmapSkeleton message={loadingMessage} />;
+    if (!isOnline) return <ErrorState offline title={offline} message={offlineHint} />;
+    if (query.fetchStatus !== 'idle') return <RoadmapSkeleton message={loadingMessage} />;
     const message = onBuildByHand && failedHint;
     return <ErrorState title={failed} message={message} onRetry={() => void query.refetch()} />;
   }
