@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BookCover } from '../../ui/BookCover';
 import { Column } from '../../ui/Column';
+import { isolateDirection } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { radius, spacing } from '../../ui/tokens';
@@ -53,7 +54,10 @@ export function BookRow({
             {book.title}
           </Text>
           <Text variant="caption" color="muted" align="left" numberOfLines={2}>
-            {joinDetails([book.authors.join(', '), formatYear(book.publishedYear)])}
+            {joinDetails([
+              isolateDirection(book.authors.join(', ')),
+              formatYear(book.publishedYear),
+            ])}
           </Text>
         </Column>
       </Touchable>
