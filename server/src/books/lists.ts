@@ -2,6 +2,7 @@ import type { BookSummary } from '@reading-habit/core/books/contract';
 import { MAX_LISTED_BOOKS } from '@reading-habit/core/books/rules';
 import { includesName } from '@reading-habit/core/books/text';
 import type { Db } from '../db/database';
+import { isInList, prepareQuery } from '../db/preparedQuery';
 import { toAuthorFacet, toSubjectFacet } from '../search/documents';
 import { getSearchIndex } from '../search/engines';
 import { toSeriesIndexKey } from './keys';
@@ -13,6 +14,25 @@ export interface ListedBook extends BookSummary {
 
 const LISTED_BOOK_COLUMNS = [...BOOK_SUMMARY_COLUMNS, 'books.popularity'] as const;
 
+const selectBooksByRank = prepareQuery((db, params: { ranks: number[] }) =>
+  db
+    .selectFrom('books')
+    .select(LISTED_BOOK_COLUMNS)
+    .where(isInList(db, 'searchRank', params.ranks))
+    .orderBy('searchRank'),
+);
+
+const selectSeriesBooks = prepareQuery((db, params: { seriesKey: string }) =>
+  db
+    .selectFrom('books')
+    .select(LISTED_BOOK_COLUMNS)
+    .where('seriesKey', '=', params.seriesKey)
+    .orderBy('seriesPosition', (order) => order.asc().nullsLast())
+    .orderBy('publishedYear', (order) => order.asc().nullsLast())
+    .orderBy('searchRank')
+    .limit(MAX_LISTED_BOOKS),
+);
+
 function toListedBook(row: BookSummaryRow & { popularity: number }): ListedBook {
   return { ...toBookSummary(row), popularity: row.popularity };
 }
@@ -21,12 +41,7 @@ async function findBooksByFacets(db: Db, facets: string[], limit: number): Promi
   const query = facets.map((text) => [{ text, isPrefix: false }]);
   const ranks = await getSearchIndex(db).findRanks(db, query, limit);
   if (ranks.length === 0) return [];
-  const rows = await db
-    .selectFrom('books')
-    .select(LISTED_BOOK_COLUMNS)
-    .where('searchRank', 'in', ranks)
-    .orderBy('searchRank')
-    .execute();
+  const rows = await selectBooksByRank(db, { ranks });
   return rows.map(toListedBook);
 }
 
@@ -49,15 +64,7 @@ export async function findSeriesBooks(
   seriesName: string,
   author?: string,
 ): Promise<ListedBook[]> {
-  const rows = await db
-    .selectFrom('books')
-    .select(LISTED_BOOK_COLUMNS)
-    .where('seriesKey', '=', toSeriesIndexKey(seriesName))
-    .orderBy('seriesPosition', (order) => order.asc().nullsLast())
-    .orderBy('publishedYear', (order) => order.asc().nullsLast())
-    .orderBy('searchRank')
-    .limit(MAX_LISTED_BOOKS)
-    .execute();
+  const rows = await selectSeriesBooks(db, { seriesKey: toSeriesIndexKey(seriesName) });
   const books = rows.map(toListedBook);
   if (author === undefined) return books;
   return books.filter((book) => includesName(book.authors, author));

@@ -3,9 +3,14 @@ import type { Page, PageInput } from '@reading-habit/core/paging';
 import type { ReaderSummary } from '@reading-habit/core/readers/contract';
 import type { AliasableExpression, SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
-import { limitToPage, toPage, toPageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
+import { prepareQuery } from '../db/preparedQuery';
 import type { Schema } from '../db/schema';
-import { READER_SUMMARY_COLUMNS, toReaderSummary } from '../readers/summaries';
+import {
+  READER_SUMMARY_COLUMNS,
+  toReaderSummary,
+  type ReaderSummaryRow,
+} from '../readers/summaries';
 import { isProfileVisibleTo, type ViewerParams } from '../visibility/readers';
 
 export interface FollowKey {
@@ -13,7 +18,8 @@ export interface FollowKey {
   followeeId: string;
 }
 
-type RelationParams = ViewerParams & { userId: string; relation: Relation };
+type RelationParams = ViewerParams & { userId: string };
+type RelatedReaderRow = ReaderSummaryRow & { createdAt: number };
 
 /** The columns that hold a list's owner and its members. */
 const RELATION_COLUMNS = {
@@ -24,47 +30,62 @@ const RELATION_COLUMNS = {
 
 function selectVisibleFollows(
   db: Db,
+  relation: Relation,
   params: RelationParams,
 ): SelectQueryBuilder<Schema, 'follows', object> {
-  const { owner, member } = RELATION_COLUMNS[params.relation];
+  const { owner, member } = RELATION_COLUMNS[relation];
   const query = db
     .selectFrom('follows')
     .where(owner, '=', params.userId)
     .where(isProfileVisibleTo(member, params));
-  return params.relation === 'friends' ? query.where('isMutual', '=', 1) : query;
+  return relation === 'friends' ? query.where('isMutual', '=', 1) : query;
 }
 
-/** A scalar subquery. It inspects only `relation`, so it works in `prepareQuery`. */
+/** A scalar subquery. */
 export function selectRelatedReaderCount(
   db: Db,
+  relation: Relation,
   params: RelationParams,
 ): AliasableExpression<number> {
-  return selectVisibleFollows(db, params)
+  return selectVisibleFollows(db, relation, params)
     .select((eb) => eb.fn.countAll<number>().as('readerCount'))
     .$asScalar();
 }
 
+function prepareRelatedReaderPage(
+  relation: Relation,
+): (db: Db, params: RelationParams & PageParams) => Promise<RelatedReaderRow[]> {
+  const { member } = RELATION_COLUMNS[relation];
+  return prepareQuery((db, params) =>
+    selectVisibleFollows(db, relation, params)
+      .leftJoin('users', 'users.id', member)
+      .select((eb) => eb.ref(member).as('id'))
+      .select(['follows.createdAt', ...READER_SUMMARY_COLUMNS])
+      .$call(limitToPage('follows.createdAt', member, params)),
+  );
+}
+
+const RELATED_READER_QUERIES = {
+  followers: prepareRelatedReaderPage('followers'),
+  following: prepareRelatedReaderPage('following'),
+  friends: prepareRelatedReaderPage('friends'),
+};
+
+const selectFollowees = prepareQuery((db, params: { userId: string }) =>
+  db.selectFrom('follows').select('followeeId').where('userId', '=', params.userId),
+);
+
 export async function listRelatedReaders(
   db: Db,
-  params: RelationParams,
+  { relation, ...params }: RelationParams & { relation: Relation },
   pageInput: PageInput,
 ): Promise<Page<ReaderSummary>> {
-  const { member } = RELATION_COLUMNS[params.relation];
-  const pageParams = toPageParams(pageInput);
-  const rows = await selectVisibleFollows(db, params)
-    .leftJoin('users', 'users.id', member)
-    .select((eb) => eb.ref(member).as('id'))
-    .select(['follows.createdAt', ...READER_SUMMARY_COLUMNS])
-    .$call(limitToPage('follows.createdAt', member, pageParams))
-    .execute();
+  const selectPage = RELATED_READER_QUERIES[relation];
+  const rows = await selectPage(db, { ...params, ...toPageParams(pageInput) });
   return toPage(rows, pageInput, toReaderSummary);
 }
 
 export async function listFollowedIds(db: Db, userId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('follows')
-    .select('followeeId')
-    .where('userId', '=', userId)
-    .execute();
+  const rows = await selectFollowees(db, { userId });
   return rows.map(({ followeeId }) => followeeId);
 }

@@ -12,25 +12,23 @@ import { READER_SUMMARY_COLUMNS, toReaderSummary } from './summaries';
 
 type ProfileParams = ViewerParams & { userId: string };
 
-const selectVisibleProfile = prepareQuery((db, { userId, viewerId }: ProfileParams) =>
+const selectVisibleProfile = prepareQuery((db, params: ProfileParams) =>
   db
     .selectFrom('users')
     .select(['users.id', 'users.bio', ...READER_SUMMARY_COLUMNS])
     .select((eb) => [
-      selectRelatedReaderCount(db, { userId, viewerId, relation: 'followers' }).as('followerCount'),
-      selectRelatedReaderCount(db, { userId, viewerId, relation: 'following' }).as(
-        'followingCount',
-      ),
-      selectRelatedReaderCount(db, { userId, viewerId, relation: 'friends' }).as('friendCount'),
+      selectRelatedReaderCount(db, 'followers', params).as('followerCount'),
+      selectRelatedReaderCount(db, 'following', params).as('followingCount'),
+      selectRelatedReaderCount(db, 'friends', params).as('friendCount'),
       eb
         .selectFrom('follows')
         .select('follows.createdAt')
-        .where('follows.userId', '=', userId)
-        .where('follows.followeeId', '=', viewerId)
+        .where('follows.userId', '=', params.userId)
+        .where('follows.followeeId', '=', params.viewerId)
         .as('followedViewerAt'),
     ])
-    .where('users.id', '=', userId)
-    .where(isProfileVisibleTo('users.id', { viewerId })),
+    .where('users.id', '=', params.userId)
+    .where(isProfileVisibleTo('users.id', params)),
 );
 
 const selectVisibleProfileId = prepareQuery((db, params: ProfileParams) =>

@@ -8,7 +8,7 @@ import type { Db } from '../db/database';
 /** Select these after `leftJoin('users', …)`, together with the joined column as `id`. */
 export const READER_SUMMARY_COLUMNS = [...AUTHOR_COLUMNS, 'users.points'] as const;
 
-type ReaderSummaryRow = AuthorRow & { id: string; points: number | null };
+export type ReaderSummaryRow = AuthorRow & { id: string; points: number | null };
 
 export function toReaderSummary(row: ReaderSummaryRow): ReaderSummary {
   return { ...toAuthor(row), id: row.id, level: calculateLevel(row.points ?? 0) };
