@@ -35,6 +35,7 @@
       }
     </style>
     <script src="/restoreColorScheme.js"></script>
+    <script src="/warmUpBrowser.js" async></script>
   </head>
   <body>
     <noscript>Reading Habit needs JavaScript.</noscript>

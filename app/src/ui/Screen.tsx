@@ -1,15 +1,11 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDocumentTitle } from '../navigation/useDocumentTitle';
 import { contentStyles } from './contentStyles';
 import { ContentTitleContext, useContentTitle } from './contentTitle';
 import { SCROLL_REGION_PROPS } from './keyboardAccess';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboardViews';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SideMarginContext, useScreenSideMargin } from './sideMargin';
 import { createStyles } from './theme';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ConfirmProvider } from './confirm';
+import { KeyboardProvider } from './keyboardViews';
 import { ThemeProvider, type ThemePreference } from './theme';
 import { ToastHost } from './ToastHost';
 
