@@ -7,7 +7,7 @@ interface FormSheetProps {
   title: string;
   submitLabel: string;
   isDirty: boolean;
-  isSubmitting: boolean;
+  isSubmitting?: boolean;
   onSubmit: () => void;
   onClose: () => void;
   children: ReactNode;

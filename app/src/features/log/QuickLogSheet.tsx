@@ -4,7 +4,7 @@ import { countPagesRead, getPageCount } from '@reading-habit/core/log/rules';
 import { isPrivateBookId } from '@reading-habit/core/privateBooks/rules';
 import Flame from 'lucide-react-native/icons/flame';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -49,6 +49,8 @@ export const QuickLogSheet = memo(function QuickLogSheet(props: QuickLogSheetPro
     resolver: valibotResolver(QUICK_LOG_FORM_SCHEMAS[unit]),
     defaultValues: { minutes: String(initialMinutes ?? ''), position: '' },
   });
+  // Not `formState.isSubmitting`: rendering the sheet again takes longer than the save does.
+  const isSavingRef = useRef(false);
 
   const getPagesRead = (page: number | null): number =>
     unit === 'page' && page && pageCount ? countPagesRead(entry.currentPage, page, pageCount) : 0;
@@ -69,22 +71,27 @@ export const QuickLogSheet = memo(function QuickLogSheet(props: QuickLogSheetPro
   }
 
   async function saveAndClose(quickLog: QuickLog, openNextScreen?: () => void): Promise<void> {
-    if (!(await saveEdit(() => saveQuickLog(quickLog)))) return;
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    if (!(await saveEdit(() => saveQuickLog(quickLog)))) {
+      isSavingRef.current = false;
+      return;
+    }
     onClose();
     onSaved?.();
     openNextScreen?.();
     await acknowledgeProgress();
   }
 
-  const submitQuickLog = handleSubmit((quickLog) => saveAndClose(quickLog));
-  const submitAndLeaveThought = handleSubmit((quickLog) =>
-    saveAndClose(quickLog, () => openNewThought(book.id)),
-  );
+  function submitQuickLog(openNextScreen?: () => void): void {
+    void handleSubmit((quickLog) => saveAndClose(quickLog, openNextScreen))();
+  }
+
   const fieldProps = {
     control,
     inputMode: 'numeric',
     enterKeyHint: 'done',
-    onSubmitEditing: () => formState.isSubmitting || submitQuickLog(),
+    onSubmitEditing: () => submitQuickLog(),
   } as const;
 
   return (
@@ -92,8 +99,7 @@ export const QuickLogSheet = memo(function QuickLogSheet(props: QuickLogSheetPro
       title={book.title}
       submitLabel={messages.saveProgress}
       isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting}
-      onSubmit={submitQuickLog}
+      onSubmit={() => submitQuickLog()}
       onClose={onClose}
     >
       {notice ? <Banner tone="accent" message={notice} /> : null}
@@ -133,8 +139,7 @@ export const QuickLogSheet = memo(function QuickLogSheet(props: QuickLogSheetPro
           variant="text"
           icon={MessageSquarePlus}
           label={thoughtMessages.compose.afterLogging}
-          disabled={formState.isSubmitting}
-          onPress={submitAndLeaveThought}
+          onPress={() => submitQuickLog(() => openNewThought(book.id))}
         />
       )}
     </FormSheet>
