@@ -58,9 +58,9 @@ export class TestDevice implements Device {
   }
 
   /** Starts the app, or restarts it if it is running. */
-  async startApp() {
+  async startApp(firstPaint?: Promise<void>) {
     this.stopApp();
-    this.services = await openAppServices(this, this.connectivity);
+    this.services = await openAppServices(this, this.connectivity, firstPaint);
     return this.services;
   }
 

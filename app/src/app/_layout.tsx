@@ -11,6 +11,7 @@ import { useRefetchLocksOnSync } from '../features/thoughts/useRefetchLocksOnSyn
 import { RootStack } from '../navigation/RootStack';
 import { NotificationProvider } from '../services/NotificationProvider';
 import { ServicesProvider } from '../services/ServicesProvider';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 
 export { RootErrorBoundary as ErrorBoundary } from '../navigation/RootErrorBoundary';
 
@@ -28,12 +29,14 @@ export default function RootLayout(): ReactElement {
           <FinishedBookProvider>
             <RootStack />
           </FinishedBookProvider>
-          <RerouteHost />
-          <CelebrationHost />
           <ProfileSetUpRedirect />
-          <ReminderScheduler />
-          <NotificationListener />
           <SyncEffects />
+          <AfterFirstPaint>
+            <RerouteHost />
+            <CelebrationHost />
+            <ReminderScheduler />
+            <NotificationListener />
+          </AfterFirstPaint>
         </NotificationProvider>
       </ThemedUiProvider>
     </ServicesProvider>

@@ -5,7 +5,7 @@ import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from '../ui/theme';
-import { RouteContainer } from './RouteContainer';
+import { renderRouteLayout } from './renderRouteLayout';
 import { SideRailLayout } from './SideRail';
 
 const SCREEN_OPTIONS = {
@@ -38,7 +38,7 @@ export function RootStack(): ReactElement {
       <Stack
         layout={(props) => <SideRailLayout {...props} />}
         screenOptions={SCREEN_OPTIONS}
-        screenLayout={({ children }) => <RouteContainer>{children}</RouteContainer>}
+        screenLayout={renderRouteLayout}
       />
     </ThemeProvider>
   );

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { RouteContainer } from './RouteContainer';
+import { renderRouteLayout } from './renderRouteLayout';
 import { TabBar } from './TabBar';
 import { listVisibleTabs, TABS } from './tabs';
 
@@ -13,7 +13,7 @@ export function TabNavigator({ role }: TabNavigatorProps): ReactElement {
   return (
     <Tabs
       backBehavior="history"
-      screenLayout={({ children }) => <RouteContainer>{children}</RouteContainer>}
+      screenLayout={renderRouteLayout}
       tabBar={(props) => <TabBar {...props} tabs={listVisibleTabs(role)} />}
       screenOptions={{ headerShown: false }}
     >

@@ -24,9 +24,11 @@ function shouldRetryQuery(failureCount: number, error: unknown): boolean {
   return failureCount < MAX_QUERY_RETRIES && isTransientError(error);
 }
 
+/** With `firstPaint`, the reader's log may open incomplete: see `LogStore.open`. */
 export async function openAppServices(
   device: Device,
   connectivity: ConnectivityStore,
+  firstPaint?: Promise<void>,
 ): Promise<AppServices> {
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -37,7 +39,7 @@ export async function openAppServices(
   });
   const sessionStore = new SessionStore(device, connectivity);
   const themeStore = new ThemeStore(device.openStorage('device'));
-  await Promise.all([sessionStore.restoreSession(), themeStore.restorePreference()]);
+  await Promise.all([sessionStore.restoreSession(firstPaint), themeStore.restorePreference()]);
 
   reaction(
     () => sessionStore.backend.namespace,

@@ -4,6 +4,7 @@ import { calculatePace, type Pace } from '@reading-habit/core/pace/rules';
 import { compareShallow, computed, type IComputedValue } from 'mobx';
 import { AccountStore } from '../features/accounts/AccountStore';
 import { ChallengeStore } from '../features/challenges/ChallengeStore';
+import { maintainHomeSnapshot } from '../features/home/homeSnapshot';
 import { LogStore } from '../features/log/LogStore';
 import { LogPreferenceStore } from '../features/records/LogPreferenceStore';
 import { RewardStore } from '../features/rewards/RewardStore';
@@ -28,7 +29,7 @@ export interface ReaderServices {
   rewardStore: RewardStore;
   logStore: LogStore;
   logPreferenceStore: LogPreferenceStore;
-  /** Shared by every card, because calculating it scans all sessions. */
+  /** Calculated once for all the cards that show it. */
   pace: IComputedValue<Pace | null>;
   timerStore: TimerStore;
   unlockStore: UnlockStore;
@@ -39,9 +40,10 @@ export interface ReaderServices {
 export async function openReaderServices(
   dependencies: StoreDependencies,
   account: Account,
+  firstPaint?: Promise<void>,
 ): Promise<ReaderServices> {
   const [logStore, logPreferenceStore, timerStore] = await Promise.all([
-    LogStore.open(dependencies, account),
+    LogStore.open(dependencies, account, firstPaint),
     LogPreferenceStore.open(dependencies.storage),
     TimerStore.open(dependencies),
   ]);
@@ -50,18 +52,20 @@ export async function openReaderServices(
     ChallengeStore.open(dependencies, logStore),
     RewardStore.open({ ...dependencies, accountStore, logStore }),
   ]);
+  const stopSnapshots = maintainHomeSnapshot({ challengeStore, logStore, timerStore });
   return {
     accountStore,
     challengeStore,
     rewardStore,
     logStore,
     logPreferenceStore,
-    pace: computed(() => calculatePace(logStore.sessions, challengeStore.today), {
+    pace: computed(() => calculatePace(challengeStore.recentSessions, challengeStore.today), {
       equals: compareShallow,
     }),
     timerStore,
     unlockStore: new UnlockStore(),
     dispose() {
+      stopSnapshots();
       accountStore.dispose();
       challengeStore.dispose();
       rewardStore.dispose();

@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, type LocalDate } from '../dates';
 import type { ReadingSession } from '../log/rows';
 
-const PACE_WINDOW_DAYS = 28;
+export const PACE_WINDOW_DAYS = 28;
 /** With pages logged on fewer dates than this, there is no pace. */
 export const MIN_PACE_DATE_COUNT = 3;
 /** A faster session includes pages read earlier, as when a book is first logged halfway through. */

@@ -1,5 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Text } from 'react-native';
+import { openStorage } from '../../../app/src/device/storage';
+import { readSnapshot } from '../../../app/src/features/log/sync/snapshot';
+import { useReader } from '../../../app/src/services/hooks';
 import { createEntryChange, createSessionChange, LOG_BOOK_ID } from '../../support/logRows';
+import { waitUntil } from '../../support/waitUntil';
 import { setDeviceOnline } from '../fakes/netInfo';
 import { renderApp, setUpAppServer } from '../renderApp';
 
@@ -59,4 +65,35 @@ test('an entry opens offline after a restart, with its unsent edit', async () =>
 
   setDeviceOnline(true);
   await waitFor(() => expect(screen.getByText('Synced')).toBeOnTheScreen());
+});
+
+test('a route other than Home never renders with the snapshot alone', async () => {
+  function FirstRenderProbe() {
+    const [wasComplete] = useState(useReader().logStore.isComplete);
+    return <Text>{wasComplete ? 'Complete' : 'Incomplete'}</Text>;
+  }
+  const reader = await createReaderWithLog();
+  await renderApp({ reader });
+  await waitUntil(async () => (await readSnapshot(openStorage(reader.id)))?.entries.length);
+
+  await renderApp({ path: '/probe', extraRoutes: { probe: FirstRenderProbe } });
+
+  expect(await screen.findByText('Complete')).toBeOnTheScreen();
+});
+
+test('pressing the quick log’s button twice saves one session', async () => {
+  const reader = await createReaderWithLog();
+  await renderApp({ reader });
+  fireEvent.press(await screen.findByRole('button', { name: 'Log progress' }));
+  fireEvent.changeText(await screen.findByLabelText('Minutes'), '20');
+  fireEvent.changeText(screen.getByLabelText('Current page'), '120');
+
+  const saveButton = screen.getByRole('button', { name: 'Save progress' });
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await screen.findAllByText('40%');
+
+  await renderApp({ path: ENTRY_PATH });
+  await screen.findByText('Synced');
+  expect((await reader.api.syncLog({ cursor: 0 })).sessions).toHaveLength(2);
 });

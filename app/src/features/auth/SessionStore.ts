@@ -25,13 +25,13 @@ export class SessionStore {
   }
 
   /** Resumes the stored session, if there is one, without using the network. */
-  async restoreSession(): Promise<void> {
+  async restoreSession(firstPaint?: Promise<void>): Promise<void> {
     const token = await this.device.tokenStorage.readToken();
     if (!token) return;
     const accountId = jwtDecode<{ sub: string }>(token).sub;
     // The iOS keychain survives a reinstall, so a token can exist without its account.
     const account = await readStoredAccount(this.device.openStorage(accountId));
-    if (account) await this.switchToReader(token, account);
+    if (account) await this.switchToReader(token, account, firstPaint);
   }
 
   async requestCode(email: string): Promise<void> {
@@ -78,7 +78,11 @@ export class SessionStore {
     await this.device.tokenStorage.deleteToken();
   }
 
-  private async switchToReader(token: string, account: Account): Promise<void> {
+  private async switchToReader(
+    token: string,
+    account: Account,
+    firstPaint?: Promise<void>,
+  ): Promise<void> {
     const { device, connectivity } = this;
     const backend = createBackend(device, connectivity, {
       accountId: account.id,
@@ -90,6 +94,7 @@ export class SessionStore {
     const reader = await openReaderServices(
       { ...backend, connectivity, clock: device.clock, userTopic: `user:${account.id}` },
       account,
+      firstPaint,
     );
     this.replaceSession(backend, reader, false);
   }

@@ -1,7 +1,9 @@
 import type { ChallengeLength, ChallengeRun } from '@reading-habit/core/challenges/contract';
 import { evaluateRun, isReplaceable } from '@reading-habit/core/challenges/rules';
 import { calculateCurrentStreak, getCountedDates } from '@reading-habit/core/challenges/streaks';
-import type { LocalDate } from '@reading-habit/core/dates';
+import { addDays, type LocalDate } from '@reading-habit/core/dates';
+import type { ReadingSession } from '@reading-habit/core/log/rows';
+import { PACE_WINDOW_DAYS } from '@reading-habit/core/pace/rules';
 import { computed, computedStruct, createAtom, makeObservable } from 'mobx';
 import type { StoreDependencies } from '../../services/readerServices';
 import { StoredResponse } from '../../services/StoredResponse';
@@ -18,6 +20,11 @@ export type TodayStatus = 'counted' | 'tooShort' | 'unlogged';
  */
 export class ChallengeStore {
   private readonly clockAtom = createAtom('clock');
+  /** Apart from `recentSessions`, so that an edit of an entry does not scan every session. */
+  private readonly recentRecordedSessions = computed(() => {
+    const minDate = addDays(this.today, -PACE_WINDOW_DAYS);
+    return this.logStore.recordedSessions.filter(({ date }) => date >= minDate);
+  });
   private readonly disposers: (() => void)[];
 
   private constructor(
@@ -29,6 +36,7 @@ export class ChallengeStore {
     makeObservable(this, {
       today: computed,
       countedDates: computedStruct,
+      recentSessions: computed,
       streak: computed,
       todayStatus: computed,
       runs: computed,
@@ -70,6 +78,13 @@ export class ChallengeStore {
     return getCountedDates(this.logStore.recordedSessions);
   }
 
+  /** The sessions that the pace and `todayStatus` depend on. */
+  get recentSessions(): ReadingSession[] {
+    return this.recentRecordedSessions
+      .get()
+      .filter(({ entryId }) => this.logStore.getEntry(entryId));
+  }
+
   get streak(): number {
     return calculateCurrentStreak(this.countedDates, this.today);
   }
@@ -77,7 +92,7 @@ export class ChallengeStore {
   get todayStatus(): TodayStatus {
     const { today } = this;
     if (this.countedDates.has(today)) return 'counted';
-    return this.logStore.sessions.some(({ date }) => date === today) ? 'tooShort' : 'unlogged';
+    return this.recentSessions.some(({ date }) => date === today) ? 'tooShort' : 'unlogged';
   }
 
   /** Newest first. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
+import { AfterFirstPaint } from '../../ui/AfterFirstPaint';
 import { Screen } from '../../ui/Screen';
 import { AccountButton } from '../accounts/AccountButton';
 import { AdSlot } from '../ads/AdSlot';
@@ -12,7 +13,10 @@ import { OtherBooksSection } from './OtherBooksSection';
 import { RejectedRowsBanner } from './RejectedRowsBanner';
 import { useGreeting } from './useGreeting';
 
-/** A list of sections. Each reads its own data, and renders nothing when it has nothing to show. */
+/**
+ * A list of sections. Each reads its own data, and renders nothing when it has nothing to show. At
+ * launch, the log holds only the rows that homeSnapshot.ts selects.
+ */
 export function HomeScreen(): ReactElement {
   const greeting = useGreeting();
   const reader = useReader();
@@ -32,9 +36,11 @@ export function HomeScreen(): ReactElement {
       <RejectedRowsBanner />
       <CurrentBookSection />
       <ChallengeSection />
-      <CurationSection />
-      <OtherBooksSection />
-      <AdSlot placement="home" />
+      <AfterFirstPaint>
+        <CurationSection />
+        <OtherBooksSection />
+        <AdSlot placement="home" />
+      </AfterFirstPaint>
     </Screen>
   );
 }

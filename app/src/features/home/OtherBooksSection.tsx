@@ -1,3 +1,4 @@
+import { compareShallow, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
@@ -5,24 +6,27 @@ import { Button } from '../../ui/Button';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { EntryCard } from '../log/EntryCard';
 import { openLog } from '../log/navigation';
+import { getFeaturedEntry } from './featuredEntry';
+import { INITIAL_ENTRY_COUNT } from './homeSnapshot';
 import { messages } from './messages';
 import { ReadingCard } from './ReadingCard';
-import { useFeaturedEntry } from './useFeaturedEntry';
 
-const INITIAL_ENTRY_COUNT = 2;
 const ENTRY_COUNT_INCREMENT = 5;
 
 /** The other books in progress or, without any, the books that the reader wants to read. */
 export const OtherBooksSection = observer(function OtherBooksSection(): ReactElement | null {
-  const logStore = useReader()?.logStore;
-  const featuredEntryId = useFeaturedEntry()?.id;
+  const reader = useReader();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT);
-  if (!logStore) return null;
+  if (!reader) return null;
 
-  const { readingEntries, wantEntries } = logStore;
-  const otherReading = readingEntries.filter(({ id }) => id !== featuredEntryId);
+  const { logStore } = reader;
+  // A computed, so that progress in the featured book does not render this section.
+  const otherReading = computed(
+    () => logStore.readingEntries.filter((entry) => entry !== getFeaturedEntry(reader)),
+    { equals: compareShallow },
+  ).get();
   const isReadingSeveral = otherReading.length > 0;
-  const entries = (isReadingSeveral ? otherReading : wantEntries).slice(0, visibleCount);
+  const entries = (isReadingSeveral ? otherReading : logStore.wantEntries).slice(0, visibleCount);
   if (entries.length === 0) return null;
   return (
     <>

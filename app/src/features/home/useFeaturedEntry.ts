@@ -1,9 +1,13 @@
 import type { LogEntry } from '@reading-habit/core/log/rows';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useReader } from '../../services/hooks';
-import { useActiveTimer } from '../timer/useActiveTimer';
+import { getFeaturedEntry } from './featuredEntry';
 
-/** The entry being timed, or else the current book's. The caller must be a MobX observer. */
+/** While Home is covered, an edit is painted elsewhere first. The caller must be a MobX observer. */
 export function useFeaturedEntry(): LogEntry | undefined {
-  const logStore = useReader()?.logStore;
-  return useActiveTimer()?.entry ?? logStore?.currentEntry;
+  const reader = useReader();
+  const entry = reader ? getFeaturedEntry(reader) : undefined;
+  const deferredEntry = useDeferredValue(entry);
+  return useIsFocused() ? entry : deferredEntry;
 }

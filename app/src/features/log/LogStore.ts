@@ -1,45 +1,24 @@
 import type { Account } from '@reading-habit/core/accounts/contract';
-import { bookSummarySchema, type BookSummary } from '@reading-habit/core/books/contract';
-import { toLocalDate, type LocalDate } from '@reading-habit/core/dates';
-import {
-  ENTRY_DEFAULTS,
-  SESSION_DEFAULTS,
-  type EntryStatus,
-  type LogEntry,
-  type ReadingSession,
-  type RowKind,
-} from '@reading-habit/core/log/rows';
-import {
-  getNextEntryId,
-  getPageCount,
-  isOpenRead,
-  isSessionEligible,
-} from '@reading-habit/core/log/rules';
-import {
-  getClampedDateFields,
-  getRescaledProgressFields,
-  getStatusFields,
-  type EntryFields,
-} from '@reading-habit/core/log/transitions';
-import { getPositionFields, type Position } from '@reading-habit/core/records/audio';
+import type { BookSummary } from '@reading-habit/core/books/contract';
+import type { LocalDate } from '@reading-habit/core/dates';
+import type { EntryStatus, LogEntry, ReadingSession, RowKind } from '@reading-habit/core/log/rows';
+import type { EntryFields } from '@reading-habit/core/log/transitions';
+import type { Position } from '@reading-habit/core/records/audio';
 import { v4 as createUuid } from 'uuid';
-import * as v from 'valibot';
 import type { StoreDependencies } from '../../services/readerServices';
 import { PrivateBookEditor } from '../privateBooks/PrivateBookEditor';
 import { RecordEditor } from '../records/RecordEditor';
+import { EntryEdits } from './edits/EntryEdits';
+import { SessionEdits, type SessionFields } from './edits/SessionEdits';
 import { LogView } from './LogView';
 import { LogReplica } from './sync/LogReplica';
 import type { Mutation } from './sync/RevisionedRecords';
+import { readSnapshot, writeSnapshot, type SnapshotRows } from './sync/snapshot';
 import { SyncScheduler, type SyncDependencies } from './sync/SyncScheduler';
 
 export type LogDependencies = SyncDependencies & Pick<StoreDependencies, 'storage' | 'clock'>;
 
-export interface SessionFields extends Pick<ReadingSession, 'date' | 'minutes' | 'pagesRead'> {
-  note?: string | null;
-}
-
 type LogAccount = Pick<Account, 'id' | 'createdAt'>;
-type UnstampedEntry = Omit<LogEntry, 'updatedAt'>;
 
 /**
  * The reader's log. Every edit works offline, resolves once it is on disk and visible, and rejects,
@@ -48,25 +27,42 @@ type UnstampedEntry = Omit<LogEntry, 'updatedAt'>;
 export class LogStore extends LogView {
   readonly privateBookEditor: PrivateBookEditor;
   readonly recordEditor: RecordEditor;
+  private readonly entryEdits: EntryEdits;
+  private readonly sessionEdits: SessionEdits;
   private readonly scheduler: SyncScheduler;
   private readonly dropListeners = new Set<(bookId: string) => void>();
 
   private constructor(
     replica: LogReplica,
     private readonly dependencies: LogDependencies,
-    private readonly account: LogAccount,
+    account: LogAccount,
   ) {
     super(replica);
+    this.entryEdits = new EntryEdits(replica, this);
+    this.sessionEdits = new SessionEdits(replica, dependencies.clock, account.createdAt);
     this.scheduler = new SyncScheduler(replica, dependencies);
     this.privateBookEditor = new PrivateBookEditor(replica, this.scheduler, account.id);
     this.recordEditor = new RecordEditor(replica, (prepare) => this.commitEdit(prepare));
     void this.syncNow();
   }
 
-  /** Waits for the device's storage, never for the network. */
-  static async open(dependencies: LogDependencies, account: LogAccount): Promise<LogStore> {
-    const replica = new LogReplica(dependencies.storage, dependencies.clock);
-    await replica.loadAll();
+  /**
+   * Waits for the device's storage, never for the network. Given `firstPaint`, it opens with the
+   * snapshot alone if that is current, and loads the other rows once `firstPaint` resolves.
+   */
+  static async open(
+    dependencies: LogDependencies,
+    account: LogAccount,
+    firstPaint?: Promise<void>,
+  ): Promise<LogStore> {
+    const { storage, clock } = dependencies;
+    const replica = new LogReplica(storage, clock);
+    const [snapshot] = await Promise.all([readSnapshot(storage), replica.loadQueue()]);
+    if (firstPaint && snapshot?.fingerprint === replica.fingerprint) {
+      replica.openSnapshot(snapshot, firstPaint);
+    } else {
+      await replica.loadConfirmed();
+    }
     return new LogStore(replica, dependencies, account);
   }
 
@@ -82,12 +78,12 @@ export class LogStore extends LogView {
   }
 
   getToday(): LocalDate {
-    return toLocalDate(this.replica.getTime(), this.dependencies.clock.getTimeZone());
+    return this.replica.getToday();
   }
 
   /** Whether a session on `date`, recorded now, would earn points and challenge days. */
   isDateEligible(date: LocalDate): boolean {
-    return this.getRecordingFields(date).isEligible;
+    return this.sessionEdits.getRecordingFields(date).isEligible;
   }
 
   /** Resolves once the log is up to date, or is offline, or a request fails. Never rejects. */
@@ -104,27 +100,23 @@ export class LogStore extends LogView {
   async addBook(book: BookSummary, status: EntryStatus): Promise<string> {
     let entryId = '';
     await this.commitEdit(() => {
-      const entry = this.listReads(book.id).find(isOpenRead) ?? this.createEntry(book.id);
+      const { entryEdits } = this;
+      const entry = entryEdits.findOrCreateEntry(book.id);
       entryId = entry.id;
-      // Parsing drops the other fields of a full book.
-      const summary = v.parse(bookSummarySchema, book);
-      return [...this.replica.prepareBooks([summary]), ...this.prepareStatus(entry, status)];
+      return [...entryEdits.prepareBook(book), ...entryEdits.prepareStatus(entry, status)];
     });
     return entryId;
   }
 
   /** Updates the device's copy of a book, if it has one. */
   refreshBook(book: BookSummary): Promise<void> {
-    const { replica } = this;
-    return replica.commit(() =>
-      replica.books.getBook(book.id)
-        ? replica.prepareBooks([v.parse(bookSummarySchema, book)])
-        : [],
+    return this.replica.commit(() =>
+      this.replica.books.getBook(book.id) ? this.entryEdits.prepareBook(book) : [],
     );
   }
 
   async setStatus(entryId: string, status: EntryStatus): Promise<void> {
-    await this.commitEdit(() => this.prepareStatus(this.requireEntry(entryId), status));
+    await this.commitEdit(() => this.entryEdits.prepareStatus(this.requireEntry(entryId), status));
     const entry = this.getEntry(entryId);
     if (entry?.status === 'dropped') this.dropListeners.forEach((notify) => notify(entry.bookId));
   }
@@ -136,24 +128,23 @@ export class LogStore extends LogView {
   }
 
   setProgress(entryId: string, progress: Position): Promise<void> {
-    return this.updateEntry(entryId, (entry) =>
-      getPositionFields(entry, progress, this.getPageCount(entry)),
+    return this.commitEdit(() =>
+      this.entryEdits.prepareProgress(this.requireEntry(entryId), progress),
     );
   }
 
   /** Null returns to the catalogue's page count, and 0 means unknown. */
   setPageCount(entryId: string, pageCount: number | null): Promise<void> {
-    return this.updateEntry(entryId, (entry) => ({
-      pageCount,
-      ...getRescaledProgressFields(entry, this.getPageCount({ ...entry, pageCount })),
-    }));
+    return this.commitEdit(() =>
+      this.entryEdits.preparePageCount(this.requireEntry(entryId), pageCount),
+    );
   }
 
   /** `getFields` receives the entry as it is after every earlier edit. */
   updateEntry(entryId: string, getFields: (entry: LogEntry) => EntryFields): Promise<void> {
     return this.commitEdit(() => {
       const entry = this.requireEntry(entryId);
-      return this.prepareEntry({ ...entry, ...getFields(entry) });
+      return this.entryEdits.prepareUpdate(entry, getFields(entry));
     });
   }
 
@@ -163,8 +154,10 @@ export class LogStore extends LogView {
       const entry = this.requireEntry(entryId);
       const notes = this.listReads(entry.bookId).length === 1 ? this.listNotes(entry.bookId) : [];
       return [
-        ...this.prepareEntry({ ...entry, tags: [], deleted: true }),
-        ...this.listSessions(entryId).flatMap((session) => this.prepareSessionDeletion(session)),
+        ...this.entryEdits.prepareDeletion(entry),
+        ...this.listSessions(entryId).flatMap((session) =>
+          this.sessionEdits.prepareDeletion(session),
+        ),
         ...notes.flatMap((note) => this.recordEditor.prepareNoteDeletion(note)),
       ];
     });
@@ -175,39 +168,42 @@ export class LogStore extends LogView {
     const id = createUuid();
     await this.commitEdit(() => {
       const entry = this.requireEntry(entryId);
-      const session = { ...SESSION_DEFAULTS, ...fields, id, entryId, startId: entry.startId };
-      const mutations = this.prepareSession({
-        ...session,
-        ...this.getRecordingFields(fields.date),
-      });
-      if (!progress) return mutations;
-      const progressFields = getPositionFields(entry, progress, this.getPageCount(entry));
-      return [...mutations, ...this.prepareEntry({ ...entry, ...progressFields })];
+      return [
+        ...this.sessionEdits.prepareCreation(id, entry, fields),
+        ...(progress ? this.entryEdits.prepareProgress(entry, progress) : []),
+      ];
     });
     return id;
   }
 
   updateSession(sessionId: string, fields: Partial<SessionFields>): Promise<void> {
-    return this.commitEdit(() => this.prepareSessionUpdate(this.requireSession(sessionId), fields));
+    return this.commitEdit(() =>
+      this.sessionEdits.prepareUpdate(this.requireSession(sessionId), fields),
+    );
   }
 
   deleteSession(sessionId: string): Promise<void> {
-    return this.commitEdit(() => this.prepareSessionDeletion(this.requireSession(sessionId)));
+    return this.commitEdit(() => this.sessionEdits.prepareDeletion(this.requireSession(sessionId)));
   }
 
   /** Queues a rejected entry again, with any date that a wrong clock put in the future set to today. */
   retryRejectedEntry(entry: LogEntry): Promise<void> {
-    return this.commitEdit(() =>
-      this.prepareEntry({ ...entry, ...getClampedDateFields(entry, this.getToday()) }),
-    );
+    return this.commitEdit(() => this.entryEdits.prepareClampedDates(entry));
   }
 
   correctRejectedSession(session: ReadingSession, fields: Partial<SessionFields>): Promise<void> {
-    return this.commitEdit(() => this.prepareSessionUpdate(session, fields));
+    return this.commitEdit(() => this.sessionEdits.prepareUpdate(session, fields));
   }
 
   discardRejectedRow(kind: RowKind, id: string): Promise<void> {
     return this.replica.commit(() => [this.replica.tables[kind].rejected.prepareDelete(id)]);
+  }
+
+  /** Never rejects: without a current snapshot, the next launch loads the whole log first. */
+  async saveSnapshot(rows: SnapshotRows): Promise<void> {
+    if (!this.isComplete) return;
+    const snapshot = { ...rows, fingerprint: this.replica.fingerprint };
+    await writeSnapshot(this.dependencies.storage, snapshot).catch(() => undefined);
   }
 
   dispose(): void {
@@ -230,68 +226,5 @@ export class LogStore extends LogView {
     const session = this.replica.tables.sessions.peekRow(sessionId);
     if (!session || session.deleted) throw new Error(`No reading session has id "${sessionId}"`);
     return session;
-  }
-
-  private getPageCount(entry: LogEntry): number | null {
-    return getPageCount(entry, this.getBook(entry.bookId));
-  }
-
-  private getRecordingFields(
-    date: LocalDate,
-  ): Pick<ReadingSession, 'createdAt' | 'timeZone' | 'isEligible'> {
-    const createdAt = this.replica.getTime();
-    const timeZone = this.dependencies.clock.getTimeZone();
-    const isEligible = isSessionEligible({ date, createdAt, timeZone }, this.account.createdAt);
-    return { createdAt, timeZone, isEligible };
-  }
-
-  private createEntry(bookId: string): UnstampedEntry {
-    // A re-read is most likely of the same copy.
-    const { pageCount, format, audioLengthMinutes, tags } =
-      this.getLatestEntry(bookId) ?? ENTRY_DEFAULTS;
-    return {
-      ...ENTRY_DEFAULTS,
-      id: getNextEntryId(bookId, this.replica.tables.entries.listByParent(bookId)),
-      bookId,
-      startId: createUuid(),
-      status: 'want',
-      currentPage: 0,
-      percent: 0,
-      pageCount,
-      format,
-      audioLengthMinutes,
-      tags,
-    };
-  }
-
-  private prepareStatus(entry: UnstampedEntry, status: EntryStatus): Mutation[] {
-    const isStart = entry.status === 'want' && status !== 'want';
-    return this.prepareEntry({
-      ...entry,
-      ...getStatusFields(entry, status, this.getToday()),
-      startId: isStart ? createUuid() : entry.startId,
-    });
-  }
-
-  private prepareEntry(entry: UnstampedEntry): Mutation[] {
-    return this.replica.tables.entries.prepareEdit(entry, this.replica.getTime());
-  }
-
-  private prepareSession(session: Omit<ReadingSession, 'updatedAt'>): Mutation[] {
-    return this.replica.tables.sessions.prepareEdit(session, this.replica.getTime());
-  }
-
-  /** A changed date counts as recorded now, so it earns only what a new session would. */
-  private prepareSessionUpdate(
-    previous: ReadingSession,
-    fields: Partial<SessionFields>,
-  ): Mutation[] {
-    const session = { ...previous, ...fields };
-    if (session.date === previous.date) return this.prepareSession(session);
-    return this.prepareSession({ ...session, ...this.getRecordingFields(session.date) });
-  }
-
-  private prepareSessionDeletion(session: ReadingSession): Mutation[] {
-    return this.prepareSession({ ...session, note: null, deleted: true });
   }
 }

@@ -52,6 +52,16 @@ export class LogView {
     });
   }
 
+  /** False while only the snapshot's rows are loaded. Edits and syncs wait until it is true. */
+  get isComplete(): boolean {
+    return this.replica.isComplete;
+  }
+
+  /** Why the rows outside the snapshot could not be loaded. Every edit then rejects. */
+  get loadError(): unknown {
+    return this.replica.loadError;
+  }
+
   /** The number of rows that the server has not acknowledged. */
   get pendingCount(): number {
     return this.replica.pendingCount;

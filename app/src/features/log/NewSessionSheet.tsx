@@ -5,8 +5,8 @@ import {
 } from '@reading-habit/core/log/rules';
 import { useState, type ReactElement } from 'react';
 import { Checkbox } from '../../ui/Checkbox';
+import type { SessionFields } from './edits/SessionEdits';
 import type { EntrySheetProps } from './entryProps';
-import type { SessionFields } from './LogStore';
 import { messages } from './messages';
 import { SessionSheet } from './SessionSheet';
 import { useFinishActions } from './useFinishActions';

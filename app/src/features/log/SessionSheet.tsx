@@ -10,7 +10,8 @@ import { showToast } from '../../ui/toast';
 import { typography } from '../../ui/tokens';
 import { createSessionFormSchema } from './forms';
 import { FormSheet } from './FormSheet';
-import type { LogStore, SessionFields } from './LogStore';
+import type { SessionFields } from './edits/SessionEdits';
+import type { LogStore } from './LogStore';
 import { messages } from './messages';
 import { saveEdit } from './saveEdit';
 

@@ -4,7 +4,7 @@ import type { Position } from '@reading-habit/core/records/audio';
 import { createIntegerSchema } from '@reading-habit/core/schemas';
 import * as v from 'valibot';
 import { durationTextSchema } from '../records/durationText';
-import type { SessionFields } from './LogStore';
+import type { SessionFields } from './edits/SessionEdits';
 import { messages } from './messages';
 
 /** Parses a text field as a number. An empty field becomes `emptyValue`, invalid by default. */

@@ -7,16 +7,24 @@ import type { Mutation } from './RevisionedRecords';
 /** The device's copies of the books in the log. */
 export class BookTable {
   private readonly books = new ChunkedRows<BookSummary>('log.books.chunks');
+  private snapshotBooksById = new Map<string, BookSummary>();
   private readonly atom = createAtom('books');
   private readonly notification: Mutation = { records: [], apply: () => this.atom.reportChanged() };
 
   getBook(bookId: string): BookSummary | undefined {
     this.atom.reportObserved();
-    return this.books.getRow(bookId);
+    return this.books.getRow(bookId) ?? this.snapshotBooksById.get(bookId);
+  }
+
+  /** `books` are visible until the stored ones are loaded. */
+  showSnapshotBooks(books: BookSummary[]): void {
+    this.snapshotBooksById = new Map(books.map((book) => [book.id, book]));
+    this.atom.reportChanged();
   }
 
   async prepareLoad(storage: RecordStorage): Promise<Mutation[]> {
-    return [await this.books.prepareLoad(storage), this.notification];
+    const clearSnapshot = { records: [], apply: () => this.snapshotBooksById.clear() };
+    return [await this.books.prepareLoad(storage), clearSnapshot, this.notification];
   }
 
   /** Skips the unchanged books. Of two browser tabs' copies, the one with the later `now` is kept. */

@@ -1,4 +1,5 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
+import { toLocalDate, type LocalDate } from '@reading-habit/core/dates';
 import type { SyncResponse } from '@reading-habit/core/log/contract';
 import {
   ROW_KINDS,
@@ -6,11 +7,12 @@ import {
   type RowKind,
   type SyncedRow,
 } from '@reading-habit/core/log/rows';
-import { makeObservable, observableRef, runInAction } from 'mobx';
+import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { DeviceClock, RecordStorage } from '../../../services/device';
 import { listRowsOfKind, type QueuedRow } from './batch';
 import { BookTable } from './BookTable';
 import type { Mutation } from './RevisionedRecords';
+import type { SnapshotRows } from './snapshot';
 import { SyncedTable } from './SyncedTable';
 
 const CHECKPOINT_RECORD = { collection: 'log.checkpoint', key: 'current' };
@@ -34,6 +36,10 @@ export class LogReplica {
   };
   readonly books = new BookTable();
   checkpoint: Checkpoint = { cursor: 0, clockOffsetMs: 0, hasMore: true };
+  /** Every stored row is in memory. */
+  isComplete = false;
+  /** The failure of the load that `openSnapshot` started. */
+  loadError: unknown = undefined;
   private lastCommit: Promise<unknown> = Promise.resolve();
   private isClosed = false;
 
@@ -41,16 +47,30 @@ export class LogReplica {
     private readonly storage: RecordStorage,
     private readonly clock: DeviceClock,
   ) {
-    makeObservable(this, { checkpoint: observableRef });
+    makeObservable(this, {
+      checkpoint: observableRef,
+      isComplete: observable,
+      loadError: observableRef,
+    });
   }
 
   get pendingCount(): number {
     return ROW_KINDS.reduce((count, kind) => count + this.tables[kind].pending.size, 0);
   }
 
+  /** Equal for two replicas, in any tab or launch, only if they show the same rows. */
+  get fingerprint(): string {
+    const edits = this.listQueuedRows().map(({ row }) => `${row.id}@${row.updatedAt}`);
+    return [this.checkpoint.cursor, ...edits.sort()].join(' ');
+  }
+
   /** The device's time, corrected by its last known offset from the server's. */
   getTime(): number {
     return this.clock.now() + this.checkpoint.clockOffsetMs;
+  }
+
+  getToday(): LocalDate {
+    return toLocalDate(this.getTime(), this.clock.getTimeZone());
   }
 
   listQueuedRows(): QueuedRow[] {
@@ -72,21 +92,54 @@ export class LogReplica {
     return commit;
   }
 
-  loadAll(): Promise<void> {
+  /** Resolves once every commit so far has ended. Never rejects. */
+  async waitForCommits(): Promise<void> {
+    await this.lastCommit;
+  }
+
+  /**
+   * Loads the checkpoint and the pending and rejected rows. Call it before `loadConfirmed`: if
+   * another tab writes meanwhile, the cursor is then behind the rows, never ahead.
+   */
+  loadQueue(): Promise<void> {
     const { storage, tables } = this;
     return this.commit(async () => {
-      // Read first: if another tab writes meanwhile, the cursor is behind the rows, never ahead.
-      const { collection, key } = CHECKPOINT_RECORD;
-      const checkpoint = await storage.readRecord<Checkpoint>(collection, key);
-      const loads = await Promise.all([
-        ...ROW_KINDS.map((kind) => tables[kind].prepareLoad(storage)),
-        this.books.prepareLoad(storage),
+      const [checkpoint, loads] = await Promise.all([
+        storage.readRecord<Checkpoint>(CHECKPOINT_RECORD.collection, CHECKPOINT_RECORD.key),
+        Promise.all(ROW_KINDS.map((kind) => tables[kind].prepareQueueLoad(storage))),
       ]);
       const apply = (): void => {
         if (checkpoint) this.checkpoint = checkpoint;
       };
       return [...loads.flat(), { records: [], apply }];
     });
+  }
+
+  /** Loads the confirmed rows and the books once `start` resolves. Later commits wait for it. */
+  loadConfirmed(start?: Promise<void>): Promise<void> {
+    const { storage, tables } = this;
+    return this.commit(async () => {
+      await start;
+      try {
+        const loads = await Promise.all([
+          ...ROW_KINDS.map((kind) => tables[kind].prepareConfirmedLoad(storage)),
+          this.books.prepareLoad(storage),
+        ]);
+        return [...loads.flat(), { records: [], apply: () => (this.isComplete = true) }];
+      } catch (error) {
+        // An edit that is based on part of the log could overwrite a row of the rest.
+        this.close();
+        throw error;
+      }
+    });
+  }
+
+  /** Shows the snapshot's rows at once, and loads the others once `loadStart` resolves. */
+  openSnapshot({ entries, sessions, books }: SnapshotRows, loadStart: Promise<void>): void {
+    this.tables.entries.showSnapshotRows(entries);
+    this.tables.sessions.showSnapshotRows(sessions);
+    this.books.showSnapshotBooks(books);
+    this.loadConfirmed(loadStart).catch(action((error: unknown) => (this.loadError = error)));
   }
 
   /** Adopts the edits that another browser tab has queued. */

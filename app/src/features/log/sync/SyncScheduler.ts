@@ -60,12 +60,13 @@ export class SyncScheduler {
   }
 
   private shouldSendRequest(): boolean {
-    if (this.isDisposed || !this.dependencies.connectivity.isOnline) return false;
-    const { pendingCount, checkpoint } = this.replica;
+    const { isComplete, pendingCount, checkpoint } = this.replica;
+    if (this.isDisposed || !isComplete || !this.dependencies.connectivity.isOnline) return false;
     return this.isPullRequested || pendingCount > 0 || this.announcedVersion > checkpoint.cursor;
   }
 
   private async startRun(): Promise<void> {
+    if (!this.replica.isComplete) await this.replica.waitForCommits();
     if (this.shouldSendRequest()) this.activeRun ??= this.runUntilIdle();
     await this.activeRun;
   }

@@ -43,15 +43,21 @@ export class SyncedTable<Row extends SyncedRow> {
     return this.visibleRows.listAll();
   }
 
-  async prepareLoad(storage: RecordStorage): Promise<Mutation[]> {
-    const [confirmedLoad, pendingLoad, rejectedLoad] = await Promise.all([
-      this.confirmed.prepareLoad(storage),
-      this.preparePendingLoad(storage),
-      this.rejected.prepareLoad(storage),
-    ]);
-    const indexConfirmedRows = (): void => this.visibleRows.setRows(this.confirmed.listRows());
-    // In this order, so that a pending row replaces its confirmed one.
-    return [confirmedLoad, { records: [], apply: indexConfirmedRows }, pendingLoad, rejectedLoad];
+  prepareQueueLoad(storage: RecordStorage): Promise<Mutation[]> {
+    return Promise.all([this.preparePendingLoad(storage), this.rejected.prepareLoad(storage)]);
+  }
+
+  async prepareConfirmedLoad(storage: RecordStorage): Promise<Mutation[]> {
+    const indexRows = (): void => {
+      this.visibleRows.setRows(this.confirmed.listRows());
+      for (const { id } of this.pending.listValues()) this.reindexRow(id);
+    };
+    return [await this.confirmed.prepareLoad(storage), { records: [], apply: indexRows }];
+  }
+
+  /** Each of `rows` is visible until the confirmed rows are loaded and replace it. */
+  showSnapshotRows(rows: Row[]): void {
+    this.visibleRows.setRows(rows);
   }
 
   /**
