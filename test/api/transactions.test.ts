@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { lockUser } from '@reading-habit/server/accounts/queries';
 import { isForeignKeyViolation } from '@reading-habit/server/db/errors';
+import { runIndependentSteps } from '@reading-habit/server/db/independentSteps';
 import { prepareQuery } from '@reading-habit/server/db/preparedQuery';
 import { awardPoints } from '@reading-habit/server/rewards/ledger';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -58,6 +59,22 @@ describe('when a prepared write without RETURNING fails', () => {
     expect(isForeignKeyViolation(error)).toBe(true);
     expect((await api.getAccount()).points).toBe(0);
   });
+});
+
+test('an independent step stores nothing when another one fails', async () => {
+  const { id, api } = await server.createReader();
+  let award: Promise<void> | undefined;
+
+  const transaction = server.context.transaction((tx) =>
+    runIndependentSteps(tx.db, [
+      () => (award = awardPoints(tx, { userId: id, reason: 'review', source: 'book' })),
+      () => Promise.reject(new Error('Deliberate failure')),
+    ]),
+  );
+  await expect(transaction).rejects.toThrow('Deliberate failure');
+  await Promise.allSettled([award]);
+
+  expect((await api.getAccount()).points).toBe(0);
 });
 
 test('a write outside a transaction is rejected', async () => {

@@ -8,7 +8,7 @@ import { coalesceWrites } from './postgresSocket';
 export class PipelinedTransaction {
   /** PostgreSQL aborts the transaction at this error, and answers a later COMMIT by rolling back. */
   private firstError?: Error;
-  private isReleased = false;
+  private hasEnded = false;
 
   private constructor(private readonly client: PoolClient) {}
 
@@ -29,10 +29,11 @@ export class PipelinedTransaction {
       await transaction.runQuery({ text: 'commit' });
       return result;
     } catch (error) {
+      transaction.hasEnded = true;
       await client.query('rollback').catch((cause: Error) => (rollbackError = cause));
       throw error;
     } finally {
-      transaction.isReleased = true;
+      transaction.hasEnded = true;
       // Given an error, the pool discards the connection.
       client.release(rollbackError);
     }
@@ -40,7 +41,7 @@ export class PipelinedTransaction {
 
   /** Throws the transaction's first error, which can be that of an earlier `sendQuery`. */
   async runQuery(query: QueryConfig): Promise<QueryResult> {
-    if (this.isReleased) throw new Error(`The transaction ended before the query: ${query.text}`);
+    if (this.hasEnded) throw new Error(`The transaction ended before the query: ${query.text}`);
     coalesceWrites(this.client);
     try {
       const result = await this.client.query(query);

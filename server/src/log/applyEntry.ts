@@ -16,7 +16,7 @@ import {
 import { reconcilePercent } from '@reading-habit/core/log/transitions';
 import { parseInput } from '../http/input';
 import type { LogWriter } from './LogWriter';
-import { assertNotFuture, type Push } from './push';
+import { assertNotFuture, mergeChange, type Push } from './push';
 import { SESSION_COLUMNS, toSession } from './queries';
 
 /**
@@ -102,7 +102,7 @@ export async function applyEntry(push: Push, row: unknown): Promise<void> {
   const previous = bookEntries.find((entry) => entry.id === id);
   if (previous && change.updatedAt <= previous.updatedAt) return;
 
-  const current: LogEntry = { ...ENTRY_DEFAULTS, ...previous, ...change, id };
+  const current: LogEntry = mergeChange(previous ?? ENTRY_DEFAULTS, { ...change, id });
   current.percent = reconcilePercent(previous, current, getPageCount(current, book));
   assertNotFuture('startedAt', current.startedAt, tx.now);
   assertNotFuture('finishedAt', current.finishedAt, tx.now);

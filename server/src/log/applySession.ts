@@ -9,7 +9,7 @@ import {
 import { isSessionEligible, parseEntryId } from '@reading-habit/core/log/rules';
 import { parseInput } from '../http/input';
 import type { LogOwner, LogWriter } from './LogWriter';
-import { assertNotFuture, type Push } from './push';
+import { assertNotFuture, mergeChange, type Push } from './push';
 
 type Eligibility = Pick<ReadingSession, 'createdAt' | 'timeZone' | 'isEligible'>;
 
@@ -56,14 +56,9 @@ export async function applySession(push: Push, row: unknown): Promise<void> {
   const startId = previous
     ? previous.startId
     : (change.startId ?? push.inferredStartIds.get(change.entryId) ?? null);
-  const current: ReadingSession = {
-    ...SESSION_DEFAULTS,
-    ...previous,
-    ...change,
-    ...decideEligibility(change, previous, owner),
-    startId,
-    entryId: await resolveEntryId(writer, change.entryId, startId),
-  };
+  const entryId = await resolveEntryId(writer, change.entryId, startId);
+  const serverFields = { startId, entryId, ...decideEligibility(change, previous, owner) };
+  const current = mergeChange(mergeChange(previous ?? SESSION_DEFAULTS, change), serverFields);
   await writer.writeSession(current);
   push.applied.sessions.push({ previous, current });
 }

@@ -82,7 +82,7 @@ async function pushAndPullRows(
   // Pulled under the lock, so that the last page holds the outcome of every row that was sent.
   const page = await pullPageAfterWrites(writer, cursor);
   await writer.close();
-  return { ...page, rejected };
+  return { rejected, ...page };
 }
 
 async function pullRows(db: Db, userId: string, request: SyncRequest): Promise<SyncResult> {
@@ -90,7 +90,7 @@ async function pullRows(db: Db, userId: string, request: SyncRequest): Promise<S
   if (!user) throw createInvalidTokenError();
   const cursor = resolveCursor(request.cursor, user.logVersion);
   const page = await pullPage(db, { userId, cursor, lastVersion: user.logVersion });
-  return { ...page, rejected: [] };
+  return { rejected: [], ...page };
 }
 
 export const logHandlers: Handlers<typeof logEndpoints> = {
@@ -99,6 +99,6 @@ export const logHandlers: Handlers<typeof logEndpoints> = {
       countRows(input) === 0
         ? await pullRows(context.db, viewer.id, input)
         : await context.transaction((tx) => pushAndPullRows(tx, viewer.id, input));
-    return { ...result, serverTime: context.clock.now() };
+    return { serverTime: context.clock.now(), ...result };
   },
 };

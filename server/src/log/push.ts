@@ -23,3 +23,12 @@ export function assertNotFuture(field: string, date: LocalDate | null, now: numb
     throw new ApiError('future_date', `${field}: ${date} is in the future in every time zone`);
   }
 }
+
+/** Returns `base` with the fields that `change` has, so that an absent field is unchanged. */
+export function mergeChange<Base extends object, Change extends object>(
+  base: Base,
+  change: Change,
+): Base & Change {
+  // On Node 20, a second spread that adds fields is ten times slower.
+  return Object.assign({}, base, change);
+}

@@ -40,9 +40,9 @@ const incrementUserPoints = prepareQuery((db, params: { userId: string; amount: 
 
 /** Idempotent: an award that the ledger already holds changes nothing. */
 export async function awardPoints(tx: Transaction, award: PointAward): Promise<void> {
-  const { userId, reason } = award;
+  const { userId, reason, source } = award;
   const amount = POINTS_BY_REASON[reason];
-  const event = { ...award, id: createId(), amount, createdAt: tx.now };
+  const event = { id: createId(), userId, reason, source, amount, createdAt: tx.now };
   const [insertedEvent] = await insertPointEvent(tx.db, event);
   if (!insertedEvent) return;
 

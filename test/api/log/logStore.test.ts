@@ -53,6 +53,13 @@ function summarizeReads(device: TestDevice) {
   ]);
 }
 
+test('a device with an outdated page count receives the corrected percent', async () => {
+  await getLog(phone).startReading({ ...book, pageCount: 200 });
+  await getLog(phone).setProgress(ENTRY_ID, { page: 150 });
+  await syncDevices(phone);
+  expect(getLog(phone).currentEntry).toMatchObject({ currentPage: 150, percent: 50 });
+});
+
 describe('with a book in progress on both devices', () => {
   beforeEach(async () => {
     await getLog(phone).startReading(book);
