@@ -1,4 +1,4 @@
-import { DatabaseError } from 'pg';
+import type { DatabaseError } from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 const REDACTED = '[redacted]';
@@ -15,8 +15,8 @@ const SECRET_PATTERNS = {
 
 function redactMessage(error: Error): string {
   // PostgreSQL quotes the value that it rejects, and the value can itself hold quotes.
-  const message =
-    error instanceof DatabaseError ? error.message.replace(/".*"/s, REDACTED) : error.message;
+  const isPostgresError = 'severity' in error;
+  const message = isPostgresError ? error.message.replace(/".*"/s, REDACTED) : error.message;
   return Object.values(SECRET_PATTERNS).reduce(
     (text, pattern) => text.replace(pattern, REDACTED),
     message.slice(0, MAX_MESSAGE_LENGTH),

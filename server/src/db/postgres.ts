@@ -5,7 +5,7 @@ import {
   type PostgresPoolClient,
   type QueryCompiler,
 } from 'kysely';
-import { Pool, TypeOverrides, types, type QueryConfig, type QueryResult } from 'pg';
+import type { Pool, QueryConfig, QueryResult } from 'pg';
 import type { Logger } from 'pino';
 import type { Database, Db, StatementRunner } from './database';
 import { migrateToLatest } from './migrate';
@@ -56,7 +56,10 @@ function createDb(target: QueryTarget): Db {
   return Object.assign(kysely, { engine: 'postgres', runStatement } as const);
 }
 
-function createPool({ databaseUrl, timeoutMs, logger, isReadOnlyByDefault }: PoolOptions): Pool {
+async function createPool(options: PoolOptions): Promise<Pool> {
+  const { databaseUrl, timeoutMs, logger, isReadOnlyByDefault } = options;
+  // Loaded on demand, so that a server on SQLite does not hold it in memory.
+  const { Pool, TypeOverrides, types } = await import('pg');
   // By default pg returns bigint and numeric values, counts and sums among them, as strings.
   const typeOverrides = new TypeOverrides();
   typeOverrides.setTypeParser(types.builtins.INT8, Number);
@@ -92,11 +95,11 @@ export async function openPostgresDatabase(
 ): Promise<Database> {
   const options = { databaseUrl, timeoutMs, logger };
   // It has no socket timeout, because a migration can take any time.
-  const migrationPool = createPool({ ...options, isReadOnlyByDefault: false });
+  const migrationPool = await createPool({ ...options, isReadOnlyByDefault: false });
   const migrationDb = new Kysely<Schema>({ dialect: new PostgresDialect({ pool: migrationPool }) });
   await migrateToLatest(migrationDb).finally(() => migrationDb.destroy());
 
-  const pool = createPool({ ...options, isReadOnlyByDefault: true });
+  const pool = await createPool({ ...options, isReadOnlyByDefault: true });
   enableSocketTimeout(pool, timeoutMs);
   return {
     db: createDb({ runQuery: (query) => pool.query(query) }),

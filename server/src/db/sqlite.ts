@@ -12,6 +12,8 @@ import { createStatementRunner } from './sqliteStatements';
 export const SQLITE_FILE_NAME = 'database.sqlite';
 
 const MAX_CACHED_STATEMENTS = 500;
+/** In total. A bulk statement can have thousands of parameters, and its memory grows with them. */
+const MAX_CACHED_SQL_LENGTH = 400_000;
 /** Per connection. The default, 16 MB, mostly duplicates the operating system's file cache. */
 const PAGE_CACHE_KIB = 4000;
 
@@ -19,6 +21,8 @@ function createDb(connection: Sqlite.Database): Db {
   connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: MAX_CACHED_STATEMENTS,
+    maxSize: MAX_CACHED_SQL_LENGTH,
+    sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => connection.prepare(sql),
   });
   const dialect = new SqliteDialect({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate, setTimeout } from 'node:timers/promises';
-import { Client } from 'pg';
+import type { Client } from 'pg';
 import type { Logger } from 'pino';
 import { createLocalBus, type BusMessage, type LiveBus } from './bus';
 import { createBatchDecoder, encodeBatch, LISTEN_SQL, NOTIFY_SQL } from './notifyPayloads';
@@ -59,6 +59,7 @@ export class PostgresBus implements LiveBus {
   }
 
   private async connect(): Promise<void> {
+    const { Client } = await import('pg');
     const client = new Client({
       connectionString: this.databaseUrl,
       fallback_application_name: 'live_bus',
