@@ -41,6 +41,8 @@ function scanNewestPosts(params: FeedParams): RawBuilder<string> {
  * 3. Merge the newest `rowLimit` posts of each. The time range stands in for LATERAL, which SQLite
  *    lacks, and CROSS JOIN fixes SQLite's join order. Unless `candidates` is materialized,
  *    PostgreSQL answers the final ORDER BY by scanning all posts by time.
+ *
+ * `isRequired` is a table of its own, because SQLite would test it in a WHERE once per friend.
  */
 function mergeFriendPosts(params: FeedParams, isRequired: Expression<boolean>): RawBuilder<string> {
   const isPostOfFriend = sql`posts."userId" = friend.id and posts.hidden = 0
@@ -49,8 +51,9 @@ function mergeFriendPosts(params: FeedParams, isRequired: Expression<boolean>): 
     order by "createdAt" desc limit 1`;
   return sql`
     with friends as materialized (
-      select id, (${newestPostTime}) as "newestAt" from ${selectFriendIds(params)} as friend
-      where ${isRequired} and ${isAuthorVisibleTo('friend.id', params)}
+      select id, (${newestPostTime}) as "newestAt"
+      from (select 1 where ${isRequired}) as guard cross join ${selectFriendIds(params)} as friend
+      where ${isAuthorVisibleTo('friend.id', params)}
     ),
     candidates as materialized (
       select posts.id, posts."createdAt" from friends as friend cross join posts

@@ -53,7 +53,7 @@ async function listRecentReviews(db: Db, params: ProfileParams): Promise<Profile
   const booksById = await findVisibleBooks(db, bookIds, null);
   return rows.flatMap((row) => {
     const book = booksById.get(row.bookId);
-    return book ? { ...toReview(row), book } : [];
+    return book ? { book, ...toReview(row) } : [];
   });
 }
 
