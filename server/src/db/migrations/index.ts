@@ -18,8 +18,8 @@ import * as covers from './016-covers';
 import * as imports from './017-imports';
 import * as thoughts from './018-thoughts';
 import * as companions from './019-companions';
-import * as importStaging from './025-importStaging';
-import * as importMatches from './026-importMatches';
+import * as importStaging from './020-importStaging';
+import * as importMatches from './021-importMatches';
 
 /** Applied in key order. A released migration never changes; add a new one instead. */
 export const migrations: Record<string, Migration> = {
@@ -42,6 +42,6 @@ export const migrations: Record<string, Migration> = {
   '017-imports': imports,
   '018-thoughts': thoughts,
   '019-companions': companions,
-  '025-importStaging': importStaging,
-  '026-importMatches': importMatches,
+  '020-importStaging': importStaging,
+  '021-importMatches': importMatches,
 };

@@ -14,7 +14,7 @@ test("a running import's batches are assigned to it", async () => {
     insert into importBatches values ('ada', 7, '[]');
   `);
 
-  await migrator.migrateTo('025-importStaging');
+  await migrator.migrateTo('020-importStaging');
 
   expect(database.prepare('select * from importBatches').all()).toEqual([
     { userId: 'ada', importId: 'current', position: 7, createdAt: 3, works: '[]' },
