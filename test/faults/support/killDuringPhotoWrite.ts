@@ -2,6 +2,13 @@
 import fs from 'node:fs/promises';
 import { createDiskPhotoStore } from '@reading-habit/production/diskPhotoStore';
 
-fs.rename = async () => void process.kill(process.pid, 'SIGKILL');
+const fileName = process.argv[2];
+const renameFile = fs.rename;
 
-void createDiskPhotoStore(process.env.DATA_DIR).writeFile(process.argv[2], Buffer.from('pixels'));
+// tsx renames the files of its cache too, and must not trigger the kill.
+fs.rename = async (oldPath, newPath) => {
+  if (String(newPath).endsWith(fileName)) process.kill(process.pid, 'SIGKILL');
+  else await renameFile(oldPath, newPath);
+};
+
+void createDiskPhotoStore(process.env.DATA_DIR).writeFile(fileName, Buffer.from('pixels'));
