@@ -27,6 +27,13 @@ describe('the server exits with a line that names', () => {
   });
 });
 
+test('`fixtures` refuses to overwrite a released format', async () => {
+  expect(await runEntryPoint('test/faults/storedFormats/generate.ts', ['1'], {})).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('Format 1 already exists'),
+  });
+});
+
 describe('beside a running server', () => {
   let server: Awaited<ReturnType<typeof startServer>>;
 

@@ -1,5 +1,6 @@
 // Writes the fixtures of a stored format from today's code: npm run fixtures -- FORMAT_NUMBER
-import { cp, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import type { AppServices } from '@reading-habit/app/src/services/appServices';
@@ -118,6 +119,9 @@ async function createRecord(server: TestServer): Promise<FormatRecord> {
 async function generateFixtures(formatNumber = '') {
   if (!/^\d+$/.test(formatNumber))
     throw new Error(`Expected a format number, received "${formatNumber}"`);
+  const directory = path.join(FIXTURES_DIRECTORY, formatNumber);
+  if (existsSync(directory)) throw new Error(`Format ${formatNumber} already exists: ${directory}`);
+
   const storage = await createTestStorage('sqlite');
   const { DATA_DIR } = storage.settings;
   // The database stores the catalogue's path, which would otherwise be that of this checkout.
@@ -127,9 +131,7 @@ async function generateFixtures(formatNumber = '') {
   server.clock.setTime('2026-06-01T12:00:00Z');
   const record = await createRecord(server).finally(server.close);
 
-  const directory = path.join(FIXTURES_DIRECTORY, formatNumber);
   const database = await readFile(path.join(DATA_DIR, SQLITE_FILE_NAME));
-  await rm(directory, { recursive: true, force: true });
   await mkdir(directory, { recursive: true });
   await writeFile(path.join(directory, DATABASE_ARCHIVE_NAME), gzipSync(database));
   await writeFile(path.join(directory, RECORD_FILE_NAME), JSON.stringify(record));
