@@ -18,7 +18,7 @@ export const bookDetailHandlers: Handlers<typeof bookDetailEndpoints> = {
     const [[row], readingStats, reviewStats] = await Promise.all([
       selectBook(db, { bookId }),
       getReadingStats(db, bookId),
-      getReviewStats(db, bookId, viewer?.id),
+      getReviewStats(db, { bookId, viewerId: viewer?.id ?? null }),
     ]);
     const isPrivate = Boolean(row?.ownerId);
     if (!row || (isPrivate && row.ownerId !== viewer?.id))

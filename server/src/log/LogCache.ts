@@ -1,8 +1,8 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
 import type { LogEntry, ReadingSession } from '@reading-habit/core/log/rows';
-import { toBookSummary } from '../books/queries';
+import { findVisibleBook } from '../books/queries';
 import type { Db } from '../db/database';
-import { selectBookEntries, selectSession, selectVisibleBook, toEntry, toSession } from './queries';
+import { selectBookEntries, selectSession, toEntry, toSession } from './queries';
 
 /** What a transaction expects to read. Ids that match nothing are harmless. */
 export interface LogKeys {
@@ -37,8 +37,7 @@ export class LogCache {
   /** Finds a book of the catalogue or a private book of this reader. */
   async findBook(bookId: string): Promise<BookSummary | undefined> {
     if (!this.books.has(bookId)) {
-      const [row] = await selectVisibleBook(this.db, { userId: this.userId, bookId });
-      this.books.set(bookId, row && toBookSummary(row));
+      this.books.set(bookId, await findVisibleBook(this.db, bookId, this.userId));
     }
     return this.books.get(bookId);
   }

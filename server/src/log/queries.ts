@@ -5,7 +5,6 @@ import {
   type ReadingSession,
 } from '@reading-habit/core/log/rows';
 import { sql, type Compilable, type RawBuilder } from 'kysely';
-import { BOOK_SUMMARY_COLUMNS } from '../books/queries';
 import { queryInChunks } from '../db/chunks';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
@@ -64,15 +63,6 @@ export const selectBookEntries = prepareQuery((db, params: { userId: string; boo
     .select(ENTRY_COLUMNS)
     .where('bookId', '=', params.bookId)
     .where('userId', '=', params.userId),
-);
-
-// Not `findVisibleBooks`: PostgreSQL plans a list of one id again on every run.
-export const selectVisibleBook = prepareQuery((db, params: { userId: string; bookId: string }) =>
-  db
-    .selectFrom('books')
-    .select(BOOK_SUMMARY_COLUMNS)
-    .where('id', '=', params.bookId)
-    .where((eb) => eb('ownerId', 'is', null).or('ownerId', '=', params.userId)),
 );
 
 export const selectSession = prepareQuery((db, params: { userId: string; id: string }) =>

@@ -1,7 +1,7 @@
 import { ApiError, createNotFoundError } from '@reading-habit/core/errors';
 import type { NewPost, Post } from '@reading-habit/core/posts/contract';
 import { lockUser } from '../accounts/queries';
-import { findVisibleBooks, getVisibleBook } from '../books/queries';
+import { findVisibleBook, getVisibleBook } from '../books/queries';
 import { getSharedRoadmapRow } from '../companions/sharedRoadmaps';
 import { createId } from '../db/ids';
 import { publishNotificationsChanged } from '../notifications/writes';
@@ -20,8 +20,7 @@ async function resolveBookColumns(
   { bookId, sharePrivateBook }: NewPost,
 ): Promise<Partial<Pick<PostRow, 'bookId' | 'privateBook'>>> {
   if (!bookId) return {};
-  const catalogueBooks = await findVisibleBooks(tx.db, [bookId], null);
-  if (catalogueBooks.has(bookId)) return { bookId };
+  if (await findVisibleBook(tx.db, bookId, null)) return { bookId };
 
   const { title, authors } = await getVisibleBook(tx.db, bookId, userId);
   if (!sharePrivateBook) {

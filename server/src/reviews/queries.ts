@@ -15,7 +15,7 @@ export interface ReviewKey {
   bookId: string;
 }
 
-type BookViewerParams = ViewerParams & { bookId: string };
+export type BookViewerParams = ViewerParams & { bookId: string };
 
 type VisibleReviewRow = Omit<ReviewRow, 'userId' | 'deletedAt'> & AuthorRow;
 

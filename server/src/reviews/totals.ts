@@ -4,20 +4,25 @@ import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Transaction } from '../transaction';
 import { isPublic } from '../visibility/filter';
-import { selectBlockedUserIds } from '../visibility/readers';
+import { selectBlockedUserIds, selectBlockFilterIds } from '../visibility/readers';
+import type { BookViewerParams } from './queries';
 import type { ReviewRow, ReviewTables, ReviewTotals } from './tables';
 
 const ZERO_TOTALS: ReviewTotals = { reviewCount: 0, ratingCount: 0, ratingSum: 0 };
 
-const selectTotals = prepareQuery((db, params: { bookId: string }) =>
-  db.selectFrom('reviewTotals').selectAll().where('bookId', '=', params.bookId),
+const selectTotals = prepareQuery((db, params: BookViewerParams) =>
+  db
+    .selectFrom('reviewTotals')
+    .selectAll()
+    .select((eb) => eb.exists(selectBlockFilterIds(params)).as('hasBlocks'))
+    .where('bookId', '=', params.bookId),
 );
 
-const selectBlockedReviews = prepareQuery((db, params: { bookId: string; viewerId: string }) =>
+const selectBlockedReviews = prepareQuery((db, params: BookViewerParams) =>
   db
     .selectFrom('reviews')
     .selectAll()
-    .where('userId', 'in', selectBlockedUserIds(params))
+    .where('userId', 'in', selectBlockedUserIds(params.viewerId))
     .where('bookId', '=', params.bookId),
 );
 
@@ -63,13 +68,10 @@ function subtractTotals(left: ReviewTotals, right: ReviewTotals): ReviewTotals {
 }
 
 /** Omits the reviews that a block keeps from `viewerId`. */
-export async function getReviewStats(
-  db: Db,
-  bookId: string,
-  viewerId?: string,
-): Promise<ReviewStats> {
-  const [totals = ZERO_TOTALS] = await selectTotals(db, { bookId });
-  const blockedReviews = viewerId ? await selectBlockedReviews(db, { bookId, viewerId }) : [];
+export async function getReviewStats(db: Db, params: BookViewerParams): Promise<ReviewStats> {
+  const [totals] = await selectTotals(db, params);
+  if (!totals) return toReviewStats(ZERO_TOTALS);
+  const blockedReviews = totals.hasBlocks ? await selectBlockedReviews(db, params) : [];
   return toReviewStats(blockedReviews.map(getContribution).reduce(subtractTotals, totals));
 }
 

@@ -53,22 +53,15 @@ const selectPublicCounts = prepareQuery((db, params: BookViewerParams) =>
     .orderBy('percent'),
 );
 
-// Materialised, or SQLite scans all the book's thoughts in percent order to avoid a sort.
 const selectBlockedCounts = prepareQuery((db, params: BookViewerParams) =>
   db
-    .with(
-      (cte) => cte('blockedThoughts').materialized(),
-      (query) =>
-        query
-          .selectFrom('posts')
-          .select('percent')
-          .where('userId', 'in', selectBlockedUserIds(params))
-          .where('bookId', '=', params.bookId)
-          .where('hidden', '=', 0)
-          .where('percent', 'is not', null),
-    )
-    .selectFrom('blockedThoughts')
+    .selectFrom('posts')
     .select((eb) => ['percent', eb.fn.countAll<number>().as('count')])
+    .where('userId', 'in', selectBlockedUserIds(params.viewerId))
+    // The concatenation stops both planners from scanning all of the book's thoughts.
+    .where(sql`"bookId" || ''`, '=', params.bookId)
+    .where('hidden', '=', 0)
+    .where('percent', 'is not', null)
     .groupBy('percent'),
 );
 

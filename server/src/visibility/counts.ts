@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { selectBlockedUserIds, type ViewerParams } from './readers';
+import { selectBlockFilterIds, type ViewerParams } from './readers';
 
 /** The rows that each stored count covers. Each table has an index on its parent and `userId`. */
 const COUNTED_ROWS = {
@@ -18,7 +18,7 @@ export function selectVisibleCount(
   params: ViewerParams,
 ): RawBuilder<number> {
   const storedCount = sql.ref(countColumn);
-  const blockedUserIds = selectBlockedUserIds(params);
+  const blockedUserIds = selectBlockFilterIds(params);
   const blockedRowCount = sql`(
     select count(*) from ${COUNTED_ROWS[countColumn]}
     and "counted"."userId" in ${blockedUserIds}

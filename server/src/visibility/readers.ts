@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { prepareQuery } from '../db/preparedQuery';
 
@@ -12,17 +12,27 @@ export interface ViewerParams {
 }
 
 /** A subquery of the readers whom the viewer blocked, and those who blocked the viewer. */
-export function selectBlockedUserIds({ viewerId }: ViewerParams): RawBuilder<string> {
+export function selectBlockedUserIds(
+  viewerId: ViewerParams['viewerId'] | Expression<string>,
+): RawBuilder<string> {
   return sql<string>`(
     select "blockedUserId" from "blocks" where "blocks"."userId" = ${viewerId}
     union all select "userId" from "blocks" where "blocks"."blockedUserId" = ${viewerId}
   )`;
 }
 
+/**
+ * `selectBlockedUserIds` for a filter, with `viewerId` opaque to the planner. Most readers have no
+ * block, and PostgreSQL plans again on every run while the actual id gives a lower estimate.
+ */
+export function selectBlockFilterIds({ viewerId }: ViewerParams): RawBuilder<string> {
+  return selectBlockedUserIds(sql<string>`(select ${viewerId})`);
+}
+
 /** True when neither reader blocked the other, and for a null user id. */
 export function isUnblocked(userIdColumn: string, params: ViewerParams): RawBuilder<boolean> {
   const userId = sql.ref(userIdColumn);
-  return sql<boolean>`(${userId} is null or ${userId} not in ${selectBlockedUserIds(params)})`;
+  return sql<boolean>`(${userId} is null or ${userId} not in ${selectBlockFilterIds(params)})`;
 }
 
 const IS_SUSPENDED = sql`"users"."suspendedAt" is not null`;
@@ -74,7 +84,7 @@ const selectVisibleUser = prepareQuery((db, params: ViewerParams & { userId: str
 );
 
 const selectBlockedUsers = prepareQuery((db, params: ViewerParams) =>
-  db.selectFrom('users').select('id').where('id', 'in', selectBlockedUserIds(params)),
+  db.selectFrom('users').select('id').where('id', 'in', selectBlockedUserIds(params.viewerId)),
 );
 
 /** `isReaderVisibleTo` for one pair of readers. False for an unknown `userId`. */
