@@ -5,8 +5,8 @@ import { loadConfiguredCatalogue } from './catalogue/loadFile';
 import type { Config } from './config';
 import { openContext, type Context } from './context';
 import { storeCoverService } from './covers/queries';
-import { drainHttpServer } from './drainHttpServer';
 import { createHttpApp, type WebApp } from './http/app';
+import { drainHttpServer, trackConnections } from './http/drain';
 import { createHttpServer } from './http/httpServer';
 import { createLiveServer } from './live/liveServer';
 import type { Ports } from './ports';
@@ -36,6 +36,7 @@ export async function startServer(
   }
 
   const httpServer = createHttpServer(createHttpApp(context, webApp));
+  const connections = trackConnections(httpServer);
   try {
     await once(httpServer.listen(config.port, config.host), 'listening');
   } catch (error) {
@@ -56,7 +57,7 @@ export async function startServer(
     context,
     async close() {
       liveServer.close();
-      await drainHttpServer(httpServer, config.shutdownTimeoutMs);
+      await drainHttpServer(httpServer, connections, config.shutdownTimeoutMs);
       await context.close();
     },
   };

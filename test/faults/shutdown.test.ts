@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { Agent, request as createRequest } from 'node:http';
+import { connect } from 'node:net';
 import { openTestSocket } from '../support/testSocket';
 import { startServerProcess } from './support/processes';
 import { POST, startServer } from './support/servers';
@@ -39,6 +40,19 @@ test('shutdown aborts a request that outlasts SHUTDOWN_TIMEOUT_MS', async () => 
   await server.close();
 
   expect(await errorEvent).toMatchObject([{ code: 'ECONNRESET' }]);
+});
+
+test('shutdown does not wait for a connection that has sent nothing', async () => {
+  const server = await startServer({ SHUTDOWN_TIMEOUT_MS: '300000' });
+  const connection = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(connection, 'connect');
+  // The server accepts connections in order, so it has accepted the first one after this request.
+  await server.guest.getHealth({});
+  const endEvent = once(connection.resume(), 'end');
+
+  await server.close();
+
+  await expect(endEvent).resolves.toEqual([]);
 });
 
 test('shutdown does not wait for a socket that ignores the close frame', async () => {
