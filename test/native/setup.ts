@@ -68,5 +68,8 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
+// The preset's `performance.now` is a mock, which would record each of React's many calls.
+performance.now = Date.now;
+
 // In development React captures a stack for each element, which Jest's limit of 100 makes slow.
 Error.stackTraceLimit = 10;
