@@ -64,7 +64,7 @@ for (const [viewer, email] of Object.entries(VIEWER_EMAILS)) {
     openApp,
   }) => {
     const reader = email ? await server.signIn(email) : undefined;
-    const page = await openApp({ reader, reducedMotion: 'reduce' });
+    const page = await openApp({ reader });
     const openScreen = createNavigator(page);
     await expect(getScreen(page)).toBeVisible();
     await page.evaluate(axe.source);

@@ -22,6 +22,8 @@ async function addSession(page: Page, minutes: number) {
   await pressButton(page, 'Save session');
 }
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('15 minutes on the 30th date complete the run, with points, badge and level', async ({
   server,
   openApp,

@@ -21,6 +21,8 @@ function expectPhotoLoaded(page: Page) {
   return expect(getCard(page).locator('img')).toHaveJSProperty('naturalWidth', 800);
 }
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('an editor drafts, publishes and unpublishes a curation', async ({ openApp, server }) => {
   const page = await openApp({ reader: await server.createReader({ role: 'editor' }) });
   await page.getByRole('tab', { name: 'Editor' }).click();

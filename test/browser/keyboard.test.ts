@@ -6,7 +6,12 @@ import { getVisibleText } from './locators';
 
 const MAX_TAB_PRESSES = 40;
 
-test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false });
+test.use({
+  viewport: { width: 1280, height: 800 },
+  hasTouch: false,
+  isMobile: false,
+  reducedMotion: 'no-preference',
+});
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });

@@ -8,6 +8,8 @@ const BUILDER_PATH = '/roadmap/new?sourceBookId=frankenstein';
 
 let reader: TestReader;
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.beforeEach(async ({ server }) => {
   server.context.recommender = createFixedRecommender(['dracula', 'the-time-machine']);
   reader = await server.createReader();

@@ -6,6 +6,8 @@ const WIDE_WINDOW = { viewport: { width: 1280, height: 800 }, hasTouch: false, i
 
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('the side rail leads from a pushed screen to a tab as it was left', async ({ openApp }) => {
   const page = await openApp({ ...WIDE_WINDOW, path: '/search' });
   await page.getByRole('searchbox').fill('neverwhere');
