@@ -1,0 +1,5 @@
+import { describeFiles } from '../support/describeFiles';
+
+describeFiles(__dirname, '.test.ts', () => {
+  jest.restoreAllMocks();
+});
