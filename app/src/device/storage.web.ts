@@ -33,14 +33,15 @@ export function openStorage(namespace: string): RecordStorage {
     },
     async writeRecords(changes) {
       const database = await getDatabase();
-      const { store, done } = database.transaction(STORE_NAME, 'readwrite', {
-        durability: 'strict',
-      });
+      const transaction = database.transaction(STORE_NAME, 'readwrite', { durability: 'strict' });
+      const { store, done } = transaction;
       const requests = changes.map(({ collection, key, value }) =>
         value === undefined
           ? store.delete([namespace, collection, key])
           : store.put({ namespace, collection, key, json: JSON.stringify(value) }),
       );
+      // An automatic commit starts only once this thread has handled every request's result.
+      transaction.commit();
       await Promise.all([...requests, done]);
     },
     async deleteAllRecords() {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { ConfirmProvider } from './confirm';
 import { KeyboardProvider } from './keyboardViews';
 import { ThemeProvider, type ThemePreference } from './theme';
@@ -19,7 +20,9 @@ export function UiProvider({ themePreference, children }: UiProviderProps): Reac
           <ConfirmProvider>{children}</ConfirmProvider>
         </KeyboardProvider>
       </GestureHandlerRootView>
-      <ToastHost />
+      <AfterFirstPaint>
+        <ToastHost />
+      </AfterFirstPaint>
     </ThemeProvider>
   );
 }

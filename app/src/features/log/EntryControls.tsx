@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
@@ -43,18 +43,28 @@ export const EntryControls = memo(function EntryControls(props: EntryEditorProps
 
 function ReadingControls(props: EntryEditorProps): ReactElement {
   const { entry, book } = props;
+  // Saved progress is painted before the controls are rendered.
+  const deferredEntry = useDeferredValue(entry);
   return (
     <>
       <Card>
         <EntryProgress showThoughts entry={entry} book={book} />
-        <ProgressForm {...props} />
+        <ProgressForm {...props} entry={deferredEntry} />
       </Card>
+      <ReadingActions {...props} entry={deferredEntry} />
+    </>
+  );
+}
+
+const ReadingActions = memo(function ReadingActions(props: EntryEditorProps): ReactElement {
+  return (
+    <>
       <PageOverflowBanner {...props} />
       <ButtonRow>
-        <TimerButton grow variant="quiet" entryId={entry.id} />
+        <TimerButton grow variant="quiet" entryId={props.entry.id} />
         <LogMinutesButton {...props} />
       </ButtonRow>
       <FinishBookButton {...props} />
     </>
   );
-}
+});

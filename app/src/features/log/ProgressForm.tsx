@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState, type ReactElement } from 'react';
+import { memo, startTransition, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button } from '../../ui/Button';
@@ -17,7 +17,7 @@ import { saveEdit } from './saveEdit';
 import { useFinishActions } from './useFinishActions';
 
 /** Takes a page, a time or a percent, and offers to finish the book at 100%. */
-export function ProgressForm(props: EntryEditorProps): ReactElement {
+export const ProgressForm = memo(function ProgressForm(props: EntryEditorProps): ReactElement {
   const [isPercentPreferred, setIsPercentPreferred] = useState(false);
   const bookUnit = getProgressUnit(props);
   const unit = isPercentPreferred ? 'percent' : bookUnit;
@@ -32,7 +32,7 @@ export function ProgressForm(props: EntryEditorProps): ReactElement {
       )}
     </>
   );
-}
+});
 
 function ProgressInput({
   logStore,
@@ -50,7 +50,10 @@ function ProgressInput({
 
   const submitProgress = handleSubmit(async ({ value }) => {
     if (!(await saveEdit(() => logStore.setProgress(entry.id, toProgress(unit, value))))) return;
-    reset({ value: toPositionText(unit, value) }, { keepDirtyValues: false });
+    // A transition, so that the form's render does not delay the paint of the new progress.
+    startTransition(() =>
+      reset({ value: toPositionText(unit, value) }, { keepDirtyValues: false }),
+    );
     Keyboard.dismiss();
     await acknowledgeProgress();
   });
