@@ -24,7 +24,8 @@ export const CurrentBookSection = observer(function CurrentBookSection(): ReactE
   }
 
   const book = entry && logStore.getBook(entry.bookId);
-  if (!book && logStore.isLoading) return <SkeletonRows count={1} />;
+  // The next step of a roadmap depends on entries that the launch's snapshot omits.
+  if (!book && (logStore.isLoading || !logStore.isComplete)) return <SkeletonRows count={1} />;
   return (
     <>
       {entry && book ? (
