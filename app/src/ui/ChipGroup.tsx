@@ -6,7 +6,6 @@ import { Row } from './Row';
 interface ChipGroupProps<Value> {
   label: string;
   hideLabel?: boolean;
-  error?: string;
   options: readonly Value[];
   getLabel: (option: Value) => string;
   value: Value | undefined;
@@ -18,7 +17,6 @@ interface ChipGroupProps<Value> {
 export function ChipGroup<Value extends string | number>({
   label,
   hideLabel,
-  error,
   options,
   getLabel,
   value,
@@ -26,7 +24,7 @@ export function ChipGroup<Value extends string | number>({
 }: ChipGroupProps<Value>): ReactElement | null {
   if (options.length === 0) return null;
   return (
-    <Field label={label} hideLabel={hideLabel} error={error}>
+    <Field label={label} hideLabel={hideLabel}>
       <Row wrap role="radiogroup" aria-label={label} style={{ rowGap: 0 }}>
         {options.map((option) => (
           <Chip

@@ -25,7 +25,8 @@ export const ToastHost = observer(function ToastHost(): ReactElement {
     marginInline: 'auto',
     padding: `${spacing.md}px ${spacing.lg}px`,
     gap: spacing.sm,
-    border: 'none',
+    // Sets it apart from a cover or a photo of the same shade.
+    border: `1px solid ${colors.background}`,
     borderRadius: radius.md,
     background: colors.text,
     color: colors.background,

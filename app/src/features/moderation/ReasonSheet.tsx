@@ -4,6 +4,7 @@ import { createTextSchema } from '@reading-habit/core/schemas';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as v from 'valibot';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { useConfirmDiscard } from '../../ui/discardGuard';
@@ -45,6 +46,8 @@ export function ReasonSheet({
     defaultValues: { category: '', details: '' },
   });
   const { field, fieldState } = useController({ control, name: 'category' });
+  // Shown in the footer, because large text pushes the end of the chips out of view.
+  const categoryError = fieldState.error?.message;
   const submitReason = handleSubmit(({ category, details }) =>
     onSubmit(details ? `${category}: ${details}` : category),
   );
@@ -58,12 +61,16 @@ export function ReasonSheet({
       visible
       title={title}
       onClose={requestClose}
-      footer={<Button label={submitLabel} loading={isSubmitting} onPress={submitReason} />}
+      footer={
+        <>
+          {categoryError ? <Banner tone="danger" message={categoryError} /> : null}
+          <Button label={submitLabel} loading={isSubmitting} onPress={submitReason} />
+        </>
+      }
     >
       <Text color="muted">{introduction}</Text>
       <ChipGroup
         label={messages.reasonLabel}
-        error={fieldState.error?.message}
         options={messages.reasonCategories}
         getLabel={(category) => category}
         value={field.value}
