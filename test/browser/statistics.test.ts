@@ -58,3 +58,23 @@ test('a year in review is saved as a picture', async ({ server, openApp }) => {
   // The poster's dark green, as the centre of its histogram bin.
   expect((await picture.stats()).dominant).toEqual({ r: 24, g: 56, b: 56 });
 });
+
+test("a bar's three-digit value stays on one line on a small phone", async ({
+  server,
+  openApp,
+}) => {
+  const reader = await server.createReader();
+  const entry = createEntryChange({ status: 'finished', finishedAt: '2025-05-20' });
+  await reader.api.syncLog({ cursor: 0, entries: [entry] });
+  const page = await openApp({
+    reader,
+    path: STATISTICS_PATH,
+    viewport: { width: 360, height: 740 },
+  });
+
+  await page.getByRole('radio', { name: '2025' }).click();
+
+  const chart = page.getByRole('img', { name: 'May: 300 pages' });
+  const axisLabelBox = await chart.getByText('F', { exact: true }).boundingBox();
+  await expect(chart.getByText('300')).toHaveCSS('height', `${axisLabelBox?.height}px`);
+});

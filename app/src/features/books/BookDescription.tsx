@@ -8,18 +8,23 @@ import { messages } from './messages';
 
 const MAX_UNCOLLAPSED_LENGTH = 160;
 const COLLAPSED_LINE_COUNT = 2;
-const SUMMARY_PROPS = { variant: 'caption', align: 'center' } as const;
 
 /** A long description starts collapsed, which keeps the reviews on the first screen. */
 export function BookDescription({ text }: { text: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  if (text.length <= MAX_UNCOLLAPSED_LENGTH) return <Text {...SUMMARY_PROPS}>{text}</Text>;
+  if (text.length <= MAX_UNCOLLAPSED_LENGTH) {
+    return (
+      <Text variant="caption" align="center">
+        {text}
+      </Text>
+    );
+  }
   return (
     <Column>
       {isExpanded ? (
         <Text>{text}</Text>
       ) : (
-        <Text {...SUMMARY_PROPS} numberOfLines={COLLAPSED_LINE_COUNT}>
+        <Text variant="caption" numberOfLines={COLLAPSED_LINE_COUNT}>
           {text}
         </Text>
       )}

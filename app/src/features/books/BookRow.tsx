@@ -50,10 +50,10 @@ export function BookRow({
               {overlineText}
             </Text>
           ) : null}
-          <Text variant="heading" align="left" numberOfLines={3}>
+          <Text variant="heading" numberOfLines={3}>
             {book.title}
           </Text>
-          <Text variant="caption" color="muted" align="left" numberOfLines={2}>
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {joinDetails([
               isolateDirection(book.authors.join(', ')),
               formatYear(book.publishedYear),

@@ -7,17 +7,15 @@ interface BookHeadingProps extends Pick<TextProps, 'variant' | 'numberOfLines' |
   book: BookSummary;
 }
 
-/** A book's title over its authors, beside the cover in any script. The text props apply to the title. */
+/** A book's title over its authors. The text props apply to the title. */
 export const BookHeading = memo(function BookHeading({
   book,
   ...titleProps
 }: BookHeadingProps): ReactElement {
   return (
     <Column>
-      <Text align="left" {...titleProps}>
-        {book.title}
-      </Text>
-      <Text variant="caption" color="muted" align="left" numberOfLines={2}>
+      <Text {...titleProps}>{book.title}</Text>
+      <Text variant="caption" color="muted" numberOfLines={2}>
         {book.authors.join(', ')}
       </Text>
     </Column>

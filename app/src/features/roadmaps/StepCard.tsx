@@ -54,10 +54,10 @@ export function StepCard({
       >
         {hasRoomForCover && <BookCover book={book} width={COVER_WIDTH} />}
         <Column grow style={styles.text}>
-          <Text variant="heading" align="left" numberOfLines={3} style={styles.title}>
+          <Text variant="heading" numberOfLines={3} style={styles.title}>
             {book.title}
           </Text>
-          <Text variant="caption" align="left">
+          <Text variant="caption">
             {isRelated && (
               <Text variant="captionStrong" color="action">{`${messages.step.related} · `}</Text>
             )}

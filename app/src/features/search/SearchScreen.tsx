@@ -5,6 +5,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useIsOnline } from '../../services/hooks';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
+import { useScreenSideMargin } from '../../ui/sideMargin';
 import { spacing } from '../../ui/tokens';
 import { ScanButton } from '../barcode/ScanButton';
 import { BookRow } from '../books/BookRow';
@@ -25,6 +26,7 @@ import { normalizeQuery } from './useSearchQuery';
 export function SearchScreen(): ReactElement {
   const isOnline = useIsOnline();
   const { text, setText, query } = useRouteSearch();
+  const sideMargin = useScreenSideMargin();
   const history = useSearchHistory();
   const recentSearches = <RecentSearches history={history} onSelect={setText} />;
 
@@ -65,8 +67,8 @@ export function SearchScreen(): ReactElement {
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
-          contentContainerStyle={styles.scrollContent}
+          style={{ marginHorizontal: -sideMargin }}
+          contentContainerStyle={[styles.scrollContent, { paddingHorizontal: sideMargin }]}
         >
           {!isOnline && <Banner icon={WifiOff} message={messages.offline} />}
           {recentSearches}
@@ -78,8 +80,6 @@ export function SearchScreen(): ReactElement {
   );
 }
 
-// Extends under the Screen's margins, so that the rows of covers reach the display's edges.
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  scrollContent: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  scrollContent: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -47,11 +47,16 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 6 },
-  column: { flex: 1, maxWidth: 56, gap: 2 },
-  bar: { borderTopLeftRadius: 5, borderTopRightRadius: 5, backgroundColor: colors.action },
+const useStyles = createStyles(({ colors }) => ({
+  chart: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
+  column: { flex: 1, maxWidth: 62, gap: 2 },
+  // The gap is the bar's margin, which leaves each label the column's full width.
+  bar: {
+    marginHorizontal: 3,
+    borderTopLeftRadius: 5,
+    borderTopRightRadius: 5,
+    backgroundColor: colors.action,
+  },
   emptyBar: { backgroundColor: colors.line },
-  // A label may be wider than its bar.
-  label: { marginHorizontal: -spacing.sm, fontSize: 11 },
+  label: { fontSize: 11 },
 }));

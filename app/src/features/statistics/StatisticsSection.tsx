@@ -8,6 +8,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { SCROLL_REGION_PROPS } from '../../ui/keyboardAccess';
 import { Row } from '../../ui/Row';
 import { ScrollingRow } from '../../ui/ScrollingRow';
+import { useScreenSideMargin } from '../../ui/sideMargin';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
 import { useRefreshControl } from '../../ui/useRefreshControl';
@@ -40,6 +41,7 @@ const PeriodStatistics = observer(function PeriodStatistics({
 }: StatisticsSectionProps): ReactElement {
   const today = logStore.getToday();
   const [period, setPeriod] = useState<Period>(getYear(today));
+  const sideMargin = useScreenSideMargin();
   const refreshControl = useRefreshControl(() => logStore.syncNow());
   const statistics = useStatistics(logStore, period);
   const chartProps = { statistics, period };
@@ -59,11 +61,11 @@ const PeriodStatistics = observer(function PeriodStatistics({
       : { title: messages.emptyTitle, action: { label: messages.openLog, onPress: openLog } };
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { marginHorizontal: -sideMargin }]}>
       <ScrollView
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingHorizontal: sideMargin }]}
         {...SCROLL_REGION_PROPS}
       >
         <ScrollingRow>
@@ -107,8 +109,7 @@ const PeriodStatistics = observer(function PeriodStatistics({
 });
 
 const styles = StyleSheet.create({
-  // Extends under the Screen's margins, so that the scroll indicator is at the display's edge.
-  container: { flex: 1, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  container: { flex: 1 },
+  content: { gap: spacing.md, paddingBottom: spacing.xl },
   periods: { marginVertical: -spacing.sm },
 });
