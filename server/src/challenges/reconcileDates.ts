@@ -44,22 +44,23 @@ export async function reconcileDates(
 ): Promise<void> {
   if (affectedDates.length === 0) return;
   const { startDate, endDate } = getEnclosingRange(affectedDates);
-  const candidateRuns = await listRunsEndingFrom(tx.db, owner.id, startDate);
-  const runs = candidateRuns.filter(
-    (run) => run.status !== 'completed' && run.startDate <= endDate,
-  );
+  const range = {
+    startDate: addDays(startDate, -STREAK_MARGIN_DAYS),
+    endDate: addDays(endDate, STREAK_MARGIN_DAYS),
+  };
+  const [runs, nearbyDates] = await Promise.all([
+    listRunsEndingFrom(tx.db, owner.id, startDate),
+    listCountedDates(tx.db, owner.id, range),
+  ]);
 
-  const streakStartDate = addDays(startDate, -STREAK_MARGIN_DAYS);
-  const streakEndDate = addDays(endDate, STREAK_MARGIN_DAYS);
-  const runBounds = runs.flatMap((run) => [run.startDate, run.endDate]);
-  const range = getEnclosingRange([streakStartDate, streakEndDate, ...runBounds]);
-  const countedDates = await listCountedDates(tx.db, owner.id, range);
+  for (const run of runs) {
+    if (run.status === 'completed' || run.startDate > endDate) continue;
+    const unaffectedDates = run.loggedDates.filter(
+      (date) => date < range.startDate || date > range.endDate,
+    );
+    await reconcileRun(tx, owner, run, [...unaffectedDates, ...nearbyDates]);
+  }
 
-  for (const run of runs) await reconcileRun(tx, owner, run, countedDates);
-
-  const nearbyDates = countedDates.filter(
-    (date) => date >= streakStartDate && date <= streakEndDate,
-  );
   if (calculateLongestStreak(new Set(nearbyDates)) >= BADGE_TARGETS.streak7) {
     await awardBadge(tx, owner.id, 'streak7');
   }

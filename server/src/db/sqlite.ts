@@ -16,6 +16,8 @@ const MAX_CACHED_STATEMENTS = 500;
 const MAX_CACHED_SQL_LENGTH = 400_000;
 /** Per connection. The default, 16 MB, mostly duplicates the operating system's file cache. */
 const PAGE_CACHE_KIB = 4000;
+/** The default is 1,000. A larger checkpoint costs less per page, but blocks requests for longer. */
+const CHECKPOINT_PAGE_COUNT = 4000;
 
 function createDb(connection: Sqlite.Database): Db {
   connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
@@ -44,6 +46,7 @@ export async function openSqliteDatabase(dataDirectory: string): Promise<Databas
   writeConnection.pragma('journal_mode = WAL');
   // The WAL default, NORMAL, can lose acknowledged commits on power loss.
   writeConnection.pragma('synchronous = FULL');
+  writeConnection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
   writeConnection.pragma('foreign_keys = ON');
   const commitQueue = new GroupCommitQueue(writeConnection, createDb(writeConnection));
   await commitQueue.enqueue(migrateToLatest);

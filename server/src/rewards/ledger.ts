@@ -26,15 +26,24 @@ const insertPointEvent = prepareQuery((db, event: RewardTables['pointEvents']) =
       amount: event.amount,
       createdAt: event.createdAt,
     })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id'),
+    .onConflict((conflict) => conflict.doNothing()),
 );
 
-const incrementUserPoints = prepareQuery((db, params: { userId: string; amount: number }) =>
+/** Matches no row unless `event` was inserted, which saves waiting for the insert's result. */
+const incrementUserPoints = prepareQuery((db, event: RewardTables['pointEvents']) =>
   db
     .updateTable('users')
-    .set((eb) => ({ points: eb('points', '+', params.amount) }))
-    .where('id', '=', params.userId)
+    .set((eb) => ({ points: eb('points', '+', event.amount) }))
+    .where('id', '=', event.userId)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('pointEvents')
+          .select('pointEvents.id')
+          .where('pointEvents.userId', '=', event.userId)
+          .where('pointEvents.createdAt', '=', event.createdAt)
+          .where('pointEvents.id', '=', event.id),
+      ),
+    )
     .returning('points'),
 );
 
@@ -43,11 +52,10 @@ export async function awardPoints(tx: Transaction, award: PointAward): Promise<v
   const { userId, reason, source } = award;
   const amount = POINTS_BY_REASON[reason];
   const event = { id: createId(), userId, reason, source, amount, createdAt: tx.now };
-  const [insertedEvent] = await insertPointEvent(tx.db, event);
-  if (!insertedEvent) return;
+  await insertPointEvent(tx.db, event);
+  const [user] = await incrementUserPoints(tx.db, event);
+  if (!user) return;
 
-  const [user] = await incrementUserPoints(tx.db, { userId, amount });
-  if (!user) throw new Error(`Cannot award points: no user has id ${userId}`);
   const totalPoints = user.points;
   tx.publish(`user:${userId}`, { type: 'points.awarded', reason, amount, totalPoints });
 }
