@@ -32,3 +32,11 @@ test('a guest returns with typed text, and without a cancelled action', async ({
   await expect(page.getByLabel('Your review in one line')).toHaveValue('Still waters run deep');
   await expect(page).toHaveURL(/\/book\//);
 });
+
+test('a guest reaches the appearance settings from Home', async ({ openApp }) => {
+  const page = await openApp();
+
+  await pressButton(page, 'Settings');
+
+  await expect(page.getByRole('heading', { name: 'Appearance' })).toBeVisible();
+});

@@ -3,7 +3,7 @@ import { createAuthoredContent, createReaders, reportTarget } from '../support/m
 import { expect, test } from './fixtures';
 import { pressButton } from './locators';
 
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const getArticle = (page: Page, hasText: string) => page.getByRole('article').filter({ hasText });
 
 test('the third report hides a post, and a moderator dismisses the reports', async ({
@@ -68,12 +68,12 @@ test('the Moderation tab has a dot until the queue is empty', async ({ server, o
   const { targets } = await createAuthoredContent(server);
   await reportTarget(server, targets.comment);
   const page = await openApp({ reader: await server.createReader({ role: 'moderator' }) });
-  await expect(page.getByTestId('open-reports-dot')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Moderation, reports waiting' })).toBeVisible();
 
   await openTab(page, 'Moderation');
   await pressButton(page, 'Hide');
 
-  await expect(page.getByTestId('open-reports-dot')).toBeHidden();
+  await expect(page.getByRole('tab', { name: 'Moderation, reports waiting' })).toBeHidden();
 });
 
 test('a reader gets neither the Moderation tab nor its screen', async ({ server, openApp }) => {

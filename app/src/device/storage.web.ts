@@ -18,7 +18,7 @@ function createPrefixRange(...prefix: string[]): IDBKeyRange {
   return IDBKeyRange.bound(prefix, [...prefix, []]);
 }
 
-/** Values are stored as JSON text, which parses faster than a structured clone deserializes. */
+/** Values are stored as JSON text, which parses faster than a structured clone deserialises. */
 export function openStorage(namespace: string): RecordStorage {
   return {
     async readRecord(collection, key) {

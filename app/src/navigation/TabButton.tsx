@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+import { useHasOpenReports } from '../features/moderation/useHasOpenReports';
+import { Dot } from '../ui/Dot';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { messages } from './messages';
 import type { TabDefinition } from './tabs';
 
 export const LABEL_MAX_FONT_SCALE = 1.3;
@@ -17,7 +20,7 @@ interface TabButtonProps {
 }
 
 export function TabButton({
-  tab: { title, icon, Badge },
+  tab: { title, icon, role },
   isSelected,
   showLabel = true,
   style,
@@ -25,10 +28,11 @@ export function TabButton({
   onPress,
 }: TabButtonProps): ReactElement {
   const color = isSelected ? 'action' : 'muted';
+  const hasOpenReports = useHasOpenReports({ enabled: role === 'moderator' });
   return (
     <Touchable
       role="tab"
-      aria-label={title}
+      aria-label={hasOpenReports ? messages.tabWithOpenReports(title) : title}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
@@ -37,7 +41,7 @@ export function TabButton({
     >
       <View>
         <Icon icon={icon} size={22} color={color} />
-        {Badge && <Badge />}
+        {hasOpenReports && <Dot inset={-2} />}
       </View>
       {showLabel && (
         <Text

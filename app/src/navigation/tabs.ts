@@ -6,8 +6,6 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Search from 'lucide-react-native/icons/search';
 import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
-import type { ComponentType } from 'react';
-import { OpenReportsDot } from '../features/moderation/OpenReportsDot';
 import { messages } from './messages';
 
 export interface TabDefinition {
@@ -17,8 +15,6 @@ export interface TabDefinition {
   icon: LucideIcon;
   /** Limits the tab to accounts with this role. */
   role?: 'editor' | 'moderator';
-  /** Drawn over the icon. */
-  Badge?: ComponentType;
 }
 
 export const TABS: readonly TabDefinition[] = [
@@ -28,13 +24,7 @@ export const TABS: readonly TabDefinition[] = [
   { name: 'challenges', title: messages.tabs.challenges, icon: Flame },
   { name: 'community', title: messages.tabs.community, icon: Users },
   { name: 'editor', title: messages.tabs.editor, icon: NotebookPen, role: 'editor' },
-  {
-    name: 'moderation',
-    title: messages.tabs.moderation,
-    icon: Shield,
-    role: 'moderator',
-    Badge: OpenReportsDot,
-  },
+  { name: 'moderation', title: messages.tabs.moderation, icon: Shield, role: 'moderator' },
 ];
 
 /** `role` is the signed-in account's, and undefined for a guest. */

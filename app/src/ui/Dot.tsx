@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { createStyles } from './theme';
 
 /** Marks an icon that has new items. `inset` is its distance from the parent's top and right. */
-export function Dot({ inset, testID }: { inset: number; testID?: string }): ReactElement {
+export function Dot({ inset }: { inset: number }): ReactElement {
   const styles = useStyles();
-  return <View testID={testID} style={[styles.dot, { top: inset, right: inset }]} />;
+  return <View style={[styles.dot, { top: inset, right: inset }]} />;
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({

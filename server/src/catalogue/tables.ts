@@ -1,5 +1,5 @@
 export interface CatalogueTables {
-  /** One row. Updating it is the lock that serializes catalogue writes. */
+  /** One row. Updating it is the lock that serialises catalogue writes. */
   catalogueState: {
     /** Increases by one for each book that is added or changed. */
     revision: number;

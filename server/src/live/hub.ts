@@ -8,7 +8,7 @@ import type { Viewer } from '../auth/sessions';
 import type { EventMessage, RevocationMessage } from './bus';
 
 const MAX_BUFFERED_BYTES = 1024 * 1024;
-/** Each send is a system call, so a crowded topic would otherwise stall every request. */
+/** Each send is a system call, so many subscribers would otherwise stall every request. */
 export const CONNECTIONS_PER_TURN = 250;
 
 export interface Connection {

@@ -1,25 +1,32 @@
 import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../services/hooks';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { layout, radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { messages as authMessages } from '../auth/messages';
 import { openSignIn } from '../auth/openSignIn';
 import { messages } from './messages';
 
-/** The reader's avatar, which opens Settings, or a sign-in button for a guest. */
+const openSettings = (): void => router.navigate('/settings');
+
+/** The reader's avatar, which opens Settings. A guest gets a button for them, and one to sign in. */
 export function AccountButton(): ReactElement {
   const account = useAccount();
-  if (!account) return <Button variant="text" label={authMessages.signIn} onPress={openSignIn} />;
+  if (!account) {
+    return (
+      <>
+        <IconButton icon={Settings} label={messages.openSettings} onPress={openSettings} />
+        <Button variant="text" label={authMessages.signIn} onPress={openSignIn} />
+      </>
+    );
+  }
   return (
-    <Touchable
-      aria-label={messages.openSettings}
-      onPress={() => router.navigate('/settings')}
-      style={styles.button}
-    >
+    <Touchable aria-label={messages.openSettings} onPress={openSettings} style={styles.button}>
       <Avatar nickname={account.nickname ?? account.email} avatarUrl={account.avatarUrl} />
     </Touchable>
   );
