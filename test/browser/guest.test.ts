@@ -36,7 +36,7 @@ test('a guest returns with typed text, and without a cancelled action', async ({
 test('a guest reaches the appearance settings from Home', async ({ openApp }) => {
   const page = await openApp();
 
-  await pressButton(page, 'Settings');
+  await page.getByRole('button', { name: 'Settings' }).click();
 
   await expect(page.getByRole('heading', { name: 'Appearance' })).toBeVisible();
 });
