@@ -14,7 +14,9 @@ export async function storeMatches(
   const rows = works.flatMap(({ bookId, rowKeys = [] }) =>
     rowKeys.map((rowKey) => ({ userId, rowKey, bookId })),
   );
-  await queryInChunks(rows, (chunk) =>
+  // Equal rows can belong to two works, and PostgreSQL rejects an upsert that repeats a key.
+  const rowsByKey = new Map(rows.map((row) => [row.rowKey, row]));
+  await queryInChunks([...rowsByKey.values()], (chunk) =>
     tx.db
       .insertInto('importMatches')
       .values(chunk)

@@ -37,6 +37,13 @@ function finishRivers(finishedAt: string | null) {
   return reader.api.syncLog({ cursor: 0, entries: [entry] });
 }
 
+test('equal rows are imported even if a row between them takes their ISBN', async () => {
+  const rowWithIsbn = { ...PRIVATE, ISBN: '9791038704022' };
+  const rows = [PRIVATE, rowWithIsbn, { ...rowWithIsbn, Title: 'Mers bruyantes' }, rowWithIsbn];
+
+  expect(await importRows(rows)).toMatchObject({ status: 'done', imported: 4 });
+});
+
 describe('a second import', () => {
   test('changes nothing', async () => {
     await importRows(LIBRARY);
