@@ -25,7 +25,7 @@ type SignInAction = 'requestCode' | 'submitCode' | 'compareCode';
 
 /**
  * One client's share of an email's limit is below the whole, so it cannot lock the owner out.
- * Several clients together cannot lock out a device that has signed in before.
+ * Several clients together cannot use up the share of a device that has signed in before.
  */
 const SIGN_IN_LIMITS: Record<SignInAction, SignInLimit[]> = {
   requestCode: [
