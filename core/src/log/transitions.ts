@@ -24,27 +24,6 @@ export function getRescaledProgressFields(entry: LogEntry, pageCount: number | n
   return getProgressFields(progress, pageCount);
 }
 
-/**
- * Returns the percent to store for an edit of `previous`. If the edit changes the page or the page
- * count and its percent contradicts them, as with an outdated catalogue page count, the page wins.
- */
-export function reconcilePercent(
-  previous: LogEntry | undefined,
-  entry: LogEntry,
-  pageCount: number | null,
-): number {
-  const { currentPage, percent } = entry;
-  const isMeasuredByPage =
-    currentPage > 0 && entry.format !== 'audiobook' && entry.status !== 'finished';
-  const isPageEdit =
-    currentPage !== previous?.currentPage || entry.pageCount !== previous.pageCount;
-  if (!pageCount || !isMeasuredByPage || !isPageEdit) return percent;
-
-  const pagePercent = calculatePercent(currentPage, pageCount);
-  const isPageDerived = getProgressFields({ percent }, pageCount).currentPage === currentPage;
-  return isPageDerived || Math.floor(percent) === pagePercent ? percent : pagePercent;
-}
-
 /** Progress is left as it is, so that undoing a mistaken status change loses nothing. */
 export function getStatusFields(
   entry: Pick<LogEntry, 'status' | 'startedAt' | 'finishedAt'>,

@@ -8,12 +8,10 @@ import {
 } from '@reading-habit/core/log/rows';
 import {
   getNextEntryId,
-  getPageCount,
   isFinishedRead,
   isOpenRead,
   parseEntryId,
 } from '@reading-habit/core/log/rules';
-import { reconcilePercent } from '@reading-habit/core/log/transitions';
 import { parseInput } from '../http/input';
 import type { LogWriter } from './LogWriter';
 import { assertNotFuture, mergeChange, type Push } from './push';
@@ -90,8 +88,7 @@ export async function applyEntry(push: Push, row: unknown): Promise<void> {
   if (parseEntryId(sentChange.id)?.bookId !== bookId) {
     throw new ApiError('invalid_input', `id: Expected "${bookId}:<1 to ${MAX_READ_NUMBER}>"`);
   }
-  const book = await cache.findBook(bookId);
-  if (!book) throw createNotFoundError('book', bookId);
+  if (!(await cache.findBook(bookId))) throw createNotFoundError('book', bookId);
 
   const bookEntries = await cache.listBookEntries(bookId);
   const change = await inferStartId(push, sentChange, bookEntries);
@@ -103,7 +100,6 @@ export async function applyEntry(push: Push, row: unknown): Promise<void> {
   if (previous && change.updatedAt <= previous.updatedAt) return;
 
   const current: LogEntry = mergeChange(previous ?? ENTRY_DEFAULTS, { ...change, id });
-  current.percent = reconcilePercent(previous, current, getPageCount(current, book));
   assertNotFuture('startedAt', current.startedAt, tx.now);
   assertNotFuture('finishedAt', current.finishedAt, tx.now);
 

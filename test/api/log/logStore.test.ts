@@ -53,11 +53,11 @@ function summarizeReads(device: TestDevice) {
   ]);
 }
 
-test('a device with an outdated page count receives the corrected percent', async () => {
+test('a percent entered on a device with an outdated page count is kept', async () => {
   await getLog(phone).startReading({ ...book, pageCount: 200 });
-  await getLog(phone).setProgress(ENTRY_ID, { page: 150 });
+  await getLog(phone).setProgress(ENTRY_ID, { percent: 40 });
   await syncDevices(phone);
-  expect(getLog(phone).currentEntry).toMatchObject({ currentPage: 150, percent: 50 });
+  expect(getLog(phone).currentEntry).toMatchObject({ percent: 40 });
 });
 
 describe('with a book in progress on both devices', () => {

@@ -89,46 +89,13 @@ describe('merging', () => {
   });
 });
 
-describe('the percent of a 300-page book', () => {
-  test.each([
-    [{ currentPage: 150, percent: 99 }, 50],
-    [{ currentPage: 87, percent: 0 }, 29],
-    [{ currentPage: 299, percent: 100 }, 99],
-    [{ currentPage: 350, percent: 90 }, 100],
-    [{ currentPage: 150, percent: 50, pageCount: 200 }, 75],
-  ])('follows the page that it contradicts in %j', async (fields, expectedPercent) => {
-    await pushRows([createEntryChange(fields)]);
-    expect((await pushRows([])).entries).toMatchObject([{ percent: expectedPercent }]);
-  });
-
-  test.each([
-    ['it has a fraction', { currentPage: 100, percent: 33.34 }],
-    ['the page was derived from it', { currentPage: 5, percent: 41, pageCount: 10 }],
-    ['there is no page', { currentPage: 0, percent: 60 }],
-    ["the edition's length is unknown", { currentPage: 30, percent: 60, pageCount: 0 }],
-    ['the entry is an audiobook', { currentPage: 30, percent: 60, format: 'audiobook' }],
-    ['the entry is finished', { currentPage: 30, percent: 100, status: 'finished' }],
-  ] as const)('is stored as sent if %s', async (_condition, fields) => {
-    expect((await pushRows([createEntryChange(fields)])).entries).toMatchObject([fields]);
-  });
-
-  test('is stored as sent by an edit that leaves the page unchanged', async () => {
-    await pushRows([createEntryChange({ currentPage: 6, percent: 2 })]);
-    const entry = createEntryChange({ currentPage: 6, percent: 40, updatedAt: 2 });
-    expect((await pushRows([entry])).entries).toMatchObject([{ percent: 40 }]);
-  });
-
-  test('follows the stored page count when the edit has none', async () => {
-    await pushRows([createEntryChange({ pageCount: 200 })]);
-    const entry = createEntryChange({ currentPage: 150, percent: 50, updatedAt: 2 });
-    expect((await pushRows([entry])).entries).toMatchObject([{ percent: 75 }]);
-  });
-
-  test("is corrected before it reaches the book's average progress", async () => {
-    const bookId = 'dracula';
-    await pushRows([createEntryChange({ bookId, pageCount: 300, currentPage: 150, percent: 99 })]);
-    expect(await server.guest.getBook({ bookId })).toMatchObject({ averageProgress: 50 });
-  });
+test.each([
+  { currentPage: 100, percent: 40 },
+  { currentPage: 100, percent: 33.34 },
+  { currentPage: 0, percent: 60 },
+])('%j of a 300-page book is stored as sent', async (fields) => {
+  await pushRows([createEntryChange(fields)]);
+  expect((await pushRows([])).entries).toMatchObject([fields]);
 });
 
 describe('the response to an up-to-date device', () => {
