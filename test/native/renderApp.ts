@@ -55,9 +55,7 @@ export function setUpAppServer(options?: TestServerOptions) {
   const server = {} as TestServer;
   beforeAll(async () => {
     const { startTestServer } = nodeRuntime.loadServerModules();
-    // An aborted request can leave an unused connection open, which shutdown would wait for.
-    const settings = { SHUTDOWN_TIMEOUT_MS: '0', ...options?.settings };
-    Object.assign(server, await startTestServer({ ...options, settings }));
+    Object.assign(server, await startTestServer(options));
     Object.assign(process.env, { EXPO_PUBLIC_SERVER_URL: server.url });
     Object.assign(globalThis, {
       fetch: fetchWhileOnline,
