@@ -61,10 +61,9 @@ async function* decodeInChunks(file: Uint8Array, headerOffset: number): AsyncGen
 
 /** Recognizes a line such as "-----", and the second header of two files that were joined. */
 function isSeparatorRow(record: string[], headerRecord: string[]): boolean {
-  return (
-    record.every((cell) => RULE_PATTERN.test(cell)) ||
-    headerRecord.every((name, index) => name.trim() === record[index]?.trim())
-  );
+  const isHeaderCopy = headerRecord.every((name, index) => name.trim() === record[index]?.trim());
+  // In a file of one column, a book's title can equal the header.
+  return (isHeaderCopy && record.length > 1) || record.every((cell) => RULE_PATTERN.test(cell));
 }
 
 async function collectRows(
