@@ -5,8 +5,11 @@ import {
   estimateDifficulty,
   getAudienceLevel,
   getFormId,
+  hasLiterarySubject,
   hasSpeculativeSubject,
 } from './readingLevel';
+import { isGenre } from './reasons/subjectPhrases';
+import { listCredibleSubjects } from './subjects';
 
 /** What the model keeps of a book. Its subjects are in lower case. */
 export interface BookProfile extends Omit<BookSummary, 'isbn13' | 'coverUrl'> {
@@ -16,6 +19,9 @@ export interface BookProfile extends Omit<BookSummary, 'isbn13' | 'coverUrl'> {
   formId: number;
   isNonFiction: boolean;
   isSpeculative: boolean;
+  isLiterary: boolean;
+  /** The first subject, if that is a genre such as romance and the book is not literary. */
+  popularGenre: string | null;
   hasLatinTitle: boolean;
 }
 
@@ -23,7 +29,9 @@ const NON_LATIN_TITLE_PATTERN = /^\P{L}*(?!\p{Script=Latin})\p{L}/u;
 
 export function createProfile(book: BookSummary): BookProfile {
   const { id, title, authors, series, publishedYear, pageCount } = book;
-  const subjects = book.subjects.map((subject) => subject.toLowerCase());
+  const subjects = listCredibleSubjects(book.subjects);
+  const [firstSubject = ''] = subjects;
+  const isLiterary = hasLiterarySubject(subjects);
   return {
     id,
     title,
@@ -38,6 +46,8 @@ export function createProfile(book: BookSummary): BookProfile {
     formId: getFormId(subjects),
     isNonFiction: hasNonFictionSubject(subjects),
     isSpeculative: hasSpeculativeSubject(subjects),
+    isLiterary,
+    popularGenre: !isLiterary && isGenre(firstSubject) ? firstSubject : null,
     hasLatinTitle: !NON_LATIN_TITLE_PATTERN.test(title),
   };
 }
@@ -45,6 +55,11 @@ export function createProfile(book: BookSummary): BookProfile {
 export function hasSharedAuthor(first: BookProfile, second: BookProfile): boolean {
   const authorKeys = first.authors.map(toTextKey);
   return second.authors.some((author) => authorKeys.includes(toTextKey(author)));
+}
+
+/** Returns false for a novel beside a play or a memoir, for example. */
+export function isSameForm(first: BookProfile, second: BookProfile): boolean {
+  return first.formId === second.formId && first.isNonFiction === second.isNonFiction;
 }
 
 export function getSharedSubjects(first: BookProfile, second: BookProfile): string[] {

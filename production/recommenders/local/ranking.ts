@@ -26,6 +26,7 @@ const WEIGHTS = {
   seriesMismatch: -0.4,
   fictionMismatch: -1,
   speculativeMismatch: -0.5,
+  literaryMismatch: -1,
   formMismatch: -0.7,
   scriptMismatch: -3,
 };
@@ -57,6 +58,14 @@ function getAuthorBookIds(model: CatalogueModel, source: BookProfile): string[] 
     .slice(0, MAX_AUTHOR_BOOKS);
 }
 
+/** Shared themes do not make a literary novel and a genre romance alike, unless both are romances. */
+function isLiteraryMismatch(
+  { isLiterary, subjects }: BookProfile,
+  { popularGenre }: BookProfile,
+): boolean {
+  return isLiterary && popularGenre !== null && !subjects.includes(popularGenre);
+}
+
 /** Returns the part of the score, at most 0, that measures how two books differ in kind. */
 function scoreDifferences(source: BookProfile, book: BookProfile): number {
   const score =
@@ -70,6 +79,8 @@ function scoreDifferences(source: BookProfile, book: BookProfile): number {
     WEIGHTS.audienceDistance * Math.abs(source.audienceLevel - book.audienceLevel) +
     WEIGHTS.firstSubjectMismatch * Number(source.subjects[0] !== book.subjects[0]) +
     WEIGHTS.speculativeMismatch * Number(source.isSpeculative !== book.isSpeculative) +
+    WEIGHTS.literaryMismatch *
+      Number(isLiteraryMismatch(source, book) || isLiteraryMismatch(book, source)) +
     WEIGHTS.formMismatch * Number(source.formId !== book.formId) +
     WEIGHTS.fictionMismatch * Number(source.isNonFiction !== book.isNonFiction)
   );

@@ -10,6 +10,7 @@ const MAX_AGE_DIFFICULTY = 1.5;
 /** Subjects that mark each audience, youngest first. Any other book is for adults. */
 const AUDIENCE_PATTERNS = [/^picture books?$/, /^(children|juvenile|middle grade)/, /^young adult/];
 const SPECULATIVE_PATTERN = /fantasy|science fiction|paranormal|horror|dystopia|^magic$/;
+const LITERARY_PATTERN = /^(classics|literary fiction)$/;
 const FORM_PATTERNS = [/^(graphic novels?|comics|manga)$/, /^plays$/, /^poetry$/];
 
 const SUBJECT_DIFFICULTIES: [pattern: RegExp, difficulty: number][] = [
@@ -37,6 +38,10 @@ export function getFormId(subjects: string[]): number {
 
 export function hasSpeculativeSubject(subjects: string[]): boolean {
   return subjects.some((subject) => SPECULATIVE_PATTERN.test(subject));
+}
+
+export function hasLiterarySubject(subjects: string[]): boolean {
+  return subjects.some((subject) => LITERARY_PATTERN.test(subject));
 }
 
 /** Estimates how demanding a book is. A typical modern novel is 0, and twice its length adds 1. */

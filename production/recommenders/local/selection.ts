@@ -1,7 +1,7 @@
 import { MAX_ALTERNATIVES, MAX_GENERATED_STEPS } from '@reading-habit/core/roadmaps/rules';
 import type { AlternativeKind } from '@reading-habit/server/recommender';
 import { isSameWorkOrSeries } from './editions';
-import { hasSharedAuthor, type BookProfile } from './profile';
+import { hasSharedAuthor, isSameForm, type BookProfile } from './profile';
 import type { Match, Ranking } from './ranking';
 
 const CLOSEST_MATCH_COUNT = 3;
@@ -11,6 +11,8 @@ const DIFFICULTY_STEP = 0.3;
 const DEMANDING_DIFFICULTY = 0.7;
 /** How far below the closest matches a book may score when it is chosen for its difficulty. */
 const MAX_SCORE_DROP = 1.5;
+/** Smaller, because a loosely related book that is merely long makes a poor ending. */
+const MAX_FINAL_SCORE_DROP = 0.75;
 
 /** The books around the source and its series, each list from approachable to demanding. */
 interface PathMatches {
@@ -40,7 +42,9 @@ class MatchSelection {
 
 function isLeadUp(book: BookProfile, target: BookProfile): boolean {
   const isShorter = book.pageCount !== null && book.pageCount < (target.pageCount ?? Infinity);
-  return isShorter && book.difficulty <= target.difficulty - DIFFICULTY_STEP;
+  const isEasier = book.difficulty <= target.difficulty - DIFFICULTY_STEP;
+  // The form of a target without subjects is unknown.
+  return isShorter && isEasier && (target.subjects.length === 0 || isSameForm(book, target));
 }
 
 /** Only a book that is easier and shorter delays the one that the reader chose. */
@@ -53,10 +57,23 @@ function shouldPrecedeVolume(book: BookProfile, firstVolume: BookProfile): boole
   return isEarlier && book.difficulty <= firstVolume.difficulty;
 }
 
+/** Together, the returned books are no longer than the volume that they delay. */
+function selectPrecedingMatches(matches: Match[], firstVolume: BookProfile): Match[] {
+  const precedingMatches: Match[] = [];
+  let remainingPageCount = firstVolume.pageCount ?? Infinity;
+  for (const match of matches) {
+    const pageCount = match.book.pageCount ?? 0;
+    if (pageCount > remainingPageCount || !shouldPrecedeVolume(match.book, firstVolume)) continue;
+    precedingMatches.push(match);
+    remainingPageCount -= pageCount;
+  }
+  return precedingMatches;
+}
+
 /**
  * Chooses, in order of priority: the closest books by three other authors, one more by the source's
  * author, a lead-up if the source is demanding and has none yet, and a more demanding book to end on,
- * for the next older audience at most.
+ * in the same form and for the next older audience at most.
  */
 export function selectPathMatches(ranking: Ranking, seriesSteps: BookProfile[]): PathMatches {
   const { source } = ranking;
@@ -66,7 +83,8 @@ export function selectPathMatches(ranking: Ranking, seriesSteps: BookProfile[]):
   const isByOtherAuthor = (book: BookProfile): boolean => !hasSharedAuthor(source, book);
 
   for (let count = 0; count < CLOSEST_MATCH_COUNT; count++) selection.addBestMatch(isByOtherAuthor);
-  const minScore = (matches.at(-1)?.score ?? -Infinity) - MAX_SCORE_DROP;
+  const closeScore = matches.at(-1)?.score ?? -Infinity;
+  const minScore = closeScore - MAX_SCORE_DROP;
   // Without subjects, the author is the best evidence that there is.
   const minAuthorScore = source.subjects.length > 0 ? minScore : -Infinity;
   selection.addBestMatch((book) => book.firstAuthorKey === source.firstAuthorKey, minAuthorScore);
@@ -86,14 +104,15 @@ export function selectPathMatches(ranking: Ranking, seriesSteps: BookProfile[]):
     (book) =>
       book.difficulty > finalDifficulty &&
       book.audienceLevel <= source.audienceLevel + 1 &&
+      isSameForm(book, source) &&
       isByOtherAuthor(book),
-    minScore,
+    closeScore - MAX_FINAL_SCORE_DROP,
   );
 
   const orderedMatches = matches
     .slice(0, MAX_GENERATED_STEPS - seriesSteps.length)
     .sort((first, second) => first.book.difficulty - second.book.difficulty);
-  const before = orderedMatches.filter(({ book }) => shouldPrecedeVolume(book, firstVolume));
+  const before = selectPrecedingMatches(orderedMatches, firstVolume);
   return { before, after: orderedMatches.filter((match) => !before.includes(match)) };
 }
 

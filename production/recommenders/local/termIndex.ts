@@ -22,8 +22,8 @@ const DOCUMENTS_PER_TURN = 1000;
 export class TermIndex {
   private readonly termIds = new Map<string, number>();
   private readonly matchCountByTerm: number[] = [];
-  private readonly entryTermIds: Uint32Array;
-  private readonly entryWeights: Float32Array;
+  private entryTermIds: Uint32Array;
+  private entryWeights: Float32Array;
   /** A document's entries run from its own offset to the next one. */
   private readonly documentOffsets = [0];
   private idfByTerm: number[] = [];
@@ -63,6 +63,7 @@ export class TermIndex {
       weights.forEach((weight, index) => (weights[index] = weight / length));
       if (document % DOCUMENTS_PER_TURN === 0) await setImmediate();
     }
+    this.removeZeroWeightTerms();
   }
 
   countDocuments(term: string): number {
@@ -74,7 +75,7 @@ export class TermIndex {
   async scoreDocuments(query: TermWeights): Promise<Float32Array> {
     // Each scan gets its own turn of the event loop.
     await setImmediate();
-    const queryWeights = new Float32Array(this.termIds.size);
+    const queryWeights = new Float32Array(this.idfByTerm.length);
     let squareSum = 0;
     for (const [term, termWeight] of query) {
       const termId = this.termIds.get(term);
@@ -89,6 +90,26 @@ export class TermIndex {
       scores[document] = this.computeDotProduct(document, queryWeights) / queryLength;
     }
     return scores;
+  }
+
+  /** Stop words and words of a single document add nothing to a score, but cost memory and time. */
+  private removeZeroWeightTerms(): void {
+    const { entryTermIds, entryWeights } = this;
+    let keptCount = 0;
+    let entry = 0;
+    for (let document = 1; document <= this.documentCount; document++) {
+      for (const endOffset = this.getOffset(document); entry < endOffset; entry++) {
+        if (entryWeights[entry] === 0) continue;
+        entryTermIds[keptCount] = entryTermIds[entry] ?? 0;
+        entryWeights[keptCount++] = entryWeights[entry] ?? 0;
+      }
+      this.documentOffsets[document] = keptCount;
+    }
+    this.entryTermIds = entryTermIds.slice(0, keptCount);
+    this.entryWeights = entryWeights.slice(0, keptCount);
+    for (const [term, termId] of this.termIds) {
+      if (this.getIdf(termId) === 0) this.termIds.delete(term);
+    }
   }
 
   private computeDotProduct(document: number, queryWeights: Float32Array): number {

@@ -82,6 +82,31 @@ describe('difficulty', () => {
   });
 });
 
+describe('the books before the source', () => {
+  const { getPathIds } = setUpLocalRecommender([
+    createRecord('source', { pageCount: 400 }),
+    createRecord('play', { pageCount: 90, subjects: ['adventure', 'the sea', 'plays'] }),
+    createRecord('short', { pageCount: 220 }),
+    createRecord('medium', { pageCount: 250 }),
+  ]);
+
+  test('are in its form, and together no longer than it', async () => {
+    expect(await getPathIds('source')).toEqual(['short', 'source', 'play', 'medium']);
+  });
+});
+
+describe('a literary novel', () => {
+  const { getAlternativeIds } = setUpLocalRecommender([
+    createRecord('source', { subjects: ['duty', 'memory', 'love', 'literary fiction'] }),
+    createRecord('romance', { subjects: ['romance', 'memory', 'love'], popularity: 100 }),
+    createRecord('literary', { subjects: ['war', 'memory', 'grief', 'literary fiction'] }),
+  ]);
+
+  test('is closer to another than to a genre romance with more of its themes', async () => {
+    expect(await getAlternativeIds('source', 'replacement')).toEqual(['literary', 'romance']);
+  });
+});
+
 describe("a children's book", () => {
   const { getPathIds, getSteps } = setUpLocalRecommender([
     ...['source', 'dragons', 'mice', 'trains'].map((id) =>

@@ -3,7 +3,7 @@ const GENRE_PHRASES = new Map([
   ['adventure', 'an adventure'],
   ['alternate history', 'an alternate history'],
   ['biography', 'a life story'],
-  ['chick lit', 'a light read'],
+  ['chick lit', 'a work of women’s fiction'],
   ["children's books", 'a children’s book'],
   ['childrens', 'a children’s book'],
   ['classics', 'a classic'],
@@ -23,6 +23,7 @@ const GENRE_PHRASES = new Map([
   ['gothic', 'a Gothic tale'],
   ['graphic novels', 'a graphic novel'],
   ['historical fiction', 'a historical story'],
+  ['history', 'a work of history'],
   ['horror', 'a horror story'],
   ['humor', 'a funny book'],
   ['juvenile fiction', 'a children’s book'],
@@ -57,6 +58,16 @@ const GENRE_PHRASES = new Map([
 const COUNTABLE_GENRE_PATTERN =
   /\b(comedy|drama|fantasy|mystery|romance|satire|space opera|thriller|tragedy)$/;
 const UNCOUNTABLE_GENRE_PATTERN = / (fiction|literature)$/;
+
+/** Subgenres whose names do not end in their parent's. */
+const SUBGENRES = new Map([
+  ['mystery', ['detective', 'detectives', 'noir', 'psychological thriller', 'whodunits']],
+  ['science fiction', ['cyberpunk', 'dystopia', 'post apocalyptic', 'space opera']],
+]);
+
+export function isSubgenre(genre: string, parentGenre: string): boolean {
+  return genre.endsWith(` ${parentGenre}`) || Boolean(SUBGENRES.get(parentGenre)?.includes(genre));
+}
 
 /** Returns "an epic fantasy" for "epic fantasy", and undefined if `subject` is a topic. */
 export function findGenrePhrase(subject: string): string | undefined {

@@ -31,22 +31,20 @@ function joinTopics(topics: string[]): string {
   return topics.slice(0, 2).join(' and ');
 }
 
-/** Returns, for example, "a dystopia about politics" or "a mystery that is also a romance". */
-function describeBook([genre, secondGenre]: string[], topics: string[]): string | undefined {
-  if (topics.length > 0) return `${genre ?? 'a book'} about ${joinTopics(topics)}`;
-  return secondGenre ? `${genre} that is also ${secondGenre}` : genre;
+/** Returns, for example, "a dystopia about politics". */
+function describeBook(genre: string | undefined, topics: string[]): string | undefined {
+  return topics.length > 0 ? `${genre ?? 'a book'} about ${joinTopics(topics)}` : genre;
 }
 
 /** A shared genre alone is unspecific, so the book's own topic completes it. */
 function describeSimilarity({
-  sharedGenres,
+  sharedGenre: genre,
   sharedTopics,
   ownTopics: [ownTopic],
 }: ReasonFacts): string | undefined {
-  const [genre] = sharedGenres;
   return genre && ownTopic && sharedTopics.length === 0
     ? `${genre}, this time about ${ownTopic}`
-    : describeBook(sharedGenres, sharedTopics);
+    : describeBook(genre, sharedTopics);
 }
 
 function addPrefix(prefix: string, text: string | undefined): string | undefined {
@@ -55,28 +53,28 @@ function addPrefix(prefix: string, text: string | undefined): string | undefined
 
 /** Openings that say what links a book to the source, most telling first. */
 export const LINK_CLAUSES: Clause[] = [
-  ({ source, book, ownGenres, sharedTopics, ownTopics }) => {
+  ({ source, book, ownGenre, sharedTopics, ownTopics }) => {
     if (source.firstAuthorKey !== book.firstAuthorKey) return false;
     const opening = `More from ${book.authors[0]}`;
     return (
-      addPrefix(`${opening}:`, describeBook(ownGenres, [...sharedTopics, ...ownTopics])) ?? opening
+      addPrefix(`${opening}:`, describeBook(ownGenre, [...sharedTopics, ...ownTopics])) ?? opening
     );
   },
   ({ source, isCoFinished }) =>
     isCoFinished && `A book that readers of ${getMainTitle(source.title)} also finish`,
-  ({ source, book, isBeforeSource, sharedGenres, sharedTopics }) =>
+  ({ source, book, isBeforeSource, sharedGenre, sharedTopics }) =>
     isBeforeSource &&
     isMuchLonger(source, book) &&
-    addPrefix('Warm up with', describeBook(sharedGenres, sharedTopics)),
+    addPrefix('Warm up with', describeBook(sharedGenre, sharedTopics)),
   (facts) => addPrefix(`Like ${getMainTitle(facts.source.title)},`, describeSimilarity(facts)),
   ({ book, sharedTopics }) =>
     sharedTopics.length > 1 && `${book.authors[0]}’s take on ${joinTopics(sharedTopics)}`,
   ({ sharedTopics: [sharedTopic], ownTopics: [ownTopic] }) =>
     sharedTopic && ownTopic && `Stays with ${sharedTopic} and turns to ${ownTopic} as well`,
-  ({ sharedGenres: [genre], sharedTopics, ownTopics: [ownTopic] }) =>
+  ({ sharedGenre: genre, sharedTopics, ownTopics: [ownTopic] }) =>
     sharedTopics.length === 0 && genre && ownTopic && `Also ${genre}, with ${ownTopic} as a theme`,
-  ({ book, ownGenres, sharedTopics, ownTopics }) =>
-    addPrefix(`From ${book.authors[0]},`, describeBook(ownGenres, [...sharedTopics, ...ownTopics])),
+  ({ book, ownGenre, sharedTopics, ownTopics }) =>
+    addPrefix(`From ${book.authors[0]},`, describeBook(ownGenre, [...sharedTopics, ...ownTopics])),
   (facts) => describeSimilarity(facts)?.replace(/^an?/, 'Another'),
 ];
 

@@ -18,7 +18,7 @@ const TOPIC_PHRASES = new Map([
   ['middle east', 'the Middle East'],
   ['military', 'military life'],
   ['native american', 'Native American life'],
-  ['paranormal', 'the paranormal'],
+  ['paranormal', 'the supernatural'],
   ['regency', 'the Regency'],
   ['scandinavian', 'Scandinavia'],
   ['southern', 'the American South'],
