@@ -209,3 +209,12 @@ test('minutes are logged from the first screen of an entry', async ({ server, op
 
   await expect(getVisibleText(page, '1 session · 25 min')).toBeVisible();
 });
+
+test('at 200% zoom the selected status tab scrolls into view', async ({ server, openApp }) => {
+  const reader = await server.createReader();
+  await reader.api.syncLog({ cursor: 0, entries: [createEntryChange({ status: 'dropped' })] });
+
+  const page = await openApp({ reader, path: '/log', viewport: { width: 195, height: 600 } });
+
+  await expect(page.getByRole('tab', { name: '1 Dropped' })).toBeInViewport({ ratio: 0.95 });
+});

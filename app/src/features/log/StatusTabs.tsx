@@ -1,5 +1,5 @@
 import { ENTRY_STATUSES, type EntryStatus } from '@reading-habit/core/log/rows';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { formatNumber } from '../../ui/format';
 import { Row } from '../../ui/Row';
@@ -7,6 +7,9 @@ import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { messages } from './messages';
+
+/** The width of the previous tab that stays visible, to show that the tabs scroll. */
+const SCROLL_MARGIN = 40;
 
 interface StatusTabsProps {
   value: EntryStatus;
@@ -17,8 +20,16 @@ interface StatusTabsProps {
 /** With large text the tabs scroll, because a second line would leave the list too little height. */
 export function StatusTabs({ value, onChange, entriesByStatus }: StatusTabsProps): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByStatus, setOffsetsByStatus] = useState<Partial<Record<EntryStatus, number>>>({});
+  const scrollOffset = Math.max(0, (offsetsByStatus[value] ?? 0) - SCROLL_MARGIN);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -37,6 +48,9 @@ export function StatusTabs({ value, onChange, entriesByStatus }: StatusTabsProps
               aria-selected={isSelected}
               aria-label={messages.statusWithCount(messages.statuses[status], entryCount)}
               onPress={() => onChange(status)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsetsByStatus((offsets) => ({ ...offsets, [status]: layout.x }))
+              }
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Text variant="title" color={color}>
