@@ -33,6 +33,14 @@ test('a scanned ISBN finds its book', async () => {
   expect(await screen.findByText('Charles C. Mann · 2005')).toBeOnTheScreen();
 });
 
+test('an unknown ISBN suggests a search by title', async () => {
+  await openScanner();
+
+  await scanCode('9780000000019');
+
+  expect(await screen.findByText(/Try the book’s title/)).toBeOnTheScreen();
+});
+
 test('an unknown ISBN is carried into the form for a private book', async () => {
   await openScanner();
   await scanCode('9780000000019');

@@ -1,4 +1,5 @@
 import type { BookSummary } from '@reading-habit/core/books/contract';
+import { parseIsbn } from '@reading-habit/core/books/isbn';
 import { hasErrorCode } from '@reading-habit/core/errors';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -45,6 +46,7 @@ export const SearchResults = observer(function SearchResults({
       ? []
       : privateMatches.slice(LEADING_PRIVATE_BOOK_COUNT)),
   ];
+  const emptyHint = parseIsbn(query) ? messages.noIsbnResultsHint : messages.noResultsHint;
 
   const listRef = useRef<FlashListRef<BookSummary>>(null);
   useEffect(() => {
@@ -58,7 +60,7 @@ export const SearchResults = observer(function SearchResults({
       ref={listRef}
       renderItem={renderBook}
       getKey={(book) => book.id}
-      empty={{ icon: SearchX, title: messages.noResults, message: messages.noResultsHint }}
+      empty={{ icon: SearchX, title: messages.noResults, message: emptyHint }}
       errorMessage={hasErrorCode(results.error, 'rate_limited') ? messages.busy : undefined}
       offlineMessage={messages.offline}
       footer={results.isLoading && !results.isOffline ? undefined : footer}

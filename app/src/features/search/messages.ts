@@ -6,6 +6,7 @@ export const messages = {
   busy: 'Search busy, try shortly',
   noResults: 'No books found',
   noResultsHint: 'Check the spelling, or try the ISBN from the back cover.',
+  noIsbnResultsHint: 'We don’t know this edition’s ISBN. Try the book’s title.',
   recentSearches: 'Recent searches',
   clearHistory: 'Clear all',
   clearHistoryConfirmation: {
