@@ -117,3 +117,31 @@ test('the log is searched, filtered and sorted, and remembers its layout', async
   await expect(books).toHaveText([/Dune/, /Neverwhere/]);
   await expect(page.getByRole('button', { name: 'Show as a list' })).toBeVisible();
 });
+
+test('a tag is removed by its chip', async ({ server, openApp }) => {
+  const reader = await server.createReader();
+  const entries = [createEntryChange({ tags: ['London', 'book club'] })];
+  await reader.api.syncLog({ cursor: 0, entries });
+  const page = await openApp({ reader, path: ENTRY_PATH });
+
+  await pressButton(page, /^Tags/);
+  await page.getByRole('checkbox', { name: 'London' }).click();
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => reader.api.syncLog({ cursor: 0 }))
+    .toMatchObject({ entries: [{ tags: ['book club'] }] });
+});
+
+test('an invalid audio position is marked on its inputs', async ({ server, openApp }) => {
+  const reader = await server.createReader();
+  const entries = [createEntryChange({ format: 'audiobook', audioLengthMinutes: 600 })];
+  await reader.api.syncLog({ cursor: 0, entries });
+  const page = await openApp({ reader, path: ENTRY_PATH });
+  const minutesInput = page.getByLabel('Listened up to, minutes');
+
+  await minutesInput.fill('75');
+  await pressButton(page, 'Save progress');
+
+  await expect(minutesInput).toHaveAttribute('aria-invalid', 'true');
+});

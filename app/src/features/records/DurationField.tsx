@@ -4,6 +4,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Column } from '../../ui/Column';
 import { Field } from '../../ui/Field';
 import type { FormFieldProps } from '../../ui/FormField';
+import { useInputStyles } from '../../ui/inputStyles';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -25,7 +26,14 @@ export function DurationField<Values extends FieldValues, Output = Values>({
   const { hours, minutes } = splitDurationText(field.value);
   // Typing only minutes adopts the placeholder's hours. After that, an empty input means 0.
   const placeholders = splitDurationText(field.value ? '' : (placeholder ?? ''));
-  const inputProps = { hideLabel: true, inputMode: 'numeric', ...props } as const;
+  const inputStyles = useInputStyles();
+  const inputProps = {
+    hideLabel: true,
+    inputMode: 'numeric',
+    'aria-invalid': fieldState.invalid,
+    style: fieldState.invalid && inputStyles.invalid,
+    ...props,
+  } as const;
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={fieldState.error?.message}>
       <Row>
