@@ -11,7 +11,7 @@ import { PostSkeleton } from './PostSkeleton';
 import { WritePostButton } from './WritePostButton';
 
 const ROW_PROPS: Pick<ListProps<Post>, 'renderItem' | 'getKey'> = {
-  renderItem: (post) => <PostCard post={post} />,
+  renderItem: (post) => <PostCard hideBook post={post} />,
   getKey: (post) => post.id,
 };
 

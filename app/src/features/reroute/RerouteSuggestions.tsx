@@ -58,7 +58,12 @@ export const RerouteSuggestions = observer(function RerouteSuggestions({
   return (
     <>
       {steps.map((step) => (
-        <StepCard key={step.bookId} step={step} onPress={() => rerouteWithBook(step.bookId)} />
+        <StepCard
+          key={step.bookId}
+          step={step}
+          detail={step.book.authors[0]}
+          onPress={() => rerouteWithBook(step.bookId)}
+        />
       ))}
     </>
   );

@@ -33,6 +33,7 @@ export const SwapSheet = observer(function SwapSheet({
         renderItem={(step) => (
           <StepCard
             step={step}
+            detail={step.book.authors[0]}
             status={step.status === 'planned' ? undefined : step.status}
             onPress={() => {
               onClose();
