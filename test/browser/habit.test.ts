@@ -181,7 +181,8 @@ test('the pace appears on Home and on a roadmap with the third day of reading', 
   await page.getByLabel('Current page').fill('200');
   await pressButton(page, 'Save progress');
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(getVisibleText(page, 'Page 200 of 300 · 5 days left')).toBeVisible();
+  await expect(getVisibleText(page, 'Page 200 of 300')).toBeVisible();
+  await expect(getVisibleText(page, '5 days left')).toBeVisible();
 
   for (const path of [`/roadmap/${roadmap.id}`, `/roadmap/${roadmap.id}/edit`]) {
     await page.goto(path);
@@ -224,4 +225,59 @@ test('the timer asks for no more minutes on a date that already counts', async (
   await pressButton(page, 'Start timer');
 
   await expect(getVisibleText(page, 'The day already counts. Enjoy your book.')).toBeVisible();
+});
+
+test('a challenge day is logged in the book whose sheet was opened', async ({
+  server,
+  openApp,
+}) => {
+  const reader = await createReaderWithLog(server);
+  await reader.api.startChallengeRun({ length: 30 });
+  const page = await openApp({ reader, path: '/challenges' });
+  await pressButton(page, 'Log today');
+  await page.getByRole('textbox', { name: 'Minutes' }).fill('25');
+  const { cursor } = await reader.api.syncLog({
+    cursor: 0,
+    entries: [createEntryChange({ bookId: 'dune' })],
+    sessions: [createSessionChange(server.clock.now(), { entryId: 'dune:1' })],
+  });
+  await getVisibleText(page, '1-day streak').waitFor();
+
+  await pressButton(page, 'Save progress');
+
+  await expect
+    .poll(() => reader.api.syncLog({ cursor }))
+    .toMatchObject({ sessions: [{ entryId: ENTRY_AT_PAGE_180.id, minutes: 25 }] });
+});
+
+test('a celebration that a toast hid is shown again', async ({ server, openApp }) => {
+  const reader = await createReaderWithLog(server);
+  const page = await openApp({ reader, path: `/entry/${ENTRY_AT_PAGE_180.id}` });
+  const advanceClocks = await installClock(page, server);
+  await page.getByLabel('Current page').fill('200');
+  await page.waitForLoadState('networkidle');
+  await reader.api.syncLog({ cursor: 0, sessions: [createSessionChange(server.clock.now())] });
+  const celebration = getVisibleText(page, '+5 points');
+  await celebration.waitFor();
+
+  await pressButton(page, 'Save progress');
+  await celebration.waitFor({ state: 'hidden' });
+  await advanceClocks(5000);
+
+  await expect(celebration).toBeVisible();
+});
+
+test('the days left wrap under the page without a separator', async ({ server, openApp }) => {
+  const sessions = [0, 1, 2].map((daysAgo) =>
+    createSessionChange(server.clock.now() - daysAgo * DAY_MS),
+  );
+  const reader = await createReaderWithLog(server, [ENTRY_AT_PAGE_180], sessions);
+  const page = await openApp({ reader, viewport: { width: 600, height: 740 } });
+  const separator = getVisibleText(page, '·').last();
+  await expect(separator).toBeInViewport();
+
+  await page.setViewportSize({ width: 360, height: 740 });
+
+  await expect(separator).not.toBeInViewport();
+  await expect(getVisibleText(page, /^\d+ days left$/)).toBeInViewport({ ratio: 1 });
 });

@@ -47,13 +47,7 @@ export function ScreenHeader({
           </Text>
         )}
         {hideTitle && isContentTitleScrolledOut && (
-          <Text
-            aria-hidden
-            variant="label"
-
-            numberOfLines={1}
-            maxFontSizeMultiplier={2}
-          >
+          <Text aria-hidden variant="label" numberOfLines={1} maxFontSizeMultiplier={2}>
             {title}
           </Text>
         )}

@@ -93,7 +93,7 @@ export function isolateDirection(name: string): string {
   return RIGHT_TO_LEFT_PATTERN.test(name) ? LEFT_TO_RIGHT_MARK + name + LEFT_TO_RIGHT_MARK : name;
 }
 
-/** Makes a short phrase, such as "6 days left", wrap as one word. */
+/** Makes a short phrase, such as "5 min", wrap as one word. */
 export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }

@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
-import { formatLocalDate, preventLineBreaks } from '../../ui/format';
+import { DetailLine } from '../../ui/DetailLine';
+import { formatLocalDate } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useGrowStyle } from '../../ui/useGrowStyle';
@@ -33,7 +34,7 @@ export const ActiveRunCard = observer(function ActiveRunCard({
 }: ActiveRunCardProps): ReactElement {
   const { today, streak } = challengeStore;
   const { spareDayCount, outlook } = getRunProgress(run, today);
-  const deadline = preventLineBreaks(messages.endsBy(formatLocalDate(run.endDate, 'short')));
+  const deadline = messages.endsBy(formatLocalDate(run.endDate, 'short'));
   const growStyle = useGrowStyle(TEXT_MIN_WIDTH);
   return (
     <Card>
@@ -44,9 +45,7 @@ export const ActiveRunCard = observer(function ActiveRunCard({
             {messages.name(run.length)}
           </Text>
           <StreakLabel dayCount={streak} />
-          <Text variant="caption" color="muted">
-            {`${messages.spareDays(spareDayCount)} · ${deadline}`}
-          </Text>
+          <DetailLine details={[messages.spareDays(spareDayCount), deadline]} />
         </Column>
       </Row>
       <Text>{formatTodayNeed(challengeStore)}</Text>

@@ -21,37 +21,42 @@ export const LogDayButtons = observer(function LogDayButtons({
   today,
 }: LogDayButtonsProps): ReactElement | null {
   const logStore = useReader()?.logStore;
-  const [sheetDate, setSheetDate] = useState<LocalDate | null>(null);
+  // A sync can change the current book, or count the date, while the sheet is open.
+  const [sheet, setSheet] = useState<{ entryId: string; date: LocalDate } | null>(null);
+  if (!logStore) return null;
+
   const unloggedDates = [today, addDays(today, -1)].filter(
     (date) => date >= run.startDate && !run.loggedDates.includes(date),
   );
-  if (!logStore || unloggedDates.length === 0) return null;
-
-  const entry = logStore.currentEntry;
-  const book = entry && logStore.getBook(entry.bookId);
-  if (!entry || !book) {
-    return <Button variant="quiet" icon={Search} label={messages.findBook} onPress={openSearch} />;
-  }
+  const hasUnloggedDates = unloggedDates.length > 0;
+  const { currentEntry } = logStore;
+  const sheetEntry = sheet && logStore.getEntry(sheet.entryId);
+  const sheetBook = sheetEntry && logStore.getBook(sheetEntry.bookId);
   return (
     <>
-      <ButtonRow>
-        {unloggedDates.map((date) => (
-          <Button
-            key={date}
-            grow
-            variant={date === today ? 'primary' : 'quiet'}
-            label={date === today ? messages.logToday : messages.logYesterday}
-            onPress={() => setSheetDate(date)}
-          />
-        ))}
-      </ButtonRow>
-      {sheetDate && (
+      {hasUnloggedDates && !currentEntry && (
+        <Button variant="quiet" icon={Search} label={messages.findBook} onPress={openSearch} />
+      )}
+      {hasUnloggedDates && currentEntry && (
+        <ButtonRow>
+          {unloggedDates.map((date) => (
+            <Button
+              key={date}
+              grow
+              variant={date === today ? 'primary' : 'quiet'}
+              label={date === today ? messages.logToday : messages.logYesterday}
+              onPress={() => setSheet({ entryId: currentEntry.id, date })}
+            />
+          ))}
+        </ButtonRow>
+      )}
+      {sheetBook && (
         <QuickLogSheet
           logStore={logStore}
-          entry={entry}
-          book={book}
-          date={sheetDate}
-          onClose={() => setSheetDate(null)}
+          entry={sheetEntry}
+          book={sheetBook}
+          date={sheet.date}
+          onClose={() => setSheet(null)}
         />
       )}
     </>

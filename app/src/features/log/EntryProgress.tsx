@@ -3,11 +3,10 @@ import { listMarkerPercents } from '@reading-habit/core/thoughts/rules';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Column } from '../../ui/Column';
-import { preventLineBreaks } from '../../ui/format';
+import { DetailLine } from '../../ui/DetailLine';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { joinDetails } from '../books/bookText';
 import { useDaysLeftText } from '../pace/useDaysLeftText';
 import { useThoughtSummary } from '../thoughts/useThoughtSummary';
 import type { EntryViewProps } from './entryProps';
@@ -35,11 +34,7 @@ export const EntryProgress = observer(function EntryProgress({
       <ProgressBar percent={percent} markers={markers} label={messages.progressOf(book.title)} />
       <Row>
         <Column grow>
-          {positionText !== null && (
-            <Text variant="caption" color="muted">
-              {joinDetails([positionText, daysLeftText && preventLineBreaks(daysLeftText)])}
-            </Text>
-          )}
+          {positionText !== null && <DetailLine details={[positionText, daysLeftText]} />}
         </Column>
         <Text variant="label">{messages.percentValue(percent)}</Text>
       </Row>

@@ -11,7 +11,7 @@ test('an audio position past the end reads as the length', () => {
     audioPositionMinutes: 700,
     audioLengthMinutes: 600,
   });
-  expect(formatPosition(read)).toBe('10 h of 10 h');
+  expect(formatPosition(read)).toBe('10 h of 10\u00A0h');
 });
 
 test.each([

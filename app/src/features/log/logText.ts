@@ -1,7 +1,7 @@
 import type { EntryStatus, LogEntry, ReadingSession } from '@reading-habit/core/log/rows';
 import { getPageCount } from '@reading-habit/core/log/rules';
 import type { Read } from '@reading-habit/core/records/rules';
-import { formatDuration, formatLocalDate } from '../../ui/format';
+import { formatDuration, formatLocalDate, preventLineBreaks } from '../../ui/format';
 import { joinDetails } from '../books/bookText';
 import { messages } from './messages';
 
@@ -28,7 +28,7 @@ export function formatPosition({ entry, book }: Read): string | null {
     const length = entry.audioLengthMinutes;
     if (!length) return null;
     const position = Math.min(entry.audioPositionMinutes, length);
-    return messages.timeOf(formatDuration(position), formatDuration(length));
+    return messages.timeOf(formatDuration(position), preventLineBreaks(formatDuration(length)));
   }
   const pageCount = getPageCount(entry, book);
   return pageCount ? messages.pageOf(Math.min(entry.currentPage, pageCount), pageCount) : null;

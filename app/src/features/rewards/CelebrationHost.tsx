@@ -27,7 +27,8 @@ export const CelebrationHost = observer(function CelebrationHost(): ReactElement
   const { isForeground } = useAppServices().connectivity;
   const [isVisible, setIsVisible] = useState(false);
   const celebration = rewardStore?.celebration;
-  const canShow = Boolean(celebration) && !isAnyToastVisible();
+  const isToastVisible = isAnyToastVisible();
+  const canShow = Boolean(celebration) && !isToastVisible;
   const shouldStart = canShow && !isVisible && isForeground && !isAnySheetOpen();
 
   useEffect(() => {
@@ -39,15 +40,15 @@ export const CelebrationHost = observer(function CelebrationHost(): ReactElement
     return () => clearTimeout(timeout);
   }, [shouldStart]);
 
-  // A further award changes `celebration`, which restarts the timeout.
+  // A further award changes `celebration`, which restarts the timeout. So does a toast, which hides it.
   useEffect(() => {
-    if (!isVisible) return;
+    if (!isVisible || isToastVisible) return;
     const timeout = setTimeout(() => {
       rewardStore?.dismissCelebration();
       setIsVisible(false);
     }, DISPLAY_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [isVisible, celebration, rewardStore]);
+  }, [isVisible, isToastVisible, celebration, rewardStore]);
 
   return (
     <View
