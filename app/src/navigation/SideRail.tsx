@@ -14,7 +14,7 @@ import { createStyles } from '../ui/theme';
 import { useIsWideWindow } from '../ui/useIsWideWindow';
 import { messages } from './messages';
 import { TabButton } from './TabButton';
-import { listVisibleTabs } from './tabs';
+import { useVisibleTabs } from './useVisibleTabs';
 
 const TABS_ROUTE_NAME = '(tabs)';
 
@@ -44,6 +44,7 @@ function SideRail({ state, navigation }: SideRailProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const account = useAccount();
+  const tabs = useVisibleTabs();
   // Profile set-up cannot be left for a tab.
   if (account?.nickname === null) return null;
 
@@ -64,7 +65,7 @@ function SideRail({ state, navigation }: SideRailProps): ReactElement | null {
           {messages.appName}
         </Text>
         <View role="tablist" aria-label={messages.tabBar} style={styles.tabs}>
-          {listVisibleTabs(account?.role).map((tab) => (
+          {tabs.map((tab) => (
             <TabButton
               key={tab.name}
               tab={tab}

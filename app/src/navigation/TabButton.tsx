@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
-import { useHasOpenReports } from '../features/moderation/useHasOpenReports';
 import { Dot } from '../ui/Dot';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { messages } from './messages';
 import type { TabDefinition } from './tabs';
 
 export const LABEL_MAX_FONT_SCALE = 1.3;
@@ -20,7 +18,7 @@ interface TabButtonProps {
 }
 
 export function TabButton({
-  tab: { title, icon, role },
+  tab: { title, icon, notice },
   isSelected,
   showLabel = true,
   style,
@@ -28,11 +26,10 @@ export function TabButton({
   onPress,
 }: TabButtonProps): ReactElement {
   const color = isSelected ? 'action' : 'muted';
-  const hasOpenReports = useHasOpenReports({ enabled: role === 'moderator' });
   return (
     <Touchable
       role="tab"
-      aria-label={hasOpenReports ? messages.tabWithOpenReports(title) : title}
+      aria-label={notice ? `${title}, ${notice}` : title}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
@@ -41,7 +38,7 @@ export function TabButton({
     >
       <View>
         <Icon icon={icon} size={22} color={color} />
-        {hasOpenReports && <Dot inset={-2} />}
+        {notice !== undefined && <Dot inset={-2} />}
       </View>
       {showLabel && (
         <Text

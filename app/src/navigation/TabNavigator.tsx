@@ -2,19 +2,18 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { renderRouteLayout } from './renderRouteLayout';
 import { TabBar } from './TabBar';
-import { listVisibleTabs, TABS } from './tabs';
+import { TABS, type TabDefinition } from './tabs';
 
 interface TabNavigatorProps {
-  /** The signed-in account's role; absent for a guest. */
-  role?: string;
+  visibleTabs: TabDefinition[];
 }
 
-export function TabNavigator({ role }: TabNavigatorProps): ReactElement {
+export function TabNavigator({ visibleTabs }: TabNavigatorProps): ReactElement {
   return (
     <Tabs
       backBehavior="history"
       screenLayout={renderRouteLayout}
-      tabBar={(props) => <TabBar {...props} tabs={listVisibleTabs(role)} />}
+      tabBar={(props) => <TabBar {...props} tabs={visibleTabs} />}
       screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name, title }) => (

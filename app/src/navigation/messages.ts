@@ -11,7 +11,7 @@ export const messages = {
     editor: 'Editor',
     moderation: 'Moderation',
   },
-  tabWithOpenReports: (title: string): string => `${title}, reports waiting`,
+  openReportsNotice: 'reports waiting',
   notFoundTitle: 'Page not found',
   notFoundMessage: 'The link may be old or mistyped.',
   goHome: 'Go to Home',

@@ -15,6 +15,8 @@ export interface TabDefinition {
   icon: LucideIcon;
   /** Limits the tab to accounts with this role. */
   role?: 'editor' | 'moderator';
+  /** Draws a dot on the icon, and follows the title in the tab's accessible name. */
+  notice?: string;
 }
 
 export const TABS: readonly TabDefinition[] = [

@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { RootErrorBoundary } from '../../../app/src/navigation/RootErrorBoundary';
 import { TabNavigator } from '../../../app/src/navigation/TabNavigator';
-import { TABS } from '../../../app/src/navigation/tabs';
+import { listVisibleTabs, TABS } from '../../../app/src/navigation/tabs';
 import { useDiscardGuard } from '../../../app/src/ui/discardGuard';
 import { Screen } from '../../../app/src/ui/Screen';
 import { renderUi } from '../renderUi';
@@ -36,7 +36,8 @@ test.each([
 
 test('pressing a tab opens its route', async () => {
   const tabRoutes = Object.fromEntries(TABS.map(({ name }) => [name, () => null]));
-  const app = renderUi(HOME, { routes: { ...tabRoutes, _layout: () => <TabNavigator /> } });
+  const _layout = () => <TabNavigator visibleTabs={listVisibleTabs('reader')} />;
+  const app = renderUi(HOME, { routes: { ...tabRoutes, _layout } });
 
   await userEvent.press(screen.getByRole('tab', { name: 'Log' }));
 

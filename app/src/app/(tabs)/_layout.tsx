@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TabNavigator } from '../../navigation/TabNavigator';
-import { useAccount } from '../../services/hooks';
+import { useVisibleTabs } from '../../navigation/useVisibleTabs';
 
 export default function TabsLayout(): ReactElement {
-  return <TabNavigator role={useAccount()?.role} />;
+  return <TabNavigator visibleTabs={useVisibleTabs()} />;
 }
