@@ -165,6 +165,7 @@ test('a rejected session keeps its note until it is corrected', async ({ server,
   await page.unroute(SYNC_ROUTE);
 
   await expect(page.getByRole('alert').getByText("Couldn't save")).toBeVisible();
+  await expect(getVisibleText(page, 'Some changes weren’t saved')).toBeVisible();
   await pressButton(page, 'Correct');
   await page.getByLabel('Date', { exact: true }).fill('2020-05-01');
   await pressButton(page, 'Save session');
@@ -217,4 +218,23 @@ test('at 200% zoom the selected status tab scrolls into view', async ({ server, 
   const page = await openApp({ reader, path: '/log', viewport: { width: 195, height: 600 } });
 
   await expect(page.getByRole('tab', { name: '1 Dropped' })).toBeInViewport({ ratio: 0.95 });
+});
+
+test("Home's quick log keeps its book when another device starts one", async ({
+  server,
+  openApp,
+}) => {
+  const reader = await createReaderAtTwoPercent(server);
+  const page = await openApp({ reader });
+  await pressButton(page, 'Log progress');
+  await page.getByLabel('Minutes', { exact: true }).fill('25');
+
+  const entry = createEntryChange({ bookId: 'dune', updatedAt: server.clock.now() });
+  await reader.api.syncLog({ cursor: 0, entries: [entry] });
+  await expect(getVisibleText(page, 'Also reading')).toBeVisible();
+  await pressButton(page, 'Save progress');
+
+  await expect
+    .poll(async () => (await reader.api.syncLog({ cursor: 0 })).sessions)
+    .toMatchObject([{ entryId: `${LOG_BOOK_ID}:1`, minutes: 25 }]);
 });

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useReader } from '../../services/hooks';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { QuickLogSheet } from '../log/QuickLogSheet';
+import { QuickLogHost } from '../log/QuickLogHost';
 import { openSearch } from '../search/navigation';
 import { messages } from './messages';
 
@@ -30,8 +30,6 @@ export const LogDayButtons = observer(function LogDayButtons({
   );
   const hasUnloggedDates = unloggedDates.length > 0;
   const { currentEntry } = logStore;
-  const sheetEntry = sheet && logStore.getEntry(sheet.entryId);
-  const sheetBook = sheetEntry && logStore.getBook(sheetEntry.bookId);
   return (
     <>
       {hasUnloggedDates && !currentEntry && (
@@ -50,15 +48,7 @@ export const LogDayButtons = observer(function LogDayButtons({
           ))}
         </ButtonRow>
       )}
-      {sheetBook && (
-        <QuickLogSheet
-          logStore={logStore}
-          entry={sheetEntry}
-          book={sheetBook}
-          date={sheet.date}
-          onClose={() => setSheet(null)}
-        />
-      )}
+      {sheet && <QuickLogHost {...sheet} onClose={() => setSheet(null)} />}
     </>
   );
 });

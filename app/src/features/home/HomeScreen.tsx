@@ -10,6 +10,7 @@ import { CurationSection } from '../curations/CurationSection';
 import { ActivityButton } from '../notifications/ActivityButton';
 import { CurrentBookSection } from './CurrentBookSection';
 import { OtherBooksSection } from './OtherBooksSection';
+import { QuickLogProvider } from './QuickLogProvider';
 import { RejectedRowsBanner } from './RejectedRowsBanner';
 import { useGreeting } from './useGreeting';
 
@@ -21,7 +22,7 @@ export function HomeScreen(): ReactElement {
   const greeting = useGreeting();
   const reader = useReader();
   return (
-    <Screen
+    <QuickLogProvider><Screen
       header="tab"
       title={greeting}
       actions={
@@ -41,6 +42,6 @@ export function HomeScreen(): ReactElement {
         <OtherBooksSection />
         <AdSlot placement="home" />
       </AfterFirstPaint>
-    </Screen>
+    </Screen></QuickLogProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { BookCover } from '../../ui/BookCover';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -13,10 +13,10 @@ import { EntryProgress } from '../log/EntryProgress';
 import type { EntryEditorProps } from '../log/entryProps';
 import { FinishBookButton } from '../log/FinishBookButton';
 import { openEntry } from '../log/navigation';
-import { QuickLogSheet } from '../log/QuickLogSheet';
 import { UnlockBanner } from '../thoughts/UnlockBanner';
 import { TimerButton } from '../timer/TimerButton';
 import { messages } from './messages';
+import { useOpenQuickLog } from './QuickLogProvider';
 
 const TEXT_MIN_WIDTH = 120;
 
@@ -32,11 +32,8 @@ export const ReadingCard = memo(function ReadingCard({
 }: ReadingCardProps): ReactElement {
   const { entry, book } = editorProps;
   const isAtEnd = entry.percent === 100 && entry.status === 'reading';
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openQuickLog = useOpenQuickLog();
   const growStyle = useGrowStyle(TEXT_MIN_WIDTH);
-  const closeSheet = useCallback(() => setIsSheetOpen(false), []);
-  // A save closes the sheet, which then unmounts without rendering the saved entry first.
-  const deferredEntry = useDeferredValue(entry);
 
   return (
     <Card>
@@ -71,10 +68,9 @@ export const ReadingCard = memo(function ReadingCard({
           variant="quiet"
           label={messages.logProgress}
           aria-label={isSecondary ? messages.logProgressIn(book.title) : undefined}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => openQuickLog(entry.id)}
         />
       </ButtonRow>
-      {isSheetOpen && <QuickLogSheet {...editorProps} entry={deferredEntry} onClose={closeSheet} />}
     </Card>
   );
 });

@@ -13,10 +13,11 @@ import type { LogStore } from './LogStore';
 import { messages } from './messages';
 
 function describeSync(logStore: LogStore, isOnline: boolean): { icon: LucideIcon; text: string } {
-  const { pendingCount, isSyncFailing, isLoading } = logStore;
+  const { pendingCount, rejectedCount, isSyncFailing, isLoading } = logStore;
   if (isOnline && !isSyncFailing) {
-    return pendingCount > 0 || isLoading
-      ? { icon: CloudUpload, text: messages.syncing }
+    if (pendingCount > 0 || isLoading) return { icon: CloudUpload, text: messages.syncing };
+    return rejectedCount > 0
+      ? { icon: CloudOff, text: messages.partlySynced }
       : { icon: CloudCheck, text: messages.synced };
   }
   if (pendingCount > 0) return { icon: CloudOff, text: messages.waitingToSync(pendingCount) };

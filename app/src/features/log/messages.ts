@@ -132,6 +132,7 @@ export const messages = {
   },
 
   synced: 'Synced',
+  partlySynced: 'Some changes weren’t saved',
   syncing: 'Syncing…',
   offline: 'Offline. Changes are saved on this device.',
   syncFailing: 'Can’t reach the server. Trying again.',
