@@ -22,26 +22,28 @@ export function HomeScreen(): ReactElement {
   const greeting = useGreeting();
   const reader = useReader();
   return (
-    <QuickLogProvider><Screen
-      header="tab"
-      title={greeting}
-      actions={
-        <>
-          <ActivityButton />
-          <AccountButton />
-        </>
-      }
-      onRefresh={() => reader?.logStore.syncNow()}
-    >
-      <SessionExpiredBanner />
-      <RejectedRowsBanner />
-      <CurrentBookSection />
-      <ChallengeSection />
-      <AfterFirstPaint>
-        <CurationSection />
-        <OtherBooksSection />
-        <AdSlot placement="home" />
-      </AfterFirstPaint>
-    </Screen></QuickLogProvider>
+    <QuickLogProvider>
+      <Screen
+        header="tab"
+        title={greeting}
+        actions={
+          <>
+            <ActivityButton />
+            <AccountButton />
+          </>
+        }
+        onRefresh={() => reader?.logStore.syncNow()}
+      >
+        <SessionExpiredBanner />
+        <RejectedRowsBanner />
+        <CurrentBookSection />
+        <ChallengeSection />
+        <AfterFirstPaint>
+          <CurationSection />
+          <OtherBooksSection />
+          <AdSlot placement="home" />
+        </AfterFirstPaint>
+      </Screen>
+    </QuickLogProvider>
   );
 }
