@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createAuthoredContent, createReaders, reportTarget } from '../support/moderation';
+import type { TestServer } from '../support/testServer';
 import { expect, test } from './fixtures';
 import { pressButton } from './locators';
 
@@ -125,19 +126,46 @@ test("sign-in leads a guest to the privacy page and the operator's contact", asy
   await expect(page.getByText('no-reply@example.test')).toBeVisible();
 });
 
+async function createBlockedReview(server: TestServer, bookId: string) {
+  const [reader, blockedReader, reviewer] = await createReaders(server, 3);
+  await blockedReader.api.saveReview({ bookId, text: 'Dull', rating: 1 });
+  await reader.api.blockReader({ userId: blockedReader.id });
+  return { reader, reviewer };
+}
+
 test("a live review brings no blocked reader's rating into the average", async ({
   server,
   openApp,
 }) => {
   const bookId = 'frankenstein';
-  const [reader, blockedReader, reviewer] = await createReaders(server, 3);
-  await blockedReader.api.saveReview({ bookId, text: 'Dull', rating: 1 });
-  await reader.api.blockReader({ userId: blockedReader.id });
+  const { reader, reviewer } = await createBlockedReview(server, bookId);
   const page = await openApp({ reader, path: `/book/${bookId}` });
   await page.getByText('live', { exact: true }).waitFor();
   await page.waitForLoadState('networkidle');
 
   await reviewer.api.saveReview({ bookId, text: 'Electric', rating: 5 });
+
+  await expect(page.getByText('5.0', { exact: true })).toBeVisible();
+});
+
+test("a live review that a refetch already holds brings no blocked reader's rating", async ({
+  server,
+  openApp,
+}) => {
+  const bookId = 'frankenstein';
+  const { reader, reviewer } = await createBlockedReview(server, bookId);
+  const page = await openApp({ reader });
+  let requestCount = 0;
+  await page.route(`**/books/${bookId}`, async (route) => {
+    // The second request follows the subscription.
+    if (++requestCount === 2)
+      await reviewer.api.saveReview({ bookId, text: 'Electric', rating: 5 });
+    await route.continue();
+  });
+
+  await page.goto(`/book/${bookId}`);
+  await page.getByText('Electric').waitFor();
+  await page.waitForLoadState('networkidle');
 
   await expect(page.getByText('5.0', { exact: true })).toBeVisible();
 });

@@ -7,6 +7,8 @@ import { idSchema } from '../schemas';
 const bookDetailSchema = v.object({
   ...bookSchema.entries,
   ...reviewStatsSchema.entries,
+  /** A guest's `reviewCount`, which is the one that live events carry. */
+  publicReviewCount: v.number(),
   /** The titles of translations and other editions. */
   otherTitles: v.array(v.string()),
   /** The viewer added the book by hand, and nobody else can see it. */

@@ -68,11 +68,15 @@ function subtractTotals(left: ReviewTotals, right: ReviewTotals): ReviewTotals {
 }
 
 /** Omits the reviews that a block keeps from `viewerId`. */
-export async function getReviewStats(db: Db, params: BookViewerParams): Promise<ReviewStats> {
-  const [totals] = await selectTotals(db, params);
-  if (!totals) return toReviewStats(ZERO_TOTALS);
-  const blockedReviews = totals.hasBlocks ? await selectBlockedReviews(db, params) : [];
-  return toReviewStats(blockedReviews.map(getContribution).reduce(subtractTotals, totals));
+export async function getReviewStats(
+  db: Db,
+  params: BookViewerParams,
+): Promise<ReviewStats & { publicReviewCount: number }> {
+  const [row] = await selectTotals(db, params);
+  const totals: ReviewTotals = row ?? ZERO_TOTALS;
+  const blockedReviews = row?.hasBlocks ? await selectBlockedReviews(db, params) : [];
+  const visibleTotals = blockedReviews.map(getContribution).reduce(subtractTotals, totals);
+  return { publicReviewCount: totals.reviewCount, ...toReviewStats(visibleTotals) };
 }
 
 /** Applies the difference between two versions of a review, and returns the book's new stats. */

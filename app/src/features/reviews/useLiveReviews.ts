@@ -22,8 +22,10 @@ export function useLiveReviews(bookId: string): boolean {
   function applyStats({ stats, countDelta }: ReviewEvent): void {
     const bookFilter = createQueryFilter('getBook', { bookId });
     for (const [queryKey, book] of queryClient.getQueriesData<BookDetail>(bookFilter)) {
-      if (book && book.reviewCount + countDelta === stats.reviewCount) {
-        queryClient.setQueryData(queryKey, { ...book, ...stats });
+      const hasPublicStats = book && book.reviewCount === book.publicReviewCount;
+      if (hasPublicStats && book.reviewCount + countDelta === stats.reviewCount) {
+        const publicReviewCount = stats.reviewCount;
+        queryClient.setQueryData(queryKey, { ...book, ...stats, publicReviewCount });
       } else {
         void queryClient.invalidateQueries({ queryKey });
       }
