@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS } from '@reading-habit/core/dates';
-import {
-  createParticipant,
-  getDayTime,
-  getLatestRun,
-  listRunStatuses,
-} from '../support/challenges';
+import { createParticipant, getLatestRun, listRunStatuses } from '../support/challenges';
 import { LOG_BOOK_ID } from '../support/logRows';
 import { expect, test } from './fixtures';
+import { installClock } from './installClock';
 
 const ENTRY_PATH = `/entry/${LOG_BOOK_ID}:1`;
 
@@ -87,18 +83,13 @@ test('Home follows the date, and an unreachable run offers a fresh start', async
 }) => {
   const reader = await createParticipant(server, { currentDay: 2, lastLoggedDay: 2 });
   const page = await openApp({ reader });
-  await page.clock.install({ time: getDayTime(2) });
-  await page.reload();
+  const advanceClocks = await installClock(page, server);
   const card = page.getByRole('button', { name: /^Day \d+ of 30/ });
   await expect(card).toContainText(/Day 2 of 30.*2-day streak.*Today counts. 3 spare days left./);
 
-  async function advanceDays(dayCount: number) {
-    server.clock.advanceBy(dayCount * DAY_MS);
-    await page.clock.fastForward(dayCount * DAY_MS);
-  }
-  await advanceDays(1);
+  await advanceClocks(DAY_MS);
   await expect(card).toContainText(/Day 3 of 30.*2-day streak.*Read 10 minutes today/);
-  await advanceDays(5);
+  await advanceClocks(5 * DAY_MS);
   await expect(card).toContainText('This challenge can’t be completed');
 
   await card.click();

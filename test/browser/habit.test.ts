@@ -1,9 +1,9 @@
-import type { Page } from '@playwright/test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@reading-habit/core/dates';
 import type { EntryChange, SessionChange } from '@reading-habit/core/log/rows';
 import { createEntryChange, createSessionChange, LOG_BOOK_ID } from '../support/logRows';
 import type { TestReader, TestServer } from '../support/testServer';
 import { expect, test } from './fixtures';
+import { installClock } from './installClock';
 import { getVisibleText, pressButton } from './locators';
 
 /** A Friday. */
@@ -29,16 +29,6 @@ function createRoadmap({ api }: TestReader) {
 
 function expectLog({ api }: TestReader, expectedLog: Record<string, unknown>) {
   return expect.poll(() => api.syncLog({ cursor: 0 })).toMatchObject(expectedLog);
-}
-
-/** Gives the page the server's time. Returns a function that advances both clocks. */
-async function installClock(page: Page, server: TestServer) {
-  await page.clock.install({ time: server.clock.now() });
-  await page.reload();
-  return (durationMs: number) => {
-    server.clock.advanceBy(durationMs);
-    return page.clock.fastForward(durationMs);
-  };
 }
 
 test.beforeEach(({ server }) => server.clock.setTime(START_TIME));
