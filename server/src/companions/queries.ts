@@ -5,7 +5,7 @@ import type { Page, PageInput } from '@reading-habit/core/paging';
 import { sql, type RawBuilder } from 'kysely';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import { isProfileVisibleTo, isUnblocked } from '../visibility/readers';
 import { loadStepIndexes, type Membership } from './progress';
@@ -27,11 +27,8 @@ const selectCompanionPage = prepareQuery((db, params: CompanionParams & PagePara
     .leftJoin('users', 'users.id', 'companions.userId')
     .select(['companions.userId as id', 'companions.createdAt', ...AUTHOR_COLUMNS])
     .where('roadmapId', '=', params.roadmapId)
-    .where(isOlderThanCursor('companions.createdAt', 'companions.userId', params))
     .where(isCompanionVisible(params))
-    .orderBy('companions.createdAt', 'desc')
-    .orderBy('companions.userId', 'desc')
-    .limit(params.rowLimit),
+    .$call(limitToPage('companions.createdAt', 'companions.userId', params)),
 );
 
 // A cross join fixes the join order on SQLite, so the cost follows the viewer's number of friends.

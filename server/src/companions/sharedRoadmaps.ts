@@ -9,7 +9,7 @@ import { NIL as GUEST_ID } from 'uuid';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../accounts/authors';
 import { getVisibleBook } from '../books/queries';
 import type { Db } from '../db/database';
-import { isOlderThanCursor, toPage, toPageParams, type PageParams } from '../db/paging';
+import { limitToPage, toPage, toPageParams, type PageParams } from '../db/paging';
 import { prepareQuery } from '../db/preparedQuery';
 import type { Schema } from '../db/schema';
 import { selectSteps, toStep, type StepRow } from '../roadmaps/queries';
@@ -71,11 +71,8 @@ const selectBookRoadmapPage = prepareQuery(
       .whereRef('roadmaps.id', '=', 'roadmapSteps.roadmapId')
       .where('bookId', '=', params.bookId)
       .where('roadmapSteps.publishedAt', 'is not', null)
-      .where(isOlderThanCursor('roadmapSteps.publishedAt', 'roadmapId', params))
       .where(isVisibleTo('roadmaps', params))
-      .orderBy('roadmapSteps.publishedAt', 'desc')
-      .orderBy('roadmapId', 'desc')
-      .limit(params.rowLimit)
+      .$call(limitToPage('roadmapSteps.publishedAt', 'roadmapId', params))
       .$narrowType<{ createdAt: NotNull }>(),
 );
 
