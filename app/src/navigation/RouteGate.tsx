@@ -1,7 +1,8 @@
 import { createContext, useContext, type ReactNode } from 'react';
+import { HOME_TAB_NAME, TABS_ROUTE_NAME } from './tabs';
 
 /** Home's names in the root stack and among the tabs. */
-const HOME_ROUTE_NAMES = ['(tabs)', 'index'];
+const HOME_ROUTE_NAMES = [TABS_ROUTE_NAME, HOME_TAB_NAME];
 
 /** True at launch, while the log holds only the rows that Home shows. */
 export const IsHomeOnlyContext = createContext(false);

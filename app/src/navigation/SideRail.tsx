@@ -14,9 +14,8 @@ import { createStyles } from '../ui/theme';
 import { useIsWideWindow } from '../ui/useIsWideWindow';
 import { messages } from './messages';
 import { TabButton } from './TabButton';
+import { HOME_TAB_NAME, TABS_ROUTE_NAME } from './tabs';
 import { useVisibleTabs } from './useVisibleTabs';
-
-const TABS_ROUTE_NAME = '(tabs)';
 
 /** Both belong to the root stack. */
 interface SideRailProps {
@@ -50,7 +49,7 @@ function SideRail({ state, navigation }: SideRailProps): ReactElement | null {
 
   // Undefined when a link opened a screen with no tab under it.
   const tabsRoute = state.routes.find((route) => route.name === TABS_ROUTE_NAME);
-  const selectedName = tabsRoute && (getFocusedRouteNameFromRoute(tabsRoute) ?? 'index');
+  const selectedName = tabsRoute && (getFocusedRouteNameFromRoute(tabsRoute) ?? HOME_TAB_NAME);
 
   function selectTab(name: string): void {
     // A tab's params hold its state, such as the search query.

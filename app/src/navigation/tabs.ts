@@ -8,6 +8,10 @@ import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
 import { messages } from './messages';
 
+/** The tab navigator's route in the root stack. */
+export const TABS_ROUTE_NAME = '(tabs)';
+export const HOME_TAB_NAME = 'index';
+
 export interface TabDefinition {
   /** The route's file name in src/app/(tabs). */
   name: string;
@@ -20,7 +24,7 @@ export interface TabDefinition {
 }
 
 export const TABS: readonly TabDefinition[] = [
-  { name: 'index', title: messages.tabs.home, icon: House },
+  { name: HOME_TAB_NAME, title: messages.tabs.home, icon: House },
   { name: 'search', title: messages.tabs.search, icon: Search },
   { name: 'log', title: messages.tabs.log, icon: Library },
   { name: 'challenges', title: messages.tabs.challenges, icon: Flame },
