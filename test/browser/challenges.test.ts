@@ -4,11 +4,10 @@ import { createParticipant, getLatestRun, listRunStatuses } from '../support/cha
 import { LOG_BOOK_ID } from '../support/logRows';
 import { expect, test } from './fixtures';
 import { installClock } from './installClock';
+import { pressButton } from './locators';
 
 const ENTRY_PATH = `/entry/${LOG_BOOK_ID}:1`;
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const getImage = (page: Page, name: string) => page.getByRole('img', { name, exact: true });
 

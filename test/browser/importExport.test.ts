@@ -4,6 +4,7 @@ import { createImport } from '@reading-habit/server/imports/createImport';
 import { writeNextBatch } from '@reading-habit/server/imports/writeBatch';
 import { createCsv } from '../support/imports';
 import { expect, test } from './fixtures';
+import { pressButton } from './locators';
 
 const LIBRARY_FILE = createCsv([
   {
@@ -17,8 +18,6 @@ const LIBRARY_FILE = createCsv([
   { Title: 'Frankenstein', Author: 'Mary Shelley', Status: 'read', 'Date Read': '05/06/2021' },
 ]);
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 const getVisibleText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 
